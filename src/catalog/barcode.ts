@@ -1,0 +1,82 @@
+import { ProblemError, type ProblemCode } from "@/problems/problem";
+
+const MAX_LENGTH = 30;
+
+/** The ways one barcode may stand in the catalogue, best first. */
+export type Spellings = readonly [string, ...string[]];
+
+/** The usual library label: a type digit, an institution, a serial and a check digit. */
+function isLibraryLabel(text: string): boolean {
+  return /^\d{14}$/.test(text);
+}
+
+export function hasRightCheckDigit(text: string): boolean {
+  if (!isLibraryLabel(text)) return false;
+  const sum = [...text].reduce((total, digit, index) => {
+    const value = Number(digit) * (index % 2 === 0 ? 2 : 1);
+    return total + (value > 9 ? value - 9 : value);
+  }, 0);
+  return sum % 10 === 0;
+}
+
+export function withoutCodabarLetters(text: string): string {
+  return text.replace(/^[A-D]([\d$:/.+-]+)[A-D]$/i, "$1");
+}
+
+/** A barcode that needs no cleaning, such as the camera's. */
+export function exactSpelling(text: string): Spellings {
+  const barcode = text.trim();
+  if (barcode === "") throw new ProblemError("barcodeEmpty");
+  if (barcode.length > MAX_LENGTH) throw new ProblemError("barcodeTooLong", { limit: MAX_LENGTH });
+  return [barcode];
+}
+
+/** Text from a keyboard, a hardware scanner or a file: as typed first, then cleaned step by step. */
+export function typedSpellings(text: string): Spellings {
+  const typed = text.trim();
+  const unprefixed = typed.replace(/^\][A-Za-z]\d/, "").trim();
+  const compact = unprefixed
+    .normalize("NFKC")
+    .replace(/[\s\p{Cc}\p{Cf}]/gu, "")
+    .replace(/^\*(.+)\*$/, "$1");
+  // A Code 39 value may really begin and end with A to D, so the letters go only around digits.
+  const isCodabar = typed.startsWith("]F") || /^[A-D]\d+[A-D]$/i.test(compact);
+  const [cleaned] = exactSpelling(isCodabar ? withoutCodabarLetters(compact) : compact);
+  const forms = [...new Set([typed, unprefixed, compact, cleaned])];
+  const [best = cleaned, ...others] = forms.filter((form) => form.length <= MAX_LENGTH);
+  return [best, ...others];
+}
+
+/**
+ * The one form that stands for a scan until the catalogue has answered. `A123B` and `123` may be two
+ * items, so they stay apart; a library label is the same label however it was dressed.
+ */
+export function mainSpelling(spellings: Spellings): string {
+  return spellings.find(isLibraryLabel) ?? spellings[0];
+}
+
+/** What the catalogue holds under the best spelling that it knows. */
+export function matchesFor<T>(spellings: Spellings, found: ReadonlyMap<string, T[]>): T[] {
+  return spellings.map((spelling) => found.get(spelling)).find((items) => items?.length) ?? [];
+}
+
+function weightedSum(digits: string, weight: (index: number) => number): number {
+  return [...digits].reduce(
+    (sum, c, index) => sum + (c === "X" ? 10 : Number(c)) * weight(index),
+    0,
+  );
+}
+
+function isIsbn(text: string): boolean {
+  const digits = text.toUpperCase().replace(/^ISBN:?|[\s-]/g, "");
+  if (/^97[89]\d{10}$/.test(digits)) return weightedSum(digits, (i) => (i % 2 ? 3 : 1)) % 10 === 0;
+  return /^\d{9}[\dX]$/.test(digits) && weightedSum(digits, (i) => 10 - i) % 11 === 0;
+}
+
+/** Why the catalogue may not know a barcode. */
+export function whyUnknown(
+  barcode: string,
+): Extract<ProblemCode, "patronCard" | "isbn" | "itemNotFound"> {
+  if (isLibraryLabel(barcode) && barcode.startsWith("2")) return "patronCard";
+  return isIsbn(barcode) ? "isbn" : "itemNotFound";
+}

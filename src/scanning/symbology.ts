@@ -1,0 +1,8 @@
+export type Symbology = "codabar" | "code39" | "code128" | "code93" | "ean" | "itf";
+
+/** One decoder result. Codabar's start and stop letters may or may not be in `text`. */
+export interface CameraRead {
+  /** `ean` stands for EAN-8, EAN-13, UPC-A and UPC-E. */
+  symbology: Symbology;
+  text: string;
+}
