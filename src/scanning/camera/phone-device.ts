@@ -1,0 +1,59 @@
+import type { BarcodeScanningResult, BarcodeType } from "expo-camera";
+import { Platform } from "react-native";
+import type { ZoomStep } from "@/scanning/camera/camera-props";
+import { labelText } from "@/scanning/camera/label-text";
+import type { CameraRead, Symbology } from "@/scanning/symbology";
+
+// What the app assumes about phone cameras. It follows expo-camera 57's source, not a device test.
+
+/**
+ * Both phones decode an upright 4:3 picture: iOS through its default "Photo" preset, Android
+ * through CameraX's default shape for analysis. iOS crops its preview to fill the view, so only a
+ * view of this shape shows all that is decoded.
+ */
+export const PICTURE_ASPECT = 3 / 4;
+
+/**
+ * iOS magnifies by (its largest zoom) ^ value and Android by (its largest zoom) x value. The steps
+ * come to about 1.6 and 2.7 times where the largest zoom is 120 on iOS and 8 on Android.
+ */
+export const ZOOM_VALUES: Record<ZoomStep, number> = Platform.select({
+  ios: { 0: 0, 1: 0.1, 2: 0.2 },
+  default: { 0: 0, 1: 0.2, 2: 0.35 },
+});
+
+/** Android tells that it has no back camera only in the text of CameraX's error. */
+export const NO_CAMERA_MESSAGE = /No available camera/i;
+
+const EXPO_TYPES: Record<Symbology, readonly BarcodeType[]> = {
+  codabar: ["codabar"],
+  code39: ["code39"],
+  code128: ["code128"],
+  code93: ["code93"],
+  ean: ["ean13", "ean8", "upc_a", "upc_e"],
+  itf: ["itf14"],
+};
+
+/** iOS reads these two with ZXing, and reports them under Apple's names. */
+const APPLE_TYPES: Partial<Record<Symbology, string>> = {
+  codabar: "Codabar",
+  code39: "org.iso.Code39",
+};
+
+export function barcodeTypes(symbologies: readonly Symbology[]): BarcodeType[] {
+  return symbologies.flatMap((symbology) => EXPO_TYPES[symbology]);
+}
+
+/** Null for a type that was not asked for: iOS tries Codabar, Code 39 and PDF417 together. */
+export function phoneRead(
+  event: BarcodeScanningResult,
+  wanted: readonly Symbology[],
+): CameraRead | null {
+  const symbology = wanted.find(
+    (each) =>
+      APPLE_TYPES[each] === event.type || EXPO_TYPES[each].some((type) => type === event.type),
+  );
+  if (!symbology) return null;
+  // Android's `data` is ML Kit's text for display, which may leave out part of the value.
+  return { symbology, text: labelText(symbology, event.raw ?? event.data) };
+}
