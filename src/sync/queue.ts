@@ -1,0 +1,41 @@
+import type { Database } from "@/storage/database";
+import { Lane, type LaneRules } from "@/sync/lane";
+
+export type AnyLane = Pick<
+  Lane<unknown>,
+  "table" | "status" | "retry" | "remove" | "wake" | "stop"
+>;
+
+/**
+ * All work that waits on the network. Each kind has a lane of its own, so that ten thousand
+ * inventory dates never hold up the title of the book in hand.
+ */
+export class Queue {
+  private readonly lanes: AnyLane[] = [];
+
+  constructor(private readonly database: Database) {}
+
+  addLane<Work>(rules: LaneRules<Work>): Lane<Work> {
+    const lane = new Lane(this.database, rules);
+    this.lanes.push(lane);
+    return lane;
+  }
+
+  async start(): Promise<void> {
+    await Promise.all(this.lanes.map((lane) => this.database.load(lane.table)));
+    this.wake();
+  }
+
+  /** Waiting and failed jobs of every kind. */
+  size(): number {
+    return this.lanes.reduce((size, lane) => size + this.database.count(lane.table), 0);
+  }
+
+  wake(): void {
+    for (const lane of this.lanes) lane.wake();
+  }
+
+  stop(): void {
+    for (const lane of this.lanes) lane.stop();
+  }
+}
