@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import {
   applyLens,
   cameraProblem,
-  onPermissionChange,
+  onCameraAllowed,
   openTrack,
 } from "@/scanning/camera/browser/track";
 import { readFrames } from "@/scanning/camera/browser/read-frames";
@@ -47,7 +47,7 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
   }, [live]);
 
   useEffect(() => {
-    if (!live) return onPermissionChange(() => setState("starting"));
+    if (!live) return onCameraAllowed(() => setState("starting"));
   }, [live]);
 
   useEffect(() => {

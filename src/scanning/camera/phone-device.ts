@@ -34,12 +34,6 @@ const EXPO_TYPES: Record<Symbology, readonly BarcodeType[]> = {
   itf: ["itf14"],
 };
 
-/** iOS reads these two with ZXing, and reports them under Apple's names. */
-const APPLE_TYPES: Partial<Record<Symbology, string>> = {
-  codabar: "Codabar",
-  code39: "org.iso.Code39",
-};
-
 export function barcodeTypes(symbologies: readonly Symbology[]): BarcodeType[] {
   return symbologies.flatMap((symbology) => EXPO_TYPES[symbology]);
 }
@@ -49,10 +43,9 @@ export function phoneRead(
   event: BarcodeScanningResult,
   wanted: readonly Symbology[],
 ): CameraRead | null {
-  const symbology = wanted.find(
-    (each) =>
-      APPLE_TYPES[each] === event.type || EXPO_TYPES[each].some((type) => type === event.type),
-  );
+  // iOS reports Codabar and Code 39 under Apple's names, such as "org.iso.Code39".
+  const name = event.type.split(".").pop()?.toLowerCase();
+  const symbology = wanted.find((each) => EXPO_TYPES[each].some((type) => type === name));
   if (!symbology) return null;
   // Android's `data` is ML Kit's text for display, which may leave out part of the value.
   return { symbology, text: labelText(symbology, event.raw ?? event.data) };

@@ -16,25 +16,27 @@ export async function* readFrames(
   const worker = new Worker(new URL("./decoder-worker", window.location.href));
   signal.addEventListener("abort", () => worker.terminate());
 
-  let answered: (answer: DecodeAnswer) => void;
-  let broken = false;
-  worker.addEventListener("message", (event) => answered(event.data));
+  let unloadable = false;
+  let settle: ((answer: DecodeAnswer) => void) | undefined;
+  worker.addEventListener("message", (event) => settle?.(event.data));
   worker.addEventListener("error", () => {
-    broken = true;
-    answered?.({ error: "The decoder did not load." });
+    unloadable = true;
+    settle?.(null);
   });
 
+  function decode(request: DecodeRequest): Promise<DecodeAnswer> {
+    if (unloadable) return Promise.resolve(null);
+    worker.postMessage(request, [request.frame]);
+    return new Promise((resolve) => (settle = resolve));
+  }
+
   while (!signal.aborted) {
-    const next = new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+    // Asked for first, so that a frame that comes during the decoding is taken at once.
+    const nextFrame = new Promise((resolve) => video.requestVideoFrameCallback(resolve));
     const frame = await createImageBitmap(video);
-    if (broken) throw new Error("The decoder did not load.");
-    const request: DecodeRequest = { frame, symbologies: wanted(), wasmUrl };
-    const answer = await new Promise<DecodeAnswer>((resolve) => {
-      answered = resolve;
-      worker.postMessage(request, [frame]);
-    });
-    if ("error" in answer) throw new Error(answer.error);
-    yield answer.reads;
-    await next;
+    const reads = await decode({ frame, symbologies: wanted(), wasmUrl });
+    if (!reads) throw new Error("The barcode decoder cannot run.");
+    yield reads;
+    await nextFrame;
   }
 }

@@ -34,7 +34,7 @@ export function cameraProblem(error: unknown): CameraState {
 }
 
 /** Calls back when the camera is allowed in the browser's settings. Returns how to stop. */
-export function onPermissionChange(onGranted: () => void): () => void {
+export function onCameraAllowed(onGranted: () => void): () => void {
   const watch = new AbortController();
   navigator.permissions?.query({ name: "camera" }).then(
     (status) =>
