@@ -3,7 +3,7 @@ import { decodePicture } from "@/scanning/camera/browser/decode-picture";
 import type { CameraRead, Symbology } from "@/scanning/symbology";
 
 export interface DecodeRequest {
-  frame: ImageBitmap;
+  frame: VideoFrame;
   symbologies: readonly Symbology[];
   wasmUrl: string;
 }
@@ -22,7 +22,7 @@ async function decode({ frame, symbologies, wasmUrl }: DecodeRequest): Promise<D
   });
   await loading;
 
-  const { width, height } = frame;
+  const { displayWidth: width, displayHeight: height } = frame;
   if (canvas?.width !== width || canvas.height !== height)
     canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d", { willReadFrequently: true });

@@ -33,7 +33,8 @@ export async function* readFrames(
   while (!signal.aborted) {
     // Asked for first, so that a frame that comes during the decoding is taken at once.
     const nextFrame = new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-    const frame = await createImageBitmap(video);
+    // Unlike an ImageBitmap, this leaves the copying of pixels to the worker too.
+    const frame = new VideoFrame(video);
     const reads = await decode({ frame, symbologies: wanted(), wasmUrl });
     if (!reads) throw new Error("The barcode decoder cannot run.");
     yield reads;
