@@ -1,0 +1,78 @@
+import { branchName, shelfOf, type DemoRecord } from "@/library/demo/demo-record";
+import { DELETED_ITEM_ID } from "@/library/demo/demo-records";
+import type { Json, State } from "./state";
+
+export const USE_COUNT_LABEL = "INTL USE ";
+const CREATED = "2019-08-14T09:30:00Z";
+const STANDING_DUE_DATE = "2027-03-23T08:00:00Z";
+
+const STATUSES = {
+  available: { code: "-", display: "AVAILABLE" },
+  onLoan: { code: "-", display: "AVAILABLE" },
+  inTransit: { code: "t", display: "IN TRANSIT" },
+  onHoldShelf: { code: "!", display: "ON HOLDSHELF" },
+  missing: { code: "m", display: "MISSING " },
+  libraryUseOnly: { code: "o", display: "LIB USE ONLY" },
+};
+
+export function branchCode(branchId: string): string {
+  return branchName(branchId).slice(0, 3).toLowerCase();
+}
+
+function marked(callNumber: string): string {
+  return `|a${callNumber.replace(" ", "|b")}`;
+}
+
+function itemJson({ settings }: State, record: DemoRecord): Json {
+  const { id, barcode, volume, status, holdAt } = record;
+  const shelf = shelfOf(record);
+  const goal = holdAt ?? shelf.branchId;
+  const to = { code: branchCode(goal), name: branchName(goal) };
+  const isMoving = status === "inTransit";
+  const note = `Tue Mar 03 2026 10:15AM: IN TRANSIT from maincirc to ${to.code}`;
+  return {
+    id,
+    updatedDate: CREATED,
+    createdDate: CREATED,
+    deleted: false,
+    suppressed: false,
+    bibIds: [record.bibId],
+    location: { code: record.locationCode, name: `${shelf.name} ` },
+    status: {
+      ...STATUSES[status],
+      duedate: status === "onLoan" ? (record.dueDate ?? STANDING_DUE_DATE) : undefined,
+    },
+    volumes: [],
+    barcode: barcode || undefined,
+    // Every third item leaves its call number to the bib.
+    callNumber: Number(id) % 3 === 0 ? undefined : marked(record.callNumber),
+    copyNo: 1,
+    holdCount: holdAt ? 1 : 0,
+    transitInfo:
+      isMoving && settings.transitInfo === "given" ? { to, forHold: Boolean(holdAt) } : undefined,
+    varFields: [
+      { fieldTag: "b", content: barcode },
+      { fieldTag: "v", content: volume },
+      { fieldTag: "m", content: isMoving ? note : undefined },
+    ].filter(({ content }) => content),
+    fixedFields: {
+      66: { label: "PATRON#", value: status === "onLoan" ? "1500321" : "0" },
+      69: record.inventoryDate && { label: "INVDA", value: record.inventoryDate },
+      93: { label: USE_COUNT_LABEL, value: String(record.uses) },
+    },
+  };
+}
+
+export function itemById(state: State, id: string): Json | undefined {
+  if (id === DELETED_ITEM_ID) return { id, deleted: true, deletedDate: "2025-11-04" };
+  const record = state.collection.byId(id);
+  return state.extraItems.get(id)?.json ?? (record && itemJson(state, record));
+}
+
+export function bibById({ collection }: State, id: string): Json | undefined {
+  const [record] = collection.copiesOf(id);
+  if (!record) return undefined;
+  const { title, callNumber } = record;
+  const subfields = callNumber.split(" ").map((content, n) => ({ tag: n ? "b" : "a", content }));
+  return { id, title, callNumber, varFields: [{ fieldTag: "c", marcTag: "090", subfields }] };
+}

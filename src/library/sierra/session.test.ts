@@ -1,0 +1,166 @@
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { NAMED, PATRONS } from "@/library/demo/demo-records";
+import { generatedId } from "@/library/demo/generated-records";
+import { clientFor } from "../../../simulator/client";
+import { startSimulator } from "../../../simulator/simulator";
+
+const { barcode } = NAMED.onLoan;
+
+let sierra;
+let library;
+let access;
+let item;
+beforeEach(async () => {
+  sierra = await startSimulator();
+  access = { onToken: vi.fn(), onSignedOut: vi.fn(), isOnline: vi.fn(() => true) };
+  library = clientFor(sierra, access);
+  [item] = await library.readItems([NAMED.onLoan.id]);
+  sierra.requests.length = 0;
+});
+afterEach(() => sierra.close());
+
+function lookUps(count) {
+  return Array.from({ length: count }, () => library.findItems([barcode]));
+}
+
+test("an expired token is renewed once for all calls in flight, a write among them", async () => {
+  sierra.expireTokens();
+  const [checkIn, ...found] = await Promise.all([library.checkIn(item), ...lookUps(20)]);
+  expect(checkIn.routing.kind).toBe("shelve");
+  expect(found.map(({ size }) => size)).toEqual(Array(20).fill(1));
+  expect(sierra.sent(/POST token/)).toHaveLength(1);
+  expect(access.onToken).toHaveBeenCalledTimes(2);
+});
+
+test("a stored token is used until its time is up", async () => {
+  const [[token]] = access.onToken.mock.calls;
+  await clientFor(sierra, { token }).findPatron("1");
+  await clientFor(sierra, { token: { ...token, expiresAt: "2020-01-01" } }).findPatron("1");
+  expect(sierra.requests.map(({ path }) => path)).toEqual([
+    "patrons/find",
+    "token",
+    "patrons/find",
+  ]);
+});
+
+test("a refused renewal signs out once", async () => {
+  sierra.expireTokens();
+  sierra.settings.refuseKey = true;
+  const results = await Promise.allSettled(lookUps(10));
+  expect(results.map(({ reason }) => reason.message)).toEqual(Array(10).fill("signedOut"));
+  await expect(library.listBranches()).rejects.toThrow("signedOut");
+  expect(access.onSignedOut).toHaveBeenCalledTimes(1);
+  expect(sierra.sent(/POST token/)).toHaveLength(1);
+});
+
+test.each(["drop", "gateway", "rateLimit", "wifiPage", { status: 403, body: "<h1>Blocked</h1>" }])(
+  "%j during a renewal signs nobody out, and the write has not been sent",
+  async (fault) => {
+    sierra.expireTokens();
+    sierra.fail(fault, { match: /POST token/ });
+    await expect(library.checkIn(item)).rejects.toThrow("unreachable");
+    expect(sierra.item(barcode).status).toBe("onLoan");
+    expect(access.onSignedOut).not.toHaveBeenCalled();
+    sierra.recover();
+    expect((await library.findItems([barcode])).size).toBe(1);
+  },
+);
+
+test("a second 401 ends the call", async () => {
+  sierra.fail({ status: 401, body: { code: 120, name: "Unauthorized" } }, { match: /query/ });
+  await expect(library.findItems([barcode])).rejects.toThrow("refused");
+  expect(sierra.requests.map(({ path }) => path)).toEqual(["items/query", "token", "items/query"]);
+  expect(access.onSignedOut).not.toHaveBeenCalled();
+});
+
+test("offline, nothing is sent", async () => {
+  access.isOnline.mockReturnValue(false);
+  await expect(library.checkIn(item)).rejects.toThrow("unreachable");
+  await expect(library.findItems([barcode])).rejects.toThrow("unreachable");
+  await expect(library.readProfile()).rejects.toThrow("unreachable");
+  expect(sierra.requests).toEqual([]);
+});
+
+const OUTAGES = [
+  "drop",
+  "gateway",
+  "rateLimit",
+  "wifiPage",
+  { status: 404, body: "<h1>Not found</h1>" },
+  { status: 200, body: { captive: true } },
+  { status: 503, body: { code: 117, name: "API disabled" } },
+];
+
+test.each(OUTAGES.map((fault) => [fault]))(
+  "%j at any step of a look-up is an outage",
+  async (fault) => {
+    for (const match of [/query/, /GET items/, /GET bibs/]) {
+      sierra.recover();
+      sierra.fail(fault, { match });
+      await expect(library.findItems([barcode])).rejects.toThrow("unreachable");
+    }
+  },
+);
+
+test("a read survives one dropped connection", async () => {
+  sierra.fail("drop", { times: 1 });
+  expect((await library.findItems([barcode])).size).toBe(1);
+});
+
+test("a server that never answers is given up on", async () => {
+  const [[token]] = access.onToken.mock.calls;
+  const impatient = clientFor(sierra, { token, timeoutMs: 50 });
+  sierra.fail("hang");
+  await expect(impatient.findItems([barcode])).rejects.toThrow("unreachable");
+  await expect(impatient.checkIn(item)).rejects.toThrow("outcomeUnknown");
+});
+
+test.each([
+  ["loseReply", "outcomeUnknown"],
+  ["drop", "outcomeUnknown"],
+  ["gateway", "outcomeUnknown"],
+  ["wifiPage", "outcomeUnknown"],
+  [{ status: 500, body: { code: 109, name: "Internal server error" } }, "outcomeUnknown"],
+  ["rateLimit", "unreachable"],
+])("a write that meets %j is %s, and is not sent again", async (fault, code) => {
+  const writes = /^(DELETE|PUT|POST patrons)/;
+  sierra.fail(fault, { match: writes });
+  await expect(library.checkIn(item)).rejects.toThrow(code);
+  expect(sierra.item(barcode).status).toBe(fault === "loseReply" ? "available" : "onLoan");
+  await expect(library.checkOut(PATRONS.clear.barcode, item)).rejects.toThrow(code);
+  await expect(library.writeUseCount(item.id, 1)).rejects.toThrow(code);
+  expect(sierra.sent(writes)).toHaveLength(3);
+});
+
+test("a write whose item cannot be read again says only what is known", async () => {
+  sierra.settings.dueDateInCheckOut = false;
+  sierra.fail("gateway", { match: /GET items/ });
+  await expect(library.checkIn(item)).rejects.toThrow("outcomeUnknown");
+  expect(await library.checkOut(PATRONS.clear.barcode, item)).toEqual({ dueDate: null });
+});
+
+test("a refusal that quotes the credentials is shown without them", async () => {
+  const [[token]] = access.onToken.mock.calls;
+  const description = `Bad ${token.value} for ${sierra.settings.secret}`;
+  sierra.fail({ status: 400, body: { code: 108, description } });
+  await expect(library.listBranches()).rejects.toMatchObject({
+    problem: { code: "refused", values: { words: "Bad … for …" } },
+  });
+});
+
+test("few requests run at once, a long read leaves room, and a cancel ends it", async () => {
+  const controller = new AbortController();
+  const watch = { signal: controller.signal };
+  const ids = Array.from({ length: 10_000 }, (_, n) => generatedId(n));
+  sierra.fail("hang", { match: /GET items/ });
+  const reads = [library.readItems(ids, watch)];
+  await vi.waitUntil(() => sierra.sent(/GET items/).length >= 3, 10_000);
+  expect(await library.findPatron("1")).toBeNull();
+  reads.push(library.readItems(ids, watch), library.readItems(ids, watch));
+  await vi.waitUntil(() => sierra.sent(/GET items/).length >= 6, 10_000);
+  controller.abort();
+  const results = await Promise.allSettled(reads);
+  expect(results.map(({ reason }) => reason.message)).toEqual(Array(3).fill("cancelled"));
+  expect(await library.findPatron("1")).toBeNull();
+  expect(sierra.sent(/GET items/)).toHaveLength(6);
+});
