@@ -18,7 +18,9 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
   const [state, setState] = useState<CameraState>("starting");
 
   const report = useEffectEvent(onState);
-  useEffect(() => report(state), [state]);
+  useEffect(() => {
+    report(state);
+  }, [state]);
 
   useEffect(() => {
     cameraIsAllowed().then(

@@ -22,7 +22,9 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
   const deliver = useEffectEvent(onRead);
   const wanted = useEffectEvent(() => symbologies);
 
-  useEffect(() => report(state), [state]);
+  useEffect(() => {
+    report(state);
+  }, [state]);
 
   useEffect(() => {
     if (!live) return;
