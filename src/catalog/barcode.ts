@@ -1,9 +1,12 @@
+import { z } from "zod";
 import { ProblemError, type ProblemCode } from "@/problems/problem";
 
 const MAX_LENGTH = 30;
 
 /** The ways one barcode may stand in the catalogue, best first. */
-export type Spellings = readonly [string, ...string[]];
+export const spellingsSchema = z.tuple([z.string()], z.string());
+
+export type Spellings = z.infer<typeof spellingsSchema>;
 
 /** The usual library label: a type digit, an institution, a serial and a check digit. */
 function isLibraryLabel(text: string): boolean {

@@ -1,0 +1,105 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import { mainSpelling, matchesFor, spellingsSchema, whyUnknown } from "@/catalog/barcode";
+import type { Spellings } from "@/catalog/barcode";
+import { itemSchema, type Item } from "@/catalog/item";
+import { failed, type Action } from "@/circulation/action";
+import type { LibraryApi } from "@/library/library-api";
+import { problemOf, ProblemError } from "@/problems/problem";
+import type { Database } from "@/storage/database";
+import type { Job, Lane, Settle } from "@/sync/lane";
+import type { Queue } from "@/sync/queue";
+
+const LOG_LENGTH = 500;
+
+const useSchema = z.object({
+  spellings: spellingsSchema,
+  /** The items with this barcode, once known. Staff narrow several down to one. */
+  candidates: z.array(itemSchema),
+  /** The count that this use raises by one. Saved before the write, so that a repeat can tell. */
+  countBefore: z.number().nullable(),
+});
+
+export type Use = z.infer<typeof useSchema>;
+
+/** In-library use. The library has no call to add one, so a use is read, write, read back. */
+export class UseCounter {
+  readonly lane: Lane<Use>;
+  /** The uses that were settled since the app started, newest first. */
+  readonly settled = createStore<{ log: Action[] }>(() => ({ log: [] }));
+
+  constructor(
+    private readonly database: Database,
+    queue: Queue,
+    private readonly library: LibraryApi,
+  ) {
+    this.lane = queue.addLane({
+      name: "uses",
+      schema: useSchema,
+      batchSize: 1,
+      send: ([job]) => this.send(job),
+    });
+  }
+
+  async count(spellings: Spellings): Promise<void> {
+    await this.database.transact((transaction) =>
+      this.lane.add(transaction, [{ spellings, candidates: [], countBefore: null }]),
+    );
+  }
+
+  async choose(jobId: string, item: Item): Promise<void> {
+    await this.amend(jobId, { candidates: [item] });
+    await this.lane.retry((job) => job.id === jobId);
+  }
+
+  private amend(jobId: string, change: Partial<Use>): Promise<void> {
+    return this.database.transact((transaction) => this.lane.amend(transaction, jobId, change));
+  }
+
+  private async send({ id, work }: Job<Use>): Promise<Settle<Use>> {
+    const barcode = mainSpelling(work.spellings);
+    const candidates =
+      work.candidates.length === 1
+        ? work.candidates
+        : matchesFor(work.spellings, await this.library.findItems(work.spellings));
+    const [item, another] = candidates;
+    if (another) {
+      await this.amend(id, { candidates });
+      throw new ProblemError("barcodeShared");
+    }
+    if (!item) {
+      const error = new ProblemError(whyUnknown(barcode));
+      if (error.problem.code !== "patronCard") throw error;
+      // A failed job would keep the card's number in storage.
+      return this.logging({ id, barcode: "", item: null, outcome: failed(error) });
+    }
+    const count = await this.raise(id, item, work.countBefore);
+    return this.logging({ id, barcode, item, outcome: { kind: "counted", count } });
+  }
+
+  private async raise(jobId: string, item: Item, countBefore: number | null): Promise<number> {
+    const count = await this.library.readUseCount(item.id);
+    if (countBefore !== null && count > countBefore) return count;
+
+    await this.amend(jobId, { candidates: [item], countBefore: count });
+    try {
+      await this.library.writeUseCount(item.id, count + 1);
+    } catch (error) {
+      // Later uses go on past a failed one, and its retry must not take their counts for its own.
+      if (problemOf(error).code === "refused") await this.amend(jobId, { countBefore: null });
+      throw error;
+    }
+    const after = await this.library.readUseCount(item.id);
+    if (after > count) return after;
+    await this.amend(jobId, { countBefore: null });
+    throw new ProblemError("countNotConfirmed");
+  }
+
+  private logging(action: Action): Settle<Use> {
+    return async (transaction) => {
+      transaction.whenSaved.push(() =>
+        this.settled.setState(({ log }) => ({ log: [action, ...log].slice(0, LOG_LENGTH) })),
+      );
+    };
+  }
+}

@@ -1,0 +1,52 @@
+import type { ListStore } from "@/lists/list-store";
+import { listPrefix, updateList } from "@/lists/list-tables";
+import { checkName } from "@/lists/names";
+import type { WorkList } from "@/lists/work-list";
+import type { Transaction } from "@/storage/database";
+import { newId } from "@/storage/id";
+
+async function namesBesides(
+  transaction: Transaction,
+  store: ListStore,
+  listId: string,
+): Promise<string[]> {
+  const lists = (await transaction.read(store.lists)).flat();
+  return lists.filter((list) => list.id !== listId).map((list) => list.name);
+}
+
+/** `nameFor` gets the names that are taken. Returns the new list's id. */
+export async function addList(
+  transaction: Transaction,
+  store: ListStore,
+  source: WorkList["source"],
+  nameFor: (taken: string[]) => string,
+): Promise<string> {
+  const id = newId();
+  const name = nameFor(await namesBesides(transaction, store, id));
+  const now = new Date().toISOString();
+  await transaction.append(store.lists, [
+    { id, name, source, createdAt: now, updatedAt: now, serverReviewFileId: null, nextPosition: 0 },
+  ]);
+  return id;
+}
+
+export function createList(store: ListStore, typedName: string): Promise<string> {
+  return store.database.transact((transaction) =>
+    addList(transaction, store, "scanned", (taken) => checkName(typedName, taken)),
+  );
+}
+
+export function renameList(store: ListStore, listId: string, typedName: string): Promise<void> {
+  return store.database.transact(async (transaction) => {
+    const name = checkName(typedName, await namesBesides(transaction, store, listId));
+    await updateList(transaction, store, listId, { name });
+  });
+}
+
+export function deleteList(store: ListStore, listId: string): Promise<void> {
+  return store.database.transact(async (transaction) => {
+    await transaction.edit(store.lists, (list) => (list.id === listId ? null : list));
+    await store.waiting.take(transaction, (job) => job.work.listId === listId);
+    transaction.drop(listPrefix(listId));
+  });
+}

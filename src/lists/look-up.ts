@@ -1,0 +1,95 @@
+import { mainSpelling, matchesFor, whyUnknown } from "@/catalog/barcode";
+import type { Item } from "@/catalog/item";
+import type { LibraryApi } from "@/library/library-api";
+import { entryForItem, insertEntries, type ListTables } from "@/lists/list-tables";
+import { byPosition, markOf, newEntry, type Entry, type WaitingScan } from "@/lists/work-list";
+import type { Transaction } from "@/storage/database";
+import { appendRows, editRows, type Rows } from "@/storage/rows";
+import type { Job, Settle } from "@/sync/lane";
+
+export type ScanOutcome =
+  | { kind: "added"; item: Item }
+  | { kind: "duplicate"; item: Item | null }
+  | { kind: "shared" }
+  | { kind: "unknown"; why: ReturnType<typeof whyUnknown> };
+
+export interface ScanResult {
+  scan: WaitingScan;
+  outcome: ScanOutcome;
+}
+
+function titleBefore(entries: Rows<Entry>, position: number): string | null {
+  function isEarlier(entry: Entry): boolean {
+    return entry.position < position;
+  }
+  const item = entries.findLast((chunk) => chunk.some(isEarlier))?.findLast(isEarlier)?.item;
+  return item ? item.title || item.barcode : null;
+}
+
+async function settleScan(
+  transaction: Transaction,
+  tables: ListTables,
+  scan: WaitingScan,
+  candidates: Item[],
+): Promise<ScanOutcome> {
+  const entryTable = tables.entries(scan.listId);
+  const strayTable = tables.strays(scan.listId);
+  const entries = await transaction.read(entryTable);
+  const barcode = mainSpelling(scan.spellings);
+  const [item] = candidates;
+
+  if (item && candidates.every(({ id }) => entryForItem(entries, id))) {
+    if (scan.starred && candidates.length === 1) {
+      await transaction.edit(entryTable, (entry) =>
+        entry.item.id === item.id ? { ...entry, starred: true } : entry,
+      );
+    }
+    return { kind: "duplicate", item: candidates.length === 1 ? item : null };
+  }
+
+  // An earlier "not found" for this barcode gives way to the newer answer.
+  await transaction.change(strayTable, (strays) =>
+    editRows(strays, (old) => (old.barcode === barcode && !old.candidates.length ? null : old)),
+  );
+  if (item && candidates.length === 1) {
+    await transaction.change(entryTable, (rows) =>
+      insertEntries(rows, [newEntry(scan, item, false)]),
+    );
+    return { kind: "added", item };
+  }
+
+  const why = whyUnknown(barcode);
+  if (item || why !== "patronCard") {
+    const stray = {
+      ...markOf(scan),
+      barcode,
+      candidates,
+      after: titleBefore(entries, scan.position),
+    };
+    await transaction.change(strayTable, (strays) => appendRows(strays, [stray]));
+  }
+  return item ? { kind: "shared" } : { kind: "unknown", why };
+}
+
+/** Asks the library about a batch of waiting scans, and turns each into an entry or a stray. */
+export async function lookUpScans(
+  tables: ListTables,
+  library: LibraryApi,
+  batch: Job<WaitingScan>[],
+  onResults: (results: ScanResult[]) => void,
+): Promise<Settle<WaitingScan>> {
+  const found = await library.findItems([...new Set(batch.flatMap((job) => job.work.spellings))]);
+  return async (transaction, jobs) => {
+    const results: ScanResult[] = [];
+    for (const scan of jobs.map((job) => job.work).sort(byPosition)) {
+      const outcome = await settleScan(
+        transaction,
+        tables,
+        scan,
+        matchesFor(scan.spellings, found),
+      );
+      results.push({ scan, outcome });
+    }
+    transaction.whenSaved.push(() => onResults(results));
+  };
+}
