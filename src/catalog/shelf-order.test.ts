@@ -1,0 +1,132 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { inShelfOrder, shelfKey, shelfRange } from "@/catalog/shelf-order";
+
+const SHELVES = {
+  "LC classes": ["G70", "G155", "G155.5", "G155.55", "G155.6", "G1019", "GA9", "GV3"],
+  "LC cutters as decimals": ["BF575 .G7", "BF575 .S75 L3", "BF575 .S75 L32", "BF575 .S8"],
+  "dates and ordinals before cutters": ["D756 9th", "D756 82nd .B4", "D756 1944", "D756 .A2"],
+  "volumes, editions, work marks and second cutters": [
+    "PT2603 .R4",
+    "PT2603 .R4 c.2",
+    "PT2603 .R4 v.2",
+    "PT2603 .R4 vol. 9",
+    "PT2603 .R4 v.10:no.2",
+    "PT2603 .R4 v.10:no.11",
+    "PT2603 .R4 1967",
+    "PT2603 .R4 1967 v2",
+    "PT2603 .R4 1967 v12",
+    "PT2603 .R4 1967b",
+    "PT2603 .R4x",
+    "PT2603 .R4 A6",
+    "PT2603 .R41",
+  ],
+  Dewey: ["005.133 KER", "92 LIN", "598 SIB", "598.072 A1", "598.0723", "598.1", "599"],
+  "Dewey cutters": ["823 B11", "823 B2", "823 BRO", "823 C5", "823 Sm57", "823 Sm6", "823 T9"],
+  prefixes: ["914 ROU", "REF 030", "YR DVD 92", "YR DVD 791.43 UP", "YR DVD 791.5"],
+  words: ["FIC DE LUCA", "FIC DEAN", "FIC ÉNARD", "FIC EVANS", "FIC ŁOZ", "FIC MUN", "FIC ТОЛ"],
+  "numbers among words": ["BOX 2 FOLDER 9", "BOX 2 FOLDER 10", "BOX 11", "CD-9", "CD-10"],
+  documents: ["D 5.2:M 8", "D 5.2:M 31", "D 5.2/3:A 1", "D 5.9:4", "D 5.12:1"],
+  "no call number": ["ZZ9", "Ω", ""],
+};
+
+describe("shelf order", () => {
+  test.each(Object.entries(SHELVES))("%s", (_, shelf) => {
+    const rows = shelf.map((callNumber) => ({ callNumber })).reverse();
+    expect(inShelfOrder(rows).map((row) => row.callNumber)).toEqual(shelf);
+  });
+
+  test.each([
+    ["QA76.73.J38 B5 2018", " qa 76.73  .j38 .b5\u00a02018 "],
+    ["813.54 MOR", "813/.54/Mor"],
+    ["823.914 ISH", "823'.914 ISH"],
+    ["FIC O'BRIEN", "fic obrien"],
+    ["FIC GARCÍA", "FIC GARCI\u0301A"],
+  ])("%s stands with %s", (one, other) => {
+    expect(shelfKey(one)).toBe(shelfKey(other));
+  });
+
+  test("copies keep their order, and the rows given are left alone", () => {
+    const rows = Object.freeze(["B2", "A1", "b 2"].map((callNumber, id) => ({ callNumber, id })));
+    expect(inShelfOrder(rows).map((row) => row.id)).toEqual([1, 0, 2]);
+  });
+
+  test("LC call numbers sort by their parts' values, however they are typed", () => {
+    const fraction = fc.stringMatching(/^[1-3]{1,3}$/);
+    const callNumber = fc
+      .record({
+        letters: fc.constantFrom("P", "PR", "Q"),
+        number: fc.constantFrom(9, 10, 100),
+        decimals: fc.option(fraction, { nil: "", freq: 2 }),
+        initial: fc.constantFrom("C", "V"),
+        cutter: fraction,
+        volume: fc.integer({ min: 1, max: 120 }),
+        gap: fc.constantFrom("", " ", "  "),
+        dot: fc.constantFrom(".", " ", " ."),
+        lower: fc.boolean(),
+      })
+      .map(({ letters, number, decimals, initial, cutter, volume, gap, dot, lower }) => {
+        const classNumber = decimals ? `${number}.${decimals}` : `${number}`;
+        const text = `${letters}${gap}${classNumber}${dot}${initial}${cutter} V.${gap}${volume}`;
+        const values = [letters, Number(classNumber), initial, Number(`0.${cutter}`), volume];
+        return { callNumber: lower ? text.toLowerCase() : text, values };
+      });
+    function byValues(a, b) {
+      const at = a.values.findIndex((value, index) => value !== b.values[index]);
+      if (at === -1) return 0;
+      return a.values[at] < b.values[at] ? -1 : 1;
+    }
+    fc.assert(
+      fc.property(fc.array(callNumber, { maxLength: 80, size: "max" }), (rows) => {
+        expect(inShelfOrder(rows)).toEqual([...rows].sort(byValues));
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe("a range", () => {
+  test.each([
+    [
+      "B708",
+      "B713",
+      ["B708", "b 710 .A1", "B713 .H94", "B713.5"],
+      ["B72", "B714", "B7130", "BF710"],
+    ],
+    ["A", "P", ["AC1", "P99", "PZ7 .A1"], ["Q1", "599", ""]],
+    ["PR", "PS", ["PR1", "PS3545 .I3"], ["P90", "PQ9999", "PT1"]],
+    ["500", "599", ["500", "599.9 ABC"], ["499.99", "600", "55", "REF 510"]],
+    ["000", "099", ["001.9", "099"], ["100"]],
+    ["641", "641.5", ["641 BET", "641.594"], ["640.9", "641.6"]],
+    ["FIC A", "FIC M", ["FIC ADA", "FIC MUN"], ["FIC NAB", "FIC"]],
+    ["E99 .C", "E99 .H", ["E99 .C5", "E99 .H7 W3"], ["E99 .B6", "E99 .I7"]],
+    ["E99 .C5 B", "E99 .C5 M", ["E99 .C5 B2", "E99 .C5 M76"], ["E99 .C5 A9", "E99 .C5 N2"]],
+    ["Z1 .A1 v.1", "Z1 .A1 v.2", ["Z1 .A1 v.2 pt.3"], ["Z1 .A1 v.20"]],
+    ["D 5.2", "D 5.9", ["D 5.2:M 8", "D 5.9/2:4"], ["D 5.1:1", "D 5.12:1"]],
+    ["PR", "P", ["PS1"], ["PN1"]],
+    ["800", " ", ["800", "FIC A"], ["799", ""]],
+    ["", "199", ["005", "199.4"], ["200", ""]],
+    ["", "", ["005", ""], []],
+  ])("from %j to %j", (start, end, inside, outside) => {
+    expect([...inside, ...outside].filter(shelfRange(start, end))).toEqual(inside);
+  });
+
+  test.each([
+    ["B713", "B72"],
+    ["641.59", "641.555"],
+    ["FIC M", "FIC A"],
+  ])("from %s back to %s is refused", (start, end) => {
+    expect(() => shelfRange(start, end)).toThrow("rangeBackwards");
+  });
+
+  test("holds both of its ends", () => {
+    const callNumber = fc.stringMatching(/^[A-CV1-3][A-CV0-3 .]{0,12}$/);
+    fc.assert(
+      fc.property(callNumber, callNumber, (one, other) => {
+        const ends = shelfKey(one) < shelfKey(other) ? [one, other] : [other, one];
+        expect(ends.filter(shelfRange(...ends))).toEqual(ends);
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+});
