@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { readSecret, writeSecret } from "@/connection/secret-store";
 import { serverProfileSchema } from "@/library/server-profile";
+import { originOf } from "@/library/sierra/address";
 import { sierraTokenSchema } from "@/library/sierra/token";
 import { ProblemError } from "@/problems/problem";
 import { deviceStorage } from "@/storage/device-storage";
@@ -43,10 +44,6 @@ export async function readConnection(): Promise<Connection> {
 
 export function saveConnection(connection: Connection): Promise<void> {
   return saving(deviceStorage.setMany([[KEY, JSON.stringify(connection)]]));
-}
-
-export function originOf(baseUrl: string): string {
-  return new URL(baseUrl).origin;
 }
 
 /** Null unless they were typed for this address's origin. */

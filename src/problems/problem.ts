@@ -8,6 +8,7 @@ const problemCodeSchema = z.enum([
   "signedOut",
   "notOffered",
   "cancelled",
+  "fieldEmpty",
   "addressInvalid",
   "addressInsecure",
   "notLibrarySystem",

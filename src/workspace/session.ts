@@ -1,9 +1,11 @@
 import { create } from "zustand";
-import { credentialsFor, originOf, readConnection, saveConnection } from "@/connection/connection";
+import type { SignIn } from "@/connection/connect-form";
+import { credentialsFor, readConnection, saveConnection } from "@/connection/connection";
 import { saveCredentials, storagePrefix } from "@/connection/connection";
 import type { Connection, Server } from "@/connection/connection";
 import { clearSharedFiles } from "@/files/share-file";
 import type { ServerProfile } from "@/library/server-profile";
+import { originOf } from "@/library/sierra/address";
 import { signInToSierra } from "@/library/sierra/sign-in";
 import { loadPreferences } from "@/preferences/preferences";
 import { problemOf, ProblemError, type Problem } from "@/problems/problem";
@@ -37,15 +39,6 @@ export type Session =
   | { phase: "broken"; problem: Problem }
   | SignedOut
   | SignedIn;
-
-export interface SignInForm {
-  baseUrl: string;
-  staffLogin: string;
-  password: string;
-  /** Left empty, the stored one is used. */
-  key: string;
-  secret: string;
-}
 
 export const useSession = create<Session>(() => ({ phase: "starting" }));
 
@@ -123,12 +116,7 @@ export async function enterDemo(): Promise<void> {
   await connect({ ...(await readConnection()), signedInTo: "demo" });
 }
 
-export async function signIn({
-  baseUrl,
-  staffLogin,
-  password,
-  ...typed
-}: SignInForm): Promise<void> {
+export async function signIn({ baseUrl, staffLogin, password, ...typed }: SignIn): Promise<void> {
   const stored = await credentialsFor(baseUrl);
   if (!stored) {
     await saveCredentials(null);

@@ -49,3 +49,7 @@ export function parseAddress(typed: string): string {
   if (url.protocol === "http:" && !isLoopback(hostname)) throw new ProblemError("addressInsecure");
   return `${url.protocol}//${url.host.toLowerCase()}${apiPath(url.pathname)}`;
 }
+
+export function originOf(baseUrl: string): string {
+  return new URL(baseUrl).origin;
+}

@@ -1,0 +1,99 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native-paper";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `accent` at most once a screen, `danger` only in a confirmation. */
+  look?: "outline" | "accent" | "danger";
+  icon?: LucideIcon;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+  testID?: string;
+}
+
+/** Paper's own button cuts its label to one line, which long languages and large text overflow. */
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, look = "outline", icon: Icon, busy, disabled, grow, testID } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const color = { outline: colors.text, accent: colors.onAccent, danger: colors.onDanger }[look];
+  return (
+    <Touchable
+      testID={testID}
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.button, styles[look], grow && styles.grow]}
+    >
+      {busy && <ActivityIndicator aria-hidden size={iconSize.small} color={color} />}
+      {Icon && !busy && <Icon size={iconSize.normal} color={color} />}
+      <Text style={[styles.label, { color }]}>{label}</Text>
+    </Touchable>
+  );
+}
+
+export interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  /** Given for a switch: whether it is on. */
+  on?: boolean;
+  /** Fills the icon's shape, as for a star. */
+  filled?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  on,
+  filled,
+  ...props
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable
+      {...props}
+      role={on === undefined ? "button" : "switch"}
+      aria-label={label}
+      aria-checked={on}
+      style={[styles.icon, on && styles.on]}
+    >
+      <Icon
+        size={iconSize.normal}
+        color={on || filled ? colors.text : colors.muted}
+        fill={filled ? colors.accent : "none"}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    maxWidth: "100%",
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  outline: { borderColor: colors.hairline },
+  accent: { backgroundColor: colors.accent, borderColor: colors.accent },
+  danger: { backgroundColor: colors.danger, borderColor: colors.danger },
+  grow: { flexGrow: 1 },
+  label: { textAlign: "center" },
+  icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.control },
+  on: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.hairline },
+}));

@@ -1,0 +1,106 @@
+import { router } from "expo-router";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton, type IconButtonProps } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useWords } from "@/i18n/use-words";
+import { layout } from "@/styles/layout";
+import { space, themed, TOUCH } from "@/styles/theme";
+import { useSession } from "@/workspace/session";
+
+export interface ScreenProps {
+  title: string;
+  /** Null on a screen that has no way back. */
+  onBack?: (() => void) | null;
+  actions?: IconButtonProps[];
+  /** A page of cards or fields. Without it, the children hold their own list. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  /** Covers the screen, which is out of reach meanwhile. */
+  sheet?: ReactNode;
+  children?: ReactNode;
+}
+
+function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, onBack = goBack, actions = [], scroll, footer, sheet, children } = props;
+  const styles = useStyles();
+  const { t } = useWords();
+  const insets = useSafeAreaInsets();
+  const inDemo = useSession((session) => session.phase === "signedIn" && session.server === null);
+  const covered = sheet ? { "aria-hidden": true, inert: true } : null;
+
+  const body = scroll ? (
+    <KeyboardAwareScrollView
+      bottomOffset={TOUCH * 2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.rail, styles.page]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  ) : (
+    <View style={[layout.fill, layout.rail]}>{children}</View>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!scroll && !sheet}
+        keyboardVerticalOffset={-insets.bottom}
+        style={layout.fill}
+      >
+        <View
+          {...covered}
+          style={[layout.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <View style={[layout.rail, styles.bar, !onBack && styles.barAlone]}>
+              {onBack && <IconButton icon={ArrowLeft} label={t("common.back")} onPress={onBack} />}
+              <Text role="heading" size="large" numberOfLines={2} style={layout.fill}>
+                {title}
+              </Text>
+              {actions.map((action) => (
+                <IconButton key={action.label} {...action} />
+              ))}
+            </View>
+          </View>
+          {inDemo && (
+            <Text size="small" muted style={styles.demo}>
+              {t("common.demoBanner")}
+            </Text>
+          )}
+          {body}
+          {footer && (
+            <View style={styles.footer}>
+              <View style={[layout.rail, layout.wrap, layout.listRow]}>{footer}</View>
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      {sheet}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH + space.sm,
+    paddingHorizontal: space.xs,
+  },
+  barAlone: { paddingLeft: space.lg },
+  demo: { flexShrink: 0, textAlign: "center", paddingVertical: 2, backgroundColor: colors.raised },
+  page: { padding: space.lg, gap: space.xl },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

@@ -1,0 +1,119 @@
+import BottomSheet, {
+  BottomSheetView,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { useEffect, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/components/ui/button";
+import { onBackKey } from "@/components/ui/back-key";
+import { Text } from "@/components/ui/text";
+import { useWords } from "@/i18n/use-words";
+import { layout } from "@/styles/layout";
+import { radius, space, themed } from "@/styles/theme";
+
+const OPENING = { duration: 160 };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** While it holds typed text or running work, a stray tap or swipe does not close it. */
+  holdsWork?: boolean;
+  buttons?: ReactNode;
+  children: ReactNode;
+}
+
+/** A focused task, open while mounted. It stands on the keyboard; its title and buttons stay pinned. */
+export function Sheet({
+  title,
+  onClose,
+  holdsWork = false,
+  buttons,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useWords();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useSafeAreaFrame().height - keyboard - insets.top - space.xxl - space.lg;
+  const paddingBottom = space.lg + (keyboard > 0 ? 0 : insets.bottom);
+  useEffect(() => onBackKey(onClose), [onClose]);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={holdsWork}
+        onPress={onClose}
+        style={styles.backdrop}
+      />
+      <View style={[layout.fill, layout.rail, styles.stage, { marginBottom: keyboard }]}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={OPENING}
+          enablePanDownToClose={!holdsWork}
+          enableContentPanningGesture={false}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={onClose}
+        >
+          <BottomSheetView style={{ maxHeight, paddingBottom }}>
+            <View style={styles.header}>
+              <Text role="heading" size="large" face="medium" numberOfLines={3} style={layout.fill}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {buttons && <View style={[layout.wrap, styles.buttons]}>{buttons}</View>}
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+const useStyles = themed((colors) => ({
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
+  stage: { pointerEvents: "box-none" },
+  background: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.surface,
+    borderTopRightRadius: radius.surface,
+  },
+  handle: {
+    alignSelf: "center",
+    width: space.xxl,
+    height: space.xs,
+    marginVertical: space.sm,
+    borderRadius: space.xs,
+    backgroundColor: colors.hairline,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.md },
+  buttons: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

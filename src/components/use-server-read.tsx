@@ -1,0 +1,35 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { Failure } from "@/components/ui/notice";
+import { ProgressLine } from "@/components/ui/progress";
+import type { Progress, Watch } from "@/library/library-api";
+import { problemOf } from "@/problems/problem";
+
+interface ServerRead<Result> {
+  result: Result | undefined;
+  reading: boolean;
+  /** Its progress while it runs, or its failure with a retry button. */
+  state: ReactNode;
+  reread: () => void;
+}
+
+/** Something that a screen reads from the library when it opens. Null reads nothing yet. */
+export function useServerRead<Result>(
+  key: unknown[],
+  read: ((watch: Watch) => Promise<Result>) | null,
+): ServerRead<Result> {
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const query = useQuery({
+    queryKey: key,
+    queryFn: read ? ({ signal }) => read({ signal, onProgress: setProgress }) : skipToken,
+  });
+  function reread(): void {
+    void query.refetch();
+  }
+  const state = query.isFetching ? (
+    <ProgressLine progress={progress} />
+  ) : (
+    <Failure problem={query.error && problemOf(query.error)} onRetry={reread} />
+  );
+  return { result: query.data, reading: query.isFetching, state, reread };
+}

@@ -1,0 +1,5 @@
+import type { Language } from "@/i18n/languages";
+
+export function markLanguage(language: Language): void {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,36 @@
+/** Some scanners end a barcode with two keys, which must not read as a second, empty one. */
+const SECOND_ENDING_MS = 300;
+
+/** Cuts what is typed into a field into barcodes, even where clearing the field can be lost. */
+export class KeyedText {
+  private text = "";
+  /** Text that was taken and may still stand at the start of the field. */
+  private taken = "";
+  private takenAt = -Infinity;
+
+  constructor(private readonly clearingCanFail: boolean) {}
+
+  get hasText(): boolean {
+    return this.text.length > this.taken.length;
+  }
+
+  changed(text: string): void {
+    if (text === this.taken || !text.startsWith(this.taken)) this.taken = "";
+    this.text = text;
+  }
+
+  /** Clearing sends no change, but it does move the cursor to the start. */
+  cursorMoved(position: number): void {
+    if (position === 0 && !this.hasText) this.text = this.taken = "";
+  }
+
+  /** The barcode that has just ended; null for a second ending. The caller then clears the field. */
+  take(fieldText: string | undefined, now: number): string | null {
+    const text = fieldText ?? this.text;
+    const fresh = text.startsWith(this.taken) ? text.slice(this.taken.length) : text;
+    this.text = this.taken = this.clearingCanFail ? text : "";
+    if (fresh === "" && now - this.takenAt < SECOND_ENDING_MS) return null;
+    this.takenAt = now;
+    return fresh;
+  }
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from "react-native";
+import { CONTENT_WIDTH, space } from "@/styles/theme";
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  rail: { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  /** Facts that share a line while they fit. */
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+  lines: { gap: 2 },
+  tight: { gap: space.xs },
+  stack: { gap: space.md },
+  inset: { paddingHorizontal: space.lg },
+  /** What stands between the header and a list. */
+  toolbar: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    gap: space.sm,
+  },
+  listRow: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,52 @@
+import { useIsFocused } from "expo-router";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import type { Table } from "@/storage/database";
+import type { Rows } from "@/storage/rows";
+import type { SignedIn } from "@/workspace/session";
+import type { Workspace } from "@/workspace/workspace";
+
+export const SignedInContext = createContext<SignedIn | null>(null);
+
+export function useSignedIn(): SignedIn {
+  const session = useContext(SignedInContext);
+  if (!session) throw new Error("This screen belongs under the staff layout.");
+  return session;
+}
+
+export function useWorkspace(): Workspace {
+  return useSignedIn().workspace;
+}
+
+function neverChanges(): () => void {
+  return () => {};
+}
+
+/** Follows something saved. A covered screen stops following, so that it costs a scan nothing. */
+export function useSaved<Value>(read: () => Value): Value {
+  const { database } = useWorkspace();
+  return useSyncExternalStore(useIsFocused() ? database.subscribe : neverChanges, read);
+}
+
+/** Null until the table has been read. A failed read goes to the error screen, which can retry. */
+export function useRows<Row>(table: Table<Row>): Rows<Row> | null {
+  const { database } = useWorkspace();
+  const [failure, setFailure] = useState<unknown>(null);
+  useEffect(() => {
+    database.load(table).catch(setFailure);
+  }, [database, table]);
+  const rows = useSaved(() => table.saved);
+  if (failure) throw failure;
+  return rows;
+}
+
+export function useAllRows<Row>(table: Table<Row>): Row[] {
+  const rows = useRows(table);
+  return useMemo(() => rows?.flat() ?? [], [rows]);
+}
