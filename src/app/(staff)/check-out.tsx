@@ -1,0 +1,1 @@
+export { CheckOutScreen as default } from "@/screens/circulation/check-out-screen";

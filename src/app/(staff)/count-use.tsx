@@ -1,0 +1,1 @@
+export { CountUseScreen as default } from "@/screens/circulation/count-use-screen";

@@ -1,0 +1,1 @@
+export { InventoryResultScreen as default } from "@/screens/inventory/result-screen";

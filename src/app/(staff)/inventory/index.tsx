@@ -1,0 +1,1 @@
+export { InventoriesScreen as default } from "@/screens/inventory/inventories-screen";

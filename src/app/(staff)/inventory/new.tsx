@@ -1,0 +1,1 @@
+export { NewInventoryScreen as default } from "@/screens/inventory/new-inventory-screen";

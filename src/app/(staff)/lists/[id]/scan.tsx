@@ -1,0 +1,1 @@
+export { ListScannerScreen as default } from "@/screens/list-scanner/list-scanner-screen";

@@ -1,0 +1,1 @@
+export { PagingScreen as default } from "@/screens/paging/paging-screen";

@@ -1,0 +1,1 @@
+export { PagingScannerScreen as default } from "@/screens/paging/paging-scanner-screen";

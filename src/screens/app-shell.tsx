@@ -1,0 +1,83 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { ThemeProvider } from "react-native-paper";
+import { EmptyLine, Failure } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { markLanguage } from "@/i18n/mark-language";
+import { useWords } from "@/i18n/use-words";
+import { FONT_FILES } from "@/styles/fonts";
+import { paperTheme } from "@/styles/paper-theme";
+import { useColors } from "@/styles/theme";
+import { resume, startApp, useSession } from "@/workspace/session";
+
+// Nothing is kept once its screen has gone, since the next person may use another library. The
+// library itself decides what is offline and what may be tried again.
+const ONCE = { gcTime: 0, retry: false, networkMode: "always" } as const;
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { ...ONCE, refetchOnWindowFocus: false }, mutations: ONCE },
+});
+
+void preventAutoHideAsync();
+
+export function AppShell(): ReactNode {
+  const colors = useColors();
+  const { language } = useWords();
+  const theme = useMemo(() => paperTheme(colors), [colors]);
+  const phase = useSession((session) => session.phase);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const ready = phase !== "starting" && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (useSession.getState().phase === "starting") void startApp();
+  }, []);
+  useEffect(() => {
+    if (ready) void hideAsync();
+  }, [ready]);
+  useEffect(() => markLanguage(language), [language]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider theme={theme}>
+            <StatusBar />
+            {ready && <Routes />}
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Routes(): ReactNode {
+  const { t } = useWords();
+  const session = useSession();
+  const contentStyle = { backgroundColor: useColors().page };
+  if (session.phase === "waiting" || session.phase === "broken") {
+    return (
+      <Screen scroll title={t("common.appName")} onBack={null}>
+        {session.phase === "waiting" ? (
+          <EmptyLine>{t(`start.${session.obstacle}`)}</EmptyLine>
+        ) : (
+          <Failure problem={session.problem} onRetry={() => void resume()} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle }}>
+      <Stack.Protected guard={session.phase === "signedIn"}>
+        <Stack.Screen name="(staff)" />
+      </Stack.Protected>
+      <Stack.Protected guard={session.phase === "signedOut"}>
+        <Stack.Screen name="connect" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

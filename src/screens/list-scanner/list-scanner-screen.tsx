@@ -1,0 +1,90 @@
+import { useMemo, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { mainSpelling } from "@/catalog/barcode";
+import { Scanner } from "@/components/scanner/scanner";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { useWords } from "@/i18n/use-words";
+import { latestLines } from "@/lists/lines";
+import { ResultBand } from "@/screens/list-scanner/result-band";
+import { useListScanning } from "@/screens/list-scanner/use-list-scanning";
+import { LineRow } from "@/screens/list/line-row";
+import { useLineActions, type LineActions } from "@/screens/list/use-line-actions";
+import { ScansHeldUp } from "@/screens/list/waiting-notices";
+import { WithList, type OpenList } from "@/screens/list/with-list";
+import { countRows } from "@/storage/rows";
+import { layout } from "@/styles/layout";
+import { space } from "@/styles/theme";
+
+const LATEST_SHOWN = 10;
+
+export function ListScannerScreen(): ReactNode {
+  return <WithList screen={ListScanner} />;
+}
+
+function ListScanner({ list, contents }: OpenList): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { latest, unsaved, scan, retryUnsaved, dismissUnsaved, forget } = useListScanning(
+    list.id,
+    contents.waiting,
+  );
+  const rows = useLineActions(list.id);
+  const actions = useMemo(
+    (): LineActions => ({
+      ...rows.actions,
+      remove(mark) {
+        forget();
+        rows.actions.remove(mark);
+      },
+      choose(stray) {
+        forget();
+        rows.actions.choose(stray);
+      },
+    }),
+    [rows.actions, forget],
+  );
+  const lastUnsaved = unsaved.at(-1);
+
+  return (
+    <Scanner title={list.name} onScan={scan} sheet={rows.sheet}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="always">
+        <View style={layout.toolbar}>
+          <View style={styles.summary}>
+            <ResultBand latest={latest} />
+            <View style={styles.count}>
+              <Text testID="scan-count" size="count" style={styles.figure}>
+                {String(countRows(contents.entries))}
+              </Text>
+              <Text size="small" muted>
+                {t("scanner.inList")}
+              </Text>
+            </View>
+          </View>
+          {lastUnsaved && (
+            <Notice
+              tone="bad"
+              text={t("scanner.notSaved", {
+                barcodes: unsaved.map(({ spellings }) => mainSpelling(spellings)).join(", "),
+              })}
+              detail={words.problem(lastUnsaved.problem)}
+              action={{ label: t("common.retry"), onPress: retryUnsaved }}
+              onDismiss={dismissUnsaved}
+            />
+          )}
+          {rows.failure}
+          <ScansHeldUp count={contents.waiting.length} />
+        </View>
+        {latestLines(contents, LATEST_SHOWN).map((line) => (
+          <LineRow key={line.scan.id} justScanned line={line} actions={actions} />
+        ))}
+      </ScrollView>
+    </Scanner>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: space.md },
+  count: { alignItems: "center", minWidth: 56, maxWidth: "45%" },
+  figure: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Button, IconButton } from "@/components/ui/button";
+import { Touchable } from "@/components/ui/touchable";
+import { useWords } from "@/i18n/use-words";
+import type { ListSummary } from "@/lists/sort";
+import { SummaryFacts } from "@/screens/lists/summary-facts";
+import { layout } from "@/styles/layout";
+import { space, themed } from "@/styles/theme";
+
+export type ListAction = "menu" | "rename" | "delete";
+
+interface Props {
+  list: ListSummary;
+  onAction: (action: ListAction) => void;
+}
+
+export function ListRow({ list, onAction }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useWords();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [swiped, setSwiped] = useState(false);
+
+  function act(action: ListAction): void {
+    swipeable.current?.close();
+    onAction(action);
+  }
+
+  // At rest the buttons are out of everyone's reach; the three-dot menu has the same actions.
+  const hidden = swiped ? null : { "aria-hidden": true, inert: true };
+  const actions = (
+    <View {...hidden} style={styles.actions}>
+      <Button label={t("lists.rename")} onPress={() => act("rename")} />
+      <Button label={t("common.delete")} onPress={() => act("delete")} />
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={() => actions}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+    >
+      <View style={styles.row}>
+        <Touchable
+          testID="list-row"
+          style={[layout.fill, layout.listRow]}
+          // A swipe with a mouse ends in a press as well.
+          onPress={() => swiped || router.push(`/lists/${list.id}`)}
+        >
+          <SummaryFacts list={list} />
+        </Touchable>
+        <IconButton
+          icon={EllipsisVertical}
+          label={t("lists.actionsFor", { name: list.name })}
+          onPress={() => act("menu")}
+        />
+      </View>
+    </Swipeable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: space.xs,
+    backgroundColor: colors.page,
+  },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.raised,
+  },
+}));
