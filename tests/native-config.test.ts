@@ -1,0 +1,116 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { AndroidConfig, XML } from "expo/config-plugins";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { languageSchema } from "@/i18n/languages";
+
+const IOS = "ios/LibraryInventoryWorklist";
+const LANGUAGES = [...languageSchema.options].sort();
+let folder;
+let manifest;
+
+function generated(path) {
+  return readFileSync(join(folder, path), "utf8");
+}
+
+beforeAll(async () => {
+  folder = mkdtempSync(join(tmpdir(), "worklist-prebuild-"));
+  for (const path of ["app.json", "package.json", "assets", "plugins"]) {
+    cpSync(path, join(folder, path), { recursive: true });
+  }
+  symlinkSync(resolve("node_modules"), join(folder, "node_modules"), "junction");
+  execFileSync(process.execPath, ["node_modules/expo/bin/cli", "prebuild", "--no-install"], {
+    cwd: folder,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
+    stdio: "pipe",
+  });
+  manifest = await XML.parseXMLAsync(generated("android/app/src/main/AndroidManifest.xml"));
+}, 180_000);
+
+afterAll(() => rmSync(folder, { recursive: true, force: true }));
+
+function names(entries, removed) {
+  return entries
+    .filter(({ $ }) => ($["tools:node"] === "remove") === removed)
+    .map(({ $ }) => $["android:name"].split(".").at(-1))
+    .sort();
+}
+
+function application() {
+  return AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+}
+
+describe("Android", () => {
+  test("asks for the camera, and not for the microphone or shared storage", () => {
+    const permissions = manifest.manifest["uses-permission"];
+    expect(names(permissions, false)).toEqual([
+      "CAMERA",
+      "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
+      "VIBRATE",
+    ]);
+    expect(names(permissions, true)).toContain("RECORD_AUDIO");
+  });
+
+  test("keeps lists out of backups", () => {
+    expect(application().$["android:allowBackup"]).toBe("false");
+  });
+
+  test("removes ML Kit's metrics upload, and runs no service", () => {
+    const parts = [...application().service, ...application().receiver];
+    expect(names(parts, true)).toEqual([
+      "AlarmManagerSchedulerBroadcastReceiver",
+      "JobInfoSchedulerService",
+      "TransportBackendDiscovery",
+    ]);
+    expect(names(parts, false)).toEqual([]);
+  });
+
+  test("has room for twenty full lists, twice over", () => {
+    const [, megabytes] = /^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(
+      generated("android/gradle.properties"),
+    );
+    const bytesPerEntry = 370;
+    expect(megabytes * 2 ** 20).toBeGreaterThan(2 * 20 * 50_000 * bytesPerEntry);
+  });
+
+  test("keeps the barcode reader, which minifying would break", () => {
+    expect(generated("android/gradle.properties")).not.toMatch(
+      /barcode-scanner-enabled=false|enableMinifyInReleaseBuilds=true/,
+    );
+  });
+
+  test("offers the app's languages", () => {
+    const locales = generated("android/app/src/main/res/xml/locales_config.xml");
+    expect(locales.match(/(?<=android:name=")[^"]+/g).sort()).toEqual(LANGUAGES);
+  });
+});
+
+describe("iOS", () => {
+  test("asks for the camera alone, and does nothing in the background", () => {
+    const info = generated(`${IOS}/Info.plist`);
+    expect(info.match(/\w+UsageDescription/g)).toEqual(["NSCameraUsageDescription"]);
+    expect(info).not.toContain("UIBackgroundModes");
+    expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  });
+
+  test("explains the camera in each of the app's languages", () => {
+    const texts = LANGUAGES.map((language) =>
+      generated(`${IOS}/Supporting/${language}.lproj/InfoPlist.strings`),
+    );
+    for (const text of texts) expect(text).toMatch(/^NSCameraUsageDescription = "[^"]+";$/);
+    expect(new Set(texts).size).toBe(LANGUAGES.length);
+  });
+});
+
+test("neither phone looks for updates over the air", () => {
+  expect(generated(`${IOS}/Supporting/Expo.plist`)).toMatch(/EXUpdatesEnabled<\/key>\s*<false\/>/);
+  expect(
+    AndroidConfig.Manifest.getMainApplicationMetaDataValue(
+      manifest,
+      "expo.modules.updates.ENABLED",
+    ),
+  ).toBe("false");
+});
