@@ -3,6 +3,9 @@ import { ProblemError, type ProblemCode } from "@/problems/problem";
 
 const MAX_LENGTH = 30;
 
+/** What a hardware scanner may send first to name the symbology, such as `]F0`. */
+const SCANNER_PREFIX = /^\][A-Za-z]\d/;
+
 /** The ways one barcode may stand in the catalogue, best first. */
 export const spellingsSchema = z.tuple([z.string()], z.string());
 
@@ -37,7 +40,7 @@ export function exactSpelling(text: string): Spellings {
 /** Text from a keyboard, a hardware scanner or a file: as typed first, then cleaned step by step. */
 export function typedSpellings(text: string): Spellings {
   const typed = text.trim();
-  const unprefixed = typed.replace(/^\][A-Za-z]\d/, "").trim();
+  const unprefixed = typed.replace(SCANNER_PREFIX, "").trim();
   const compact = unprefixed
     .normalize("NFKC")
     .replace(/[\s\p{Cc}\p{Cf}]/gu, "")
@@ -55,7 +58,8 @@ export function typedSpellings(text: string): Spellings {
  * items, so they stay apart; a library label is the same label however it was dressed.
  */
 export function mainSpelling(spellings: Spellings): string {
-  return spellings.find(isLibraryLabel) ?? spellings[0];
+  const unprefixed = spellings.find((spelling) => !SCANNER_PREFIX.test(spelling));
+  return spellings.find(isLibraryLabel) ?? unprefixed ?? spellings[0];
 }
 
 /** What the catalogue holds under the best spelling that it knows. */

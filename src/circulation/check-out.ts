@@ -51,12 +51,14 @@ export class CheckOutSession {
   }
 
   keepPatron(): void {
+    this.finishIfIdle();
     this.noteActivity();
     this.state.setState({ doubt: null });
   }
 
   /** Ends this visit and tries the doubtful barcode as the next patron's card. */
   async nextPatron(): Promise<Outcome | null> {
+    this.finishIfIdle();
     const { doubt } = this.state.getState();
     this.finish();
     return doubt && this.scan(doubt);

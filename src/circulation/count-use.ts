@@ -85,8 +85,9 @@ export class UseCounter {
     try {
       await this.library.writeUseCount(item.id, count + 1);
     } catch (error) {
-      // Later uses go on past a failed one, and its retry must not take their counts for its own.
-      if (problemOf(error).code === "refused") await this.amend(jobId, { countBefore: null });
+      // Nothing was written, so the next try must not take somebody else's use for its own.
+      if (problemOf(error).code !== "outcomeUnknown")
+        await this.amend(jobId, { countBefore: null });
       throw error;
     }
     const after = await this.library.readUseCount(item.id);

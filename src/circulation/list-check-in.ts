@@ -5,9 +5,16 @@ import { checkInItem } from "@/circulation/check-in";
 import type { LibraryApi, Watch } from "@/library/library-api";
 import type { ListTables } from "@/lists/list-tables";
 import type { Entry } from "@/lists/work-list";
+import type { ProblemCode } from "@/problems/problem";
 
 /** Saving an entry means a pass over the list, so results are saved in groups. */
 const SAVE_EVERY = 20;
+
+const SERVER_GONE: ReadonlySet<ProblemCode> = new Set([
+  "unreachable",
+  "outcomeUnknown",
+  "signedOut",
+]);
 
 export interface Candidate {
   entryId: string;
@@ -69,7 +76,7 @@ export async function checkInCandidates(
     if (signal?.aborted) break;
     const { item: after, outcome } = await checkInItem(library, item);
     onAction({ id: entryId, barcode: item.barcode, item: after, outcome });
-    if (outcome.kind === "failed" && outcome.problem.code !== "refused") break;
+    if (outcome.kind === "failed" && SERVER_GONE.has(outcome.problem.code)) break;
     if (after && outcome.kind === "checkedIn" && outcome.routing.kind !== "stillOnLoan") {
       unsaved.set(entryId, after);
     }

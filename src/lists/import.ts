@@ -47,9 +47,13 @@ export async function importReviewFile(
   watch: Watch,
 ): Promise<Imported> {
   requireFit(file.size ?? 0);
-  const itemIds = [...new Set(await library.readReviewFile(file.id, watch))];
+  const records = await library.readReviewFile(file.id, watch);
+  // A record that could not be read has no id, and each of them counts as skipped.
+  const unreadable = records.filter((id) => id === "").length;
+  const itemIds = [...new Set(records)].filter(Boolean);
   requireFit(itemIds.length);
   const items = await library.readItems(itemIds, watch);
+  if (watch.signal?.aborted) throw new ProblemError("cancelled");
   const listId = await importItems(store, { name: file.name, source: "reviewFile" }, items);
-  return { listId, skipped: itemIds.length - items.length };
+  return { listId, skipped: unreadable + itemIds.length - items.length };
 }

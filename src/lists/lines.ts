@@ -29,16 +29,17 @@ function entryLine(scan: Entry): Line {
 }
 
 function unsettledLines(strays: readonly Stray[], waiting: Job<WaitingScan>[]): Line[] {
+  // A scan that was tried again stands at the back of the queue, and keeps its place in the list.
   return [
-    ...strays.map((scan): Line => ({ kind: "stray", scan })),
-    ...waiting.map(({ work, problem }): Line => ({ kind: "waiting", scan: work, problem })),
-  ];
+    strays.map((scan): Line => ({ kind: "stray", scan })),
+    waiting.map(({ work, problem }): Line => ({ kind: "waiting", scan: work, problem })),
+  ].flatMap((lines) => lines.sort((a, b) => byPosition(a.scan, b.scan)));
 }
 
 /** The newest scans first. It looks only at the end of the list. */
 export function latestLines({ entries, strays, waiting }: ListContents, limit: number): Line[] {
   const lastEntries = entries.slice(-limit).flat().slice(-limit);
-  return [...lastEntries.map(entryLine), ...unsettledLines(strays.flat(), waiting.slice(-limit))]
+  return [...lastEntries.map(entryLine), ...unsettledLines(strays.flat(), waiting)]
     .sort((a, b) => byPosition(b.scan, a.scan))
     .slice(0, limit);
 }

@@ -1,8 +1,8 @@
-import { entrySchema, straySchema, workListSchema, byPosition } from "@/lists/work-list";
+import { entrySchema, straySchema, workListSchema } from "@/lists/work-list";
 import type { Entry, Stray, WorkList } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Database, Table, Transaction } from "@/storage/database";
-import { appendRows, findRow, rowFinder, type Rows } from "@/storage/rows";
+import { findRow, insertRow, rowFinder, type Rows } from "@/storage/rows";
 
 export interface ListTables {
   database: Database;
@@ -50,10 +50,7 @@ export function updateList(
 
 export const entryForItem = rowFinder<Entry>((entry) => entry.item.id);
 
-/** Puts entries where their positions say. Only the chunks from there on change. */
-export function insertEntries(rows: Rows<Entry>, added: Entry[]): Rows<Entry> {
-  if (added.length === 0) return rows;
-  const earliest = added.reduce((least, entry) => Math.min(least, entry.position), Infinity);
-  const kept = rows.findLastIndex((chunk) => chunk.every((entry) => entry.position < earliest)) + 1;
-  return appendRows(rows.slice(0, kept), [...rows.slice(kept).flat(), ...added].sort(byPosition));
+/** Puts an entry where its position says, however late its answer came. */
+export function insertEntry(rows: Rows<Entry>, added: Entry): Rows<Entry> {
+  return insertRow(rows, added, (entry) => entry.position < added.position);
 }

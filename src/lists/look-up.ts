@@ -1,10 +1,10 @@
 import { mainSpelling, matchesFor, whyUnknown } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
 import type { LibraryApi } from "@/library/library-api";
-import { entryForItem, insertEntries, type ListTables } from "@/lists/list-tables";
+import { entryForItem, insertEntry, type ListTables } from "@/lists/list-tables";
 import { byPosition, markOf, newEntry, type Entry, type WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
-import { appendRows, editRows, type Rows } from "@/storage/rows";
+import type { Rows } from "@/storage/rows";
 import type { Job, Settle } from "@/sync/lane";
 
 export type ScanOutcome =
@@ -47,26 +47,22 @@ async function settleScan(
     return { kind: "duplicate", item: candidates.length === 1 ? item : null };
   }
 
-  // An earlier "not found" for this barcode gives way to the newer answer.
-  await transaction.change(strayTable, (strays) =>
-    editRows(strays, (old) => (old.barcode === barcode && !old.candidates.length ? null : old)),
-  );
+  // An earlier "not found" for this barcode gives way to the newer answer, and hands on its star.
+  const mark = markOf(scan);
+  await transaction.edit(strayTable, (old) => {
+    if (old.barcode !== barcode || old.candidates.length > 0) return old;
+    mark.starred ||= old.starred;
+    return null;
+  });
   if (item && candidates.length === 1) {
-    await transaction.change(entryTable, (rows) =>
-      insertEntries(rows, [newEntry(scan, item, false)]),
-    );
+    await transaction.change(entryTable, (rows) => insertEntry(rows, newEntry(mark, item, false)));
     return { kind: "added", item };
   }
 
   const why = whyUnknown(barcode);
   if (item || why !== "patronCard") {
-    const stray = {
-      ...markOf(scan),
-      barcode,
-      candidates,
-      after: titleBefore(entries, scan.position),
-    };
-    await transaction.change(strayTable, (strays) => appendRows(strays, [stray]));
+    const after = titleBefore(entries, scan.position);
+    await transaction.append(strayTable, [{ ...mark, barcode, candidates, after }]);
   }
   return item ? { kind: "shared" } : { kind: "unknown", why };
 }

@@ -1,7 +1,7 @@
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
 import type { ListStore } from "@/lists/list-store";
-import { entryForItem, insertEntries, readList, updateList } from "@/lists/list-tables";
+import { entryForItem, insertEntry, readList, updateList } from "@/lists/list-tables";
 import { MAX_ENTRIES, newEntry, type Entry, type WaitingScan } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Transaction } from "@/storage/database";
@@ -72,7 +72,7 @@ export function chooseItem(
     await requireRoom(transaction, store, listId, 1);
     await transaction.edit(store.strays(listId), (row) => (row === stray ? null : row));
     await transaction.change(store.entries(listId), (rows) =>
-      insertEntries(rows, [newEntry(stray, item, true)]),
+      insertEntry(rows, newEntry(stray, item, true)),
     );
     await updateList(transaction, store, listId);
   });

@@ -38,7 +38,9 @@ export class Paging {
 
   chooseBranch({ id, name }: PagingBranch): Promise<void> {
     return this.database.transact(async (transaction) => {
+      const [current] = (await transaction.read(this.branch)).flat();
       await transaction.replace(this.branch, [{ id, name }]);
+      if (current?.id === id) return;
       const unsent = (await this.rows(transaction)).filter(
         ({ state }) => state.kind === "pending" || state.kind === "failed",
       );
@@ -69,13 +71,20 @@ export class Paging {
     return this.pickWhere((_, copy) => barcodes.includes(copy.barcode.toUpperCase()));
   }
 
+  /** A pick that failed has filled nothing, so a new one takes its place. */
   private pickWhere(test: (page: Page, copy: Item) => boolean): Promise<Item> {
     return this.database.transact(async (transaction) => {
-      const matches = (await this.rows(transaction)).flatMap(({ page, copies, state }) =>
+      const pages = (await transaction.read(this.pages)).flat();
+      const jobs = (await transaction.read(this.lane.table)).flat().filter((job) => !job.problem);
+      const matches = pageRows(pages, jobs).flatMap(({ page, copies, state }) =>
         copies.filter((copy) => test(page, copy)).map((item) => ({ pageId: page.id, item, state })),
       );
       const open = matches.find(({ state }) => state.kind === "open");
       if (!open) throw new ProblemError(matches.length > 0 ? "alreadyPicked" : "notPaged");
+      await this.lane.take(
+        transaction,
+        ({ work }) => work.pageId === open.pageId || work.item.id === open.item.id,
+      );
       await this.lane.add(transaction, [{ pageId: open.pageId, item: open.item }]);
       return open.item;
     });

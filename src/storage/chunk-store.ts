@@ -28,8 +28,12 @@ async function get(storage: KeyValue, keys: string[]): Promise<(string | null)[]
   return storage.getMany(keys).catch(() => Promise.reject(new ProblemError("readFailed")));
 }
 
+function saveFailed(): never {
+  throw new ProblemError("saveFailed");
+}
+
 async function put(storage: KeyValue, pairs: [string, string][]): Promise<void> {
-  return storage.setMany(pairs).catch(() => Promise.reject(new ProblemError("saveFailed")));
+  return storage.setMany(pairs).catch(saveFailed);
 }
 
 /**
@@ -41,6 +45,7 @@ export class ChunkStore {
   private readonly storedChunks = new Map<string, Map<Chunk<unknown>, number>>();
   private readonly garbage: Set<number>;
   private lastNumber: number;
+  private leftoversListed = false;
 
   private constructor(
     private readonly storage: KeyValue,
@@ -49,7 +54,6 @@ export class ChunkStore {
     private rootNumber: number,
     private root: Root,
   ) {
-    // The root is a commit's last value, so higher numbers are leftovers of one that never happened.
     this.lastNumber = rootNumber;
     this.garbage = new Set(root.garbage);
     this.sweep();
@@ -57,14 +61,19 @@ export class ChunkStore {
 
   static async open(storage: KeyValue, prefix: string): Promise<ChunkStore> {
     const [headText = null] = await get(storage, [`${prefix}head`]);
-    if (headText === null) return new ChunkStore(storage, prefix, newId(), 0, EMPTY);
+    if (headText === null) {
+      // The series is named before it has values, so that a first commit cut short can be cleared.
+      const empty = new ChunkStore(storage, prefix, newId(), 0, EMPTY);
+      await empty.writeHead(0);
+      return empty;
+    }
     if ((parseJson(formatSchema, headText)?.format ?? FORMAT) > FORMAT) {
       throw new ProblemError("newerFormat");
     }
 
     const head = parseJson(headSchema, headText);
     const [rootText] = head ? await get(storage, [`${prefix}${head.series}/${head.root}`]) : [];
-    const root = parseJson(rootSchema, rootText);
+    const root = head?.root === 0 ? EMPTY : parseJson(rootSchema, rootText);
     if (head && root) return new ChunkStore(storage, prefix, head.series, head.root, root);
 
     // A new series of keys leaves every value of the unreadable one as it is.
@@ -114,6 +123,7 @@ export class ChunkStore {
     changes: ReadonlyMap<string, Rows<unknown>>,
     notes: Partial<Pick<Root, "setAside" | "damageUnseen">> = {},
   ): Promise<void> {
+    if (!this.leftoversListed) await this.listLeftovers();
     const root = { ...this.root, ...notes, tables: { ...this.root.tables } };
     const values = new Map<number, unknown>();
     const add = (value: unknown): number => {
@@ -140,12 +150,11 @@ export class ChunkStore {
     const rootNumber = add(root);
 
     try {
-      const head = { format: FORMAT, series: this.series, root: rootNumber };
       await put(
         this.storage,
         [...values].map(([number, value]) => [this.keyOf(number), JSON.stringify(value)]),
       );
-      await put(this.storage, [[`${this.prefix}head`, JSON.stringify(head)]]);
+      await this.writeHead(rootNumber);
     } catch (error) {
       // The head may lead to these after all, so they stay until a later commit has replaced it.
       for (const number of values.keys()) this.garbage.add(number);
@@ -160,6 +169,25 @@ export class ChunkStore {
   }
 
   private readonly keyOf = (number: number): string => `${this.prefix}${this.series}/${number}`;
+
+  private writeHead(root: number): Promise<void> {
+    const head = { format: FORMAT, series: this.series, root };
+    return put(this.storage, [[`${this.prefix}head`, JSON.stringify(head)]]);
+  }
+
+  /** The root is a commit's last value, so higher numbers are left from one that never happened. */
+  private async listLeftovers(): Promise<void> {
+    const start = `${this.prefix}${this.series}/`;
+    const keys = await this.storage.keys().catch(saveFailed);
+    for (const key of keys) {
+      const number = key.startsWith(start) ? Number(key.slice(start.length)) : 0;
+      if (number > this.rootNumber) {
+        this.garbage.add(number);
+        this.lastNumber = Math.max(this.lastNumber, number);
+      }
+    }
+    this.leftoversListed = true;
+  }
 
   private async readIndex(name: string): Promise<number[] | null> {
     const table = this.root.tables[name];

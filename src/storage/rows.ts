@@ -22,6 +22,21 @@ export function appendRows<Row>(rows: Rows<Row>, added: readonly Row[]): Rows<Ro
   return chunks;
 }
 
+/** Puts a row into sorted rows, after the last one that `isEarlier`. At most one chunk is replaced. */
+export function insertRow<Row>(
+  rows: Rows<Row>,
+  added: Row,
+  isEarlier: (row: Row) => boolean,
+): Rows<Row> {
+  const at = rows.findLastIndex((chunk) => chunk.every(isEarlier)) + 1;
+  const chunk = rows[at];
+  if (!chunk) return appendRows(rows, [added]);
+  const grown = [...chunk.filter(isEarlier), added, ...chunk.filter((row) => !isEarlier(row))];
+  const half = CHUNK_SIZE / 2;
+  const parts = grown.length > CHUNK_SIZE ? [grown.slice(0, half), grown.slice(half)] : [grown];
+  return [...rows.slice(0, at), ...parts, ...rows.slice(at + 1)];
+}
+
 /** `edit` returns the row itself to keep it, another to replace it, or null to remove it. */
 export function editRows<Row>(rows: Rows<Row>, edit: (row: Row) => Row | null): Rows<Row> {
   const chunks: Chunk<Row>[] = [];

@@ -1,0 +1,46 @@
+import { expect, it } from "vitest";
+import { DELETED_ITEM_ID, NAMED } from "@/library/demo/demo-records";
+import { importReviewFile } from "@/lists/import";
+import { openPhone } from "../../tests/support/phone";
+
+const { plain, second } = NAMED;
+const FILE = { id: "11", name: "Classics", size: 5 };
+
+it("imports each item once under a free name, counts skipped records, and scans on after them", async () => {
+  const phone = await openPhone();
+  await phone.listOf("classics");
+  phone.library.readReviewFile = async () => [
+    second.id,
+    "",
+    DELETED_ITEM_ID,
+    plain.id,
+    second.id,
+    "",
+  ];
+  const { listId, skipped } = await importReviewFile(phone.lists, phone.library, FILE, {});
+  await phone.scan(listId, NAMED.third);
+  expect(skipped).toBe(3);
+  expect(await phone.titles(listId)).toEqual([second.title, plain.title, NAMED.third.title]);
+  expect((await phone.rows(phone.lists.lists))[1]).toMatchObject({
+    name: "Classics (2)",
+    source: "reviewFile",
+  });
+});
+
+it("leaves no list when cancelled at the last moment, too large or not saved", async () => {
+  const phone = await openPhone();
+  const cancel = new AbortController();
+  const watch = { signal: cancel.signal, onProgress: () => cancel.abort() };
+  await expect(importReviewFile(phone.lists, phone.library, FILE, watch)).rejects.toThrow(
+    "cancelled",
+  );
+  await expect(
+    importReviewFile(phone.lists, phone.library, { ...FILE, size: 50_001 }, {}),
+  ).rejects.toThrow("listFull");
+  phone.disk.killAfter(3);
+  await expect(importReviewFile(phone.lists, phone.library, FILE, {})).rejects.toThrow(
+    "saveFailed",
+  );
+  await phone.restart();
+  expect(await phone.rows(phone.lists.lists)).toEqual([]);
+});

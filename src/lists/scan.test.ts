@@ -1,0 +1,180 @@
+import { expect, it, vi } from "vitest";
+import { NAMED, PATRONS } from "@/library/demo/demo-records";
+import { removeScans, setStar } from "@/lists/entry-edits";
+import { importItems } from "@/lists/import";
+import { latestLines } from "@/lists/lines";
+import { deleteList } from "@/lists/list-edits";
+import { moveEntries } from "@/lists/move";
+import { chooseItem } from "@/lists/scan";
+import { failWith, madeUpItem, openPhone } from "../../tests/support/phone";
+import { rest } from "../../tests/support/rest";
+
+const { plain, second, third, shortBarcode, sharedFirst, sharedSecond } = NAMED;
+
+function bigList(phone: Awaited<ReturnType<typeof openPhone>>, length: number) {
+  const items = Array.from({ length }, (_, n) => madeUpItem(`M${n}`));
+  return importItems(phone.lists, { name: "Big", source: "reviewFile" }, items);
+}
+
+it("lists three scans in order, refuses a repeat, and has them after a restart", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", plain, second, third);
+  for (const again of [plain.barcode, `a${plain.barcode}b`, `]F0${plain.barcode}`]) {
+    expect(await phone.scan(list, again)).toMatchObject({
+      kind: "duplicate",
+      item: { id: plain.id },
+    });
+  }
+  await phone.restart();
+  expect(await phone.titles(list)).toEqual([plain.title, second.title, third.title]);
+});
+
+it("tells each result, and finds a duplicate that only the catalogue can see", async () => {
+  const phone = await openPhone();
+  const heard = vi.fn();
+  phone.lists.resultListeners.add(([{ outcome }]) => heard(outcome));
+  const list = await phone.listOf(
+    "Cart",
+    shortBarcode,
+    "A0000451B",
+    "9780141439518",
+    PATRONS.clear,
+  );
+  expect(heard.mock.calls.flat()).toMatchObject([
+    { kind: "added" },
+    { kind: "duplicate", item: { id: shortBarcode.id } },
+    { kind: "unknown", why: "isbn" },
+    { kind: "unknown", why: "patronCard" },
+  ]);
+  expect(await phone.titles(list)).toEqual([shortBarcode.title]);
+  expect(phone.disk.text()).not.toContain(PATRONS.clear.barcode);
+});
+
+it("lists A123B and 123 apart when they are two items", async () => {
+  const phone = await openPhone();
+  phone.library.findItems = async (barcodes) => new Map(barcodes.map((b) => [b, [madeUpItem(b)]]));
+  expect(await phone.titles(await phone.listOf("Cart", "123", "A123B"))).toEqual([
+    "Title 123",
+    "Title A123B",
+  ]);
+});
+
+it("lets offline scans wait, be starred and undone, and resolve in one batch in order", async () => {
+  const phone = await openPhone();
+  phone.conditions.reachable = false;
+  const list = await phone.listOf("Cart", third, second, plain);
+  expect(await phone.scan(list, `A${plain.barcode}B`)).toEqual({ kind: "duplicate", item: null });
+  expect(phone.lists.waiting.status.getState().holdUp?.code).toBe("unreachable");
+  const ids = (await phone.contents(list)).waiting.map(({ work }) => work.id);
+  await setStar(phone.lists, list, ids[2], true);
+  await removeScans(phone.lists, list, new Set([ids[1]]));
+  await phone.restart();
+  const asked = vi.spyOn(phone.library, "findItems");
+  await phone.reconnect();
+  expect(asked).toHaveBeenCalledTimes(1);
+  expect(await phone.entries(list)).toMatchObject([
+    { item: { id: third.id }, starred: false },
+    { item: { id: plain.id }, starred: true },
+  ]);
+});
+
+it("brings nothing back that was undone or deleted while the server was answering", async () => {
+  const phone = await openPhone();
+  const answers: (() => void)[] = [];
+  vi.spyOn(phone.library, "findItems").mockImplementationOnce(
+    (barcodes) =>
+      new Promise((resolve) => answers.push(() => resolve(phone.server.findItems(barcodes)))),
+  );
+  const kept = await phone.listOf("Kept", plain);
+  const gone = await phone.listOf("Gone", second);
+  await removeScans(phone.lists, kept, new Set([(await phone.contents(kept)).waiting[0].work.id]));
+  await deleteList(phone.lists, gone);
+  answers[0]();
+  await rest();
+  expect(phone.disk.text()).not.toContain("39157");
+  await expect(phone.scan(gone, plain)).rejects.toThrow("listGone");
+});
+
+it("goes on past a refused scan, which takes its own place when tried again", async () => {
+  const phone = await openPhone();
+  vi.spyOn(phone.library, "findItems").mockImplementationOnce(failWith("refused"));
+  const list = await phone.listOf("Cart", plain, second);
+  phone.conditions.reachable = false;
+  await phone.scan(list, third);
+  await phone.lists.waiting.retry();
+  expect(latestLines(await phone.contents(list), 1)).toMatchObject([
+    { scan: { spellings: [third.barcode] } },
+  ]);
+  await phone.reconnect();
+  expect(await phone.titles(list)).toEqual([plain.title, second.title, third.title]);
+});
+
+it("keeps an unknown barcode apart, once, with its star and the title before it", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", plain, "NOPE", second);
+  const [stray] = await phone.strays(list);
+  expect(stray).toMatchObject({ barcode: "NOPE", after: plain.title });
+  await setStar(phone.lists, list, stray.id, true);
+  await phone.scan(list, "NOPE");
+  const strays = await phone.strays(list);
+  expect(strays).toMatchObject([{ after: second.title, starred: true }]);
+  await removeScans(phone.lists, list, new Set([strays[0].id]));
+  expect(await phone.strays(list)).toEqual([]);
+  expect(await phone.titles(list)).toEqual([plain.title, second.title]);
+});
+
+it("asks which item a shared barcode means, and takes each of them once", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", sharedFirst, plain, sharedFirst);
+  const [one, two] = await phone.strays(list);
+  await chooseItem(phone.lists, list, one.id, one.candidates[1]);
+  await expect(chooseItem(phone.lists, list, two.id, two.candidates[1])).rejects.toThrow(
+    "alreadyInList",
+  );
+  await chooseItem(phone.lists, list, two.id, two.candidates[0]);
+  await phone.scan(list, sharedFirst);
+  expect(await phone.titles(list)).toEqual([sharedSecond.title, plain.title, sharedFirst.title]);
+  expect(await phone.strays(list)).toEqual([]);
+});
+
+it("shows a scan that could not be saved as failed, and takes the next", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart");
+  phone.disk.failAfter(1);
+  await expect(phone.scan(list, plain)).rejects.toThrow("saveFailed");
+  await phone.scan(list, second);
+  expect(await phone.titles(list)).toEqual([second.title]);
+});
+
+it("writes under 64 KB for a scan into 10,000 entries, also one that lands at the start", async () => {
+  const phone = await openPhone();
+  const [list, source] = [await phone.listOf("Cart", sharedFirst), await bigList(phone, 10_000)];
+  const ids = new Set((await phone.entries(source)).map(({ id }) => id));
+  await moveEntries(phone.lists, source, ids, { kind: "existing", listId: list });
+  const [stray] = await phone.strays(list);
+  for (const act of [
+    () => phone.scan(list, plain),
+    () => chooseItem(phone.lists, list, stray.id, stray.candidates[0]),
+  ]) {
+    phone.disk.bytesWritten = 0;
+    await act();
+    expect(phone.disk.bytesWritten).toBeLessThan(64_000);
+  }
+  expect(await phone.entries(list)).toHaveLength(10_002);
+});
+
+it("holds 50,000, waiting scans included, and refuses more by scan, move or import", async () => {
+  const phone = await openPhone();
+  const [full, other] = [await bigList(phone, 49_999), await phone.listOf("Other", third)];
+  phone.conditions.reachable = false;
+  await phone.scan(full, plain);
+  await expect(phone.scan(full, second)).rejects.toThrow("listFull");
+  const ids = new Set((await phone.entries(other)).map(({ id }) => id));
+  await expect(
+    moveEntries(phone.lists, other, ids, { kind: "existing", listId: full }),
+  ).rejects.toThrow("listFull");
+  await expect(bigList(phone, 50_001)).rejects.toThrow("listFull");
+  await phone.reconnect();
+  expect(await phone.entries(full)).toHaveLength(50_000);
+  expect(await phone.titles(other)).toEqual([third.title]);
+});
