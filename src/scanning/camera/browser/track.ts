@@ -41,7 +41,7 @@ export function onCameraAllowed(onGranted: () => void): () => void {
       status.addEventListener("change", () => status.state === "granted" && onGranted(), {
         signal: watch.signal,
       }),
-    // A browser that does not know this permission leaves only "Try again".
+    // A browser that does not know this permission leaves staff to retry.
     () => {},
   );
   return () => watch.abort();
