@@ -80,7 +80,9 @@ export function HomeScreen(): ReactNode {
       <Failure problem={acknowledging.problem} />
       <View style={styles.tiles}>
         {TILES.map((tile) => (
-          <Tile key={tile.name} {...tile} />
+          <View key={tile.name} style={styles.cell}>
+            <Tile {...tile} />
+          </View>
         ))}
       </View>
       {unfinished > 0 && (
@@ -117,12 +119,11 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
 }
 
 const useStyles = themed((colors) => ({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  tiles: { flexDirection: "row", flexWrap: "wrap", margin: -space.md / 2 },
   // As wide as half a row or as its name needs, so that large text gets a row to itself.
+  cell: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: space.md / 2 },
   tile: {
     flexGrow: 1,
-    minWidth: "48%",
-    maxWidth: "100%",
     gap: space.xl,
     padding: space.lg,
     borderWidth: 1,

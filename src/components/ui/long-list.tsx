@@ -1,17 +1,23 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactNode } from "react";
 import { EmptyLine } from "@/components/ui/notice";
 
 // Left on, it would keep the old first row in view, and a new scan would arrive above the screen.
 const FROM_THE_TOP = { disabled: true };
 
+interface Props<Row> extends FlashListProps<Row> {
+  empty?: string;
+  /** When this changes, the list goes back to its top: for a new scan, or another view of the rows. */
+  topKey?: string;
+}
+
 /** Draws only the rows in view, so its cost does not grow with its length. */
-export function LongList<Row>({
-  empty,
-  ...props
-}: FlashListProps<Row> & { empty?: string }): ReactNode {
+export function LongList<Row>({ empty, topKey, ...props }: Props<Row>): ReactNode {
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
   return (
     <FlashList
+      ref={list}
       keyboardShouldPersistTaps="always"
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListEmptyComponent={empty ? <EmptyLine>{empty}</EmptyLine> : null}

@@ -58,6 +58,9 @@ export function Sheet({
           animationConfigs={OPENING}
           enablePanDownToClose={!holdsWork}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          // Room for over-dragging would let a browser scroll the sheet up to a focused field.
+          overDragResistanceFactor={0}
           handleComponent={Handle}
           backgroundComponent={Background}
           onClose={onClose}

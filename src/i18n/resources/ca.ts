@@ -40,7 +40,6 @@ export const ca: Resource = {
     keyHelp: "L’administrador del sistema de la biblioteca proporciona la clau i el secret.",
     keySaved:
       "La clau i el secret estan desats en aquest dispositiu. Deixa els camps buits per fer-los servir.",
-    required: "Emplena aquest camp.",
     submit: "Connecta",
     demo: "Obre la biblioteca de prova",
   },
@@ -86,7 +85,6 @@ export const ca: Resource = {
     search: "Cerca en aquesta llista",
     all: "Tots",
     starred: "Destacats",
-    order: "Ordre",
     scanOrder: "Per lectura",
     shelfOrder: "Per signatura",
     scanMore: "Escaneja’n més",
@@ -333,6 +331,7 @@ export const ca: Resource = {
       "El servidor ja no accepta aquesta sessió. Les llistes es conserven. Torna a connectar-te.",
     notOffered: "Aquest servidor no ofereix aquesta funció, o la clau d’API no la pot fer servir.",
     cancelled: "Cancel·lat",
+    fieldEmpty: "Emplena aquest camp.",
     addressInvalid: "No és una adreça de servidor. Escriu-la com catalog.example.org.",
     addressInsecure: "L’adreça ha de començar per https.",
     notLibrarySystem:

@@ -37,7 +37,6 @@ export const en = {
     secret: "API secret",
     keyHelp: "Your library system administrator issues the key and the secret.",
     keySaved: "The key and the secret are saved on this device. Leave them empty to use them.",
-    required: "Fill in this field.",
     submit: "Connect",
     demo: "Try the demo library",
   },
@@ -83,7 +82,6 @@ export const en = {
     search: "Search this list",
     all: "All",
     starred: "Starred",
-    order: "Order",
     scanOrder: "Scan order",
     shelfOrder: "Shelf order",
     scanMore: "Scan more",
@@ -328,6 +326,7 @@ export const en = {
     signedOut: "The server no longer accepts the sign-in. Your lists are kept. Connect again.",
     notOffered: "This server does not offer that, or the API key may not use it.",
     cancelled: "Cancelled",
+    fieldEmpty: "Fill in this field.",
     addressInvalid: "That is not a server address. Type it like catalog.example.org.",
     addressInsecure: "The address must start with https.",
     notLibrarySystem:

@@ -40,7 +40,6 @@ export const es: Resource = {
     keyHelp: "El administrador del sistema de la biblioteca facilita la clave y el secreto.",
     keySaved:
       "La clave y el secreto están guardados en este dispositivo. Deja los campos vacíos para usarlos.",
-    required: "Rellena este campo.",
     submit: "Conectar",
     demo: "Usar la biblioteca de prueba",
   },
@@ -86,7 +85,6 @@ export const es: Resource = {
     search: "Buscar en esta lista",
     all: "Todos",
     starred: "Destacados",
-    order: "Orden",
     scanOrder: "Por lectura",
     shelfOrder: "Por signatura",
     scanMore: "Escanear más",
@@ -331,6 +329,7 @@ export const es: Resource = {
       "El servidor ya no acepta esta sesión. Tus listas se conservan. Vuelve a conectarte.",
     notOffered: "Este servidor no ofrece esa función, o la clave de API no puede usarla.",
     cancelled: "Cancelado",
+    fieldEmpty: "Rellena este campo.",
     addressInvalid: "No es una dirección de servidor. Escríbela como catalog.example.org.",
     addressInsecure: "La dirección debe empezar por https.",
     notLibrarySystem:

@@ -40,7 +40,6 @@ export const et: Resource = {
     keyHelp: "Võtme ja saladuse annab raamatukogusüsteemi administraator.",
     keySaved:
       "Võti ja saladus on selles seadmes salvestatud. Nende kasutamiseks jäta väljad tühjaks.",
-    required: "Täida see väli.",
     submit: "Ühenda",
     demo: "Proovi demoraamatukogu",
   },
@@ -86,7 +85,6 @@ export const et: Resource = {
     search: "Otsi nimekirjast",
     all: "Kõik",
     starred: "Tärniga",
-    order: "Järjestus",
     scanOrder: "Skannimise järgi",
     shelfOrder: "Kohaviida järgi",
     scanMore: "Skanni veel",
@@ -331,6 +329,7 @@ export const et: Resource = {
       "Server ei tunnista enam seda sisselogimist. Sinu nimekirjad jäävad alles. Ühenda uuesti.",
     notOffered: "See server ei paku seda võimalust või API võtmel pole selleks õigust.",
     cancelled: "Tühistatud",
+    fieldEmpty: "Täida see väli.",
     addressInvalid: "See ei ole serveri aadress. Sisesta see kujul catalog.example.org.",
     addressInsecure: "Aadressi alguses peab olema https.",
     notLibrarySystem:

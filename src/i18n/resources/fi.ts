@@ -40,7 +40,6 @@ export const fi: Resource = {
     keyHelp: "Saat avaimen ja salaisuuden kirjastojärjestelmän pääkäyttäjältä.",
     keySaved:
       "Avain ja salaisuus on tallennettu tälle laitteelle. Käytä niitä jättämällä kentät tyhjiksi.",
-    required: "Täytä tämä kenttä.",
     submit: "Yhdistä",
     demo: "Kokeile demokirjastoa",
   },
@@ -86,7 +85,6 @@ export const fi: Resource = {
     search: "Hae listalta",
     all: "Kaikki",
     starred: "Tähdelliset",
-    order: "Järjestys",
     scanOrder: "Skannausjärjestys",
     shelfOrder: "Hyllyjärjestys",
     scanMore: "Skannaa lisää",
@@ -327,6 +325,7 @@ export const fi: Resource = {
     signedOut: "Palvelin ei enää hyväksy kirjautumista. Listasi säilyvät. Yhdistä uudelleen.",
     notOffered: "Palvelin ei tarjoa tätä toimintoa, tai API-avaimella ei ole siihen oikeutta.",
     cancelled: "Peruutettu",
+    fieldEmpty: "Täytä tämä kenttä.",
     addressInvalid: "Tämä ei ole palvelimen osoite. Kirjoita se muodossa catalog.example.org.",
     addressInsecure: "Osoitteen alussa on oltava https.",
     notLibrarySystem:

@@ -55,7 +55,6 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     secret: "Sekret API",
     keyHelp: "Klucz i sekret wydaje administrator systemu bibliotecznego.",
     keySaved: "Klucz i sekret są zapisane na tym urządzeniu. Aby ich użyć, zostaw te pola puste.",
-    required: "Wypełnij to pole.",
     submit: "Połącz",
     demo: "Wypróbuj bibliotekę demo",
   },
@@ -101,7 +100,6 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     search: "Szukaj na liście",
     all: "Wszystkie",
     starred: "Z gwiazdką",
-    order: "Kolejność",
     scanOrder: "Wg skanowania",
     shelfOrder: "Wg sygnatur",
     scanMore: "Skanuj więcej",
@@ -392,6 +390,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       "Serwer nie akceptuje już tego logowania. Twoje listy są zachowane. Połącz się ponownie.",
     notOffered: "Ten serwer nie ma tej funkcji albo klucz API nie może z niej korzystać.",
     cancelled: "Anulowano",
+    fieldEmpty: "Wypełnij to pole.",
     addressInvalid: "To nie jest adres serwera. Wpisz go w postaci catalog.example.org.",
     addressInsecure: "Adres musi zaczynać się od https.",
     notLibrarySystem:

@@ -40,7 +40,6 @@ export const sv: Resource = {
     keyHelp: "Du får nyckeln och hemligheten av bibliotekets systemadministratör.",
     keySaved:
       "Nyckeln och hemligheten är sparade på enheten. Lämna fälten tomma för att använda dem.",
-    required: "Fyll i det här fältet.",
     submit: "Anslut",
     demo: "Prova demobiblioteket",
   },
@@ -86,7 +85,6 @@ export const sv: Resource = {
     search: "Sök i listan",
     all: "Alla",
     starred: "Stjärnmärkta",
-    order: "Ordning",
     scanOrder: "Skanningsordning",
     shelfOrder: "Hyllordning",
     scanMore: "Skanna fler",
@@ -329,6 +327,7 @@ export const sv: Resource = {
     signedOut: "Servern godtar inte längre inloggningen. Dina listor finns kvar. Anslut igen.",
     notOffered: "Servern har inte den funktionen, eller så får API-nyckeln inte använda den.",
     cancelled: "Avbrutet",
+    fieldEmpty: "Fyll i det här fältet.",
     addressInvalid: "Det är ingen serveradress. Skriv den som catalog.example.org.",
     addressInsecure: "Adressen måste börja med https.",
     notLibrarySystem:

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { Routing } from "@/catalog/item";
 import type { Action, Outcome } from "@/circulation/action";
@@ -57,6 +57,7 @@ export function ActionCard({ action: { item, barcode, outcome } }: { action: Act
   const styles = useStyles();
   const words = useWords();
   const tone: Tone = outcome.kind === "pending" ? "neutral" : TONES[cueOf(outcome)];
+  const isPatronCard = outcome.kind === "failed" && outcome.problem.code === "patronCard";
   return (
     <CardFrame>
       <Text
@@ -68,7 +69,11 @@ export function ActionCard({ action: { item, barcode, outcome } }: { action: Act
         {outcomeText(outcome, words)}
       </Text>
       {/* After a check-out, the status that was read before it is no longer true. */}
-      <ItemFacts item={item} barcode={barcode} withStatus={outcome.kind !== "checkedOut"} />
+      <ItemFacts
+        item={item}
+        barcode={isPatronCard ? "" : barcode}
+        withStatus={outcome.kind !== "checkedOut"}
+      />
     </CardFrame>
   );
 }
@@ -89,11 +94,19 @@ export function LatestOutcome({ log }: { log: Action[] }): ReactNode {
   );
 }
 
-export function ActionLog({ log, empty }: { log: Action[]; empty: string }): ReactNode {
+interface LogProps {
+  log: Action[];
+  empty: string;
+  header?: ReactElement | null;
+}
+
+export function ActionLog({ log, empty, header }: LogProps): ReactNode {
   return (
     <View style={layout.fill}>
       <LatestOutcome log={log} />
       <LongList
+        topKey={log[0]?.id}
+        ListHeaderComponent={header}
         data={log}
         empty={empty}
         keyExtractor={({ id }) => id}

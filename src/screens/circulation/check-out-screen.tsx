@@ -37,35 +37,36 @@ export function CheckOutScreen(): ReactNode {
     if (outcome) play(cueOf(outcome));
   }
 
+  const header = patron && (
+    <View style={layout.toolbar}>
+      <PatronLine patron={patron} onDone={() => session.finish()} />
+      {doubt && (
+        <>
+          <Notice tone="warning" text={t("checkOut.doubt")} />
+          <View style={layout.wrap}>
+            <Button grow label={t("checkOut.samePatron")} onPress={() => session.keepPatron()} />
+            <Button
+              grow
+              label={t("checkOut.nextPatron")}
+              onPress={() => void session.nextPatron().then(sound)}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+
   return (
     <Scanner
       title={t("home.checkOut")}
       samples={patron ? DEMO_ITEM_SAMPLES : DEMO_PATRON_SAMPLES}
       onScan={(spellings) => void session.scan(spellings).then(sound)}
     >
-      {patron && (
-        <View style={layout.toolbar}>
-          <PatronLine patron={patron} onDone={() => session.finish()} />
-          {doubt && (
-            <>
-              <Notice tone="warning" text={t("checkOut.doubt")} />
-              <View style={layout.wrap}>
-                <Button
-                  grow
-                  label={t("checkOut.samePatron")}
-                  onPress={() => session.keepPatron()}
-                />
-                <Button
-                  grow
-                  label={t("checkOut.nextPatron")}
-                  onPress={() => void session.nextPatron().then(sound)}
-                />
-              </View>
-            </>
-          )}
-        </View>
-      )}
-      <ActionLog log={log} empty={t(patron ? "checkOut.scanItems" : "checkOut.scanPatron")} />
+      <ActionLog
+        header={header}
+        log={log}
+        empty={t(patron ? "checkOut.scanItems" : "checkOut.scanPatron")}
+      />
     </Scanner>
   );
 }

@@ -89,6 +89,7 @@ export function CountUseScreen(): ReactNode {
         <HoldUpNotice lane={counter.lane} />
       </View>
       <LongList
+        topKey={jobs.at(-1)?.id}
         data={[...[...jobs].reverse(), ...log]}
         empty={t("countUse.empty")}
         keyExtractor={({ id }) => id}

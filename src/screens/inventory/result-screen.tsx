@@ -93,7 +93,7 @@ function Result({ list, contents }: OpenList): ReactNode {
         <SendingState listId={list.id} />
       </View>
       <LongList
-        key={group}
+        topKey={group}
         data={result[group]}
         empty={t("inventory.none")}
         keyExtractor={({ id }) => id}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { mainSpelling } from "@/catalog/barcode";
 import { Scanner } from "@/components/scanner/scanner";
@@ -45,22 +45,26 @@ function ListScanner({ list, contents }: OpenList): ReactNode {
     [rows.actions, forget],
   );
   const lastUnsaved = unsaved.at(-1);
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (latest?.key) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [latest?.key]);
 
   return (
     <Scanner title={list.name} onScan={scan} sheet={rows.sheet}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="always">
-        <View style={layout.toolbar}>
-          <View style={styles.summary}>
-            <ResultBand latest={latest} />
-            <View style={styles.count}>
-              <Text testID="scan-count" size="count" style={styles.figure}>
-                {String(countRows(contents.entries))}
-              </Text>
-              <Text size="small" muted>
-                {t("scanner.inList")}
-              </Text>
-            </View>
-          </View>
+      <View style={[layout.toolbar, styles.summary]}>
+        <ResultBand latest={latest} />
+        <View style={styles.count}>
+          <Text testID="scan-count" size="count" style={styles.figure}>
+            {String(countRows(contents.entries))}
+          </Text>
+          <Text size="small" muted>
+            {t("scanner.inList")}
+          </Text>
+        </View>
+      </View>
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="always">
+        <View style={[layout.inset, layout.tight]}>
           {lastUnsaved && (
             <Notice
               tone="bad"

@@ -150,8 +150,7 @@ function ListDetail({ list, contents }: OpenList): ReactNode {
         {rows.failure}
       </View>
       <LongList
-        // Another view of the list starts at its top.
-        key={`${order} ${filter.starredOnly}`}
+        topKey={`${order} ${filter.starredOnly} ${filter.search}`}
         data={lines}
         extraData={ticked}
         empty={t(ordered.length === 0 ? "list.empty" : "list.noMatch")}

@@ -54,6 +54,7 @@ export function PagingScannerScreen(): ReactNode {
         {refusal && <Notice tone="bad" {...refusal} />}
       </View>
       <LongList
+        topKey={scanned[0]?.id}
         data={scanned.flatMap(({ id }) => pickedBy.get(id) ?? [])}
         empty={t("paging.scanHint")}
         keyExtractor={({ page }) => page.id}
