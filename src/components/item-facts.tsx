@@ -25,7 +25,7 @@ export function statusOf({ status }: Item, { t }: Words): string {
   return status.words ?? t(`status.${status.kind}`);
 }
 
-export function StatusPill({ item }: { item: Item }): ReactNode {
+function StatusPill({ item }: { item: Item }): ReactNode {
   return <Pill tone={STATUS_TONES[item.status.kind]} label={statusOf(item, useWords())} />;
 }
 

@@ -27,6 +27,8 @@ interface LanguageParts {
   texts: Resource;
   plural: PluralRule;
   dates: Locale;
+  /** Where the short month name is not how people write a date. */
+  datePattern?: string;
 }
 
 /** Catalan, Spanish and French use `many` only for whole millions, so their texts leave it out. */
@@ -43,7 +45,7 @@ export const LOCALES: Record<Language, LanguageParts> = {
   es: { texts: es, plural: manyAsOther(plurals.es), dates: esDates },
   fr: { texts: fr, plural: manyAsOther(plurals.fr), dates: frDates },
   "fr-CA": { texts: frCA, plural: manyAsOther(plurals.fr), dates: frCADates },
-  fi: { texts: fi, plural: plurals.fi, dates: fiDates },
+  fi: { texts: fi, plural: plurals.fi, dates: fiDates, datePattern: "P" },
   pl: { texts: pl, plural: plurals.pl, dates: plDates },
   et: { texts: et, plural: plurals.et, dates: etDates },
   sv: { texts: sv, plural: plurals.sv, dates: svDates },

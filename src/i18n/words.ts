@@ -18,7 +18,7 @@ export interface Words {
 const made = new Map<Language, Words>();
 
 function makeWords(language: Language): Words {
-  const { texts, plural, dates } = LOCALES[language];
+  const { texts, plural, dates, datePattern = "PP" } = LOCALES[language];
   const numbers = new Intl.NumberFormat(language);
   const i18n = new I18n({ [language]: texts }, { locale: language });
   i18n.pluralization.register(language, pluralizerFor({ pluralizer: plural, includeZero: false }));
@@ -34,7 +34,7 @@ function makeWords(language: Language): Words {
     t: (key, values) => i18n.t(key, values),
     problem: ({ code, values }) => i18n.t(`problem.${code}` satisfies TextKey, values),
     number: (value) => numbers.format(value),
-    date: (iso) => format(parseISO(iso), "PP", { locale: dates }),
+    date: (iso) => format(parseISO(iso), datePattern, { locale: dates }),
   };
 }
 

@@ -61,7 +61,7 @@ export interface Mail {
 }
 
 /** How a list becomes a review file. */
-export type ReviewFileRoute =
+type ReviewFileRoute =
   | { kind: "server"; create: (name: string, itemIds: string[]) => Promise<string> }
   | { kind: "queryFile"; compose: (barcodes: string[]) => string };
 

@@ -7,7 +7,11 @@ export function softKeyboardProps(shown: boolean): TextInputProps {
   return { showSoftInputOnFocus: shown };
 }
 
-/** Keeps a hardware scanner's keys going to the field. On a phone, a tap leaves the focus there. */
-export function keepKeys(_field: TextInput): () => void {
-  return () => {};
+/** Android runs a focus command before the props that were sent with it. */
+const PROPS_ARRIVE_MS = 100;
+
+/** Gives the field a hardware scanner's keys. On a phone, a tap elsewhere leaves them there. */
+export function keepKeys(field: TextInput): () => void {
+  const timer = setTimeout(() => field.focus(), PROPS_ARRIVE_MS);
+  return () => clearTimeout(timer);
 }

@@ -11,6 +11,7 @@ export function keepKeys(field: TextInput): () => void {
   function listener({ key, ctrlKey, metaKey }: KeyboardEvent): void {
     if (/^\S$/u.test(key) && !ctrlKey && !metaKey) field.focus();
   }
+  field.focus();
   document.addEventListener("keydown", listener, true);
   return () => document.removeEventListener("keydown", listener, true);
 }

@@ -107,7 +107,7 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
       testID={`tile-${path}`}
       disabled={Boolean(barrier)}
       onPress={() => router.push(`/${path}`)}
-      style={styles.tile}
+      style={[styles.tile, barrier && styles.barred]}
     >
       <Icon size={iconSize.large} strokeWidth={1.5} color={colors.text} />
       <View style={layout.lines}>
@@ -120,6 +120,8 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
 
 const useStyles = themed((colors) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", margin: -space.md / 2 },
+  // Dimmed less than other controls, since its note must stay readable.
+  barred: { opacity: 0.65, backgroundColor: colors.page, borderStyle: "dashed" },
   // As wide as half a row or as its name needs, so that large text gets a row to itself.
   cell: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: space.md / 2 },
   tile: {

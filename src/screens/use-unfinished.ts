@@ -5,7 +5,7 @@ import type { Job, Lane } from "@/sync/lane";
 import type { AnyLane } from "@/sync/queue";
 import { useAllRows, useWorkspace } from "@/workspace/use-workspace";
 
-export interface UnfinishedJob {
+interface UnfinishedJob {
   id: string;
   subject: string;
   problem: Problem | null;

@@ -3,6 +3,7 @@ import { CONTENT_WIDTH, space } from "@/styles/theme";
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   rail: { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
   wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },

@@ -149,12 +149,11 @@ export async function signOut(): Promise<void> {
   if (session.phase !== "signedIn") return;
   await session.end();
   try {
-    const server = session.server ? null : (await readConnection()).server;
     await eraseDatabase(deviceStorage, storagePrefix(session.server));
-    if (session.server) await saveCredentials(null);
-    await saveConnection({ signedInTo: null, server });
+    await saveCredentials(null);
+    await saveConnection({ signedInTo: null, server: null });
     clearSharedFiles();
-    await showConnect(server, null);
+    await showConnect(null, null);
   } catch (error) {
     breakDown(error);
   }

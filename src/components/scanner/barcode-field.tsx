@@ -9,6 +9,8 @@ import { KeyedText } from "@/scanning/keyed-text";
 import { CLEARING_CAN_FAIL, keepKeys, softKeyboardProps } from "@/scanning/keys";
 import { layout } from "@/styles/layout";
 
+const CLEAR_AGAIN_MS = 50;
+
 interface Props {
   /** While true, the field holds the focus, so that a hardware scanner needs no tap. */
   listening: boolean;
@@ -26,7 +28,6 @@ export function BarcodeField({ listening, onText }: Props): ReactNode {
     const field = input.current;
     if (!listening || !field) return undefined;
     // A phone decides about the soft keyboard only when a field takes the focus.
-    field.focus();
     const release = keepKeys(field);
     return () => {
       release();
@@ -37,6 +38,9 @@ export function BarcodeField({ listening, onText }: Props): ReactNode {
   function submit(fieldText?: string): void {
     const text = keyed.take(fieldText, performance.now());
     input.current?.clear();
+    // A phone drops a clear that comes in the same batch as the last key.
+    if (CLEARING_CAN_FAIL)
+      setTimeout(() => keyed.hasText || input.current?.clear(), CLEAR_AGAIN_MS);
     if (text !== null) onText(text);
   }
 
@@ -46,6 +50,7 @@ export function BarcodeField({ listening, onText }: Props): ReactNode {
         {...VERBATIM}
         {...softKeyboardProps(typing)}
         ref={input}
+        autoFocus={listening}
         testID="barcode-field"
         mono
         label={t("scanner.field")}

@@ -1,8 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { layout } from "@/styles/layout";
 import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
 
 interface ButtonProps {
@@ -30,10 +32,14 @@ export function Button(props: ButtonProps): ReactNode {
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, styles[look], grow && styles.grow]}
+      style={[styles.button, styles[look], grow && layout.grow]}
     >
       {busy && <ActivityIndicator aria-hidden size={iconSize.small} color={color} />}
-      {Icon && !busy && <Icon size={iconSize.normal} color={color} />}
+      {Icon && !busy && (
+        <View>
+          <Icon size={iconSize.normal} color={color} />
+        </View>
+      )}
       <Text style={[styles.label, { color }]}>{label}</Text>
     </Touchable>
   );
@@ -92,7 +98,7 @@ const useStyles = themed((colors) => ({
   outline: { borderColor: colors.hairline },
   accent: { backgroundColor: colors.accent, borderColor: colors.accent },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
-  grow: { flexGrow: 1 },
+
   label: { textAlign: "center" },
   icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.control },
   on: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.hairline },

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -59,6 +59,8 @@ export function Screen(props: ScreenProps): ReactNode {
       >
         <View
           {...covered}
+          // Flattened, it would be rebuilt for each sheet, and take the camera and the focus with it.
+          collapsable={false}
           style={[layout.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
@@ -86,8 +88,19 @@ export function Screen(props: ScreenProps): ReactNode {
         </View>
       </KeyboardAvoidingView>
       {sheet}
+      {Boolean(sheet || props.onBack) && <NoSwipeBack />}
     </View>
   );
+}
+
+/** iOS's swipe would leave the whole screen, where back should only close a sheet or a mode. */
+function NoSwipeBack(): null {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+  return null;
 }
 
 const useStyles = themed((colors) => ({

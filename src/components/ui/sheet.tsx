@@ -3,13 +3,16 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { useEffect, type ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useLayoutEffect, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
 import { onBackKey } from "@/components/ui/back-key";
+import { focusedField } from "@/components/ui/focused-field";
+import { SheetBody } from "@/components/ui/sheet-body";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useWords } from "@/i18n/use-words";
 import { layout } from "@/styles/layout";
 import { radius, space, themed } from "@/styles/theme";
@@ -40,9 +43,19 @@ export function Sheet({
   const maxHeight = useSafeAreaFrame().height - keyboard - insets.top - space.xxl - space.lg;
   const paddingBottom = space.lg + (keyboard > 0 ? 0 : insets.bottom);
   useEffect(() => onBackKey(onClose), [onClose]);
+  // A field that the sheet covers would keep the keyboard and its keys.
+  useLayoutEffect(() => focusedField()?.blur(), []);
+  useAnnouncement(title);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      aria-label={title}
+      style={StyleSheet.absoluteFill}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -67,18 +80,12 @@ export function Sheet({
         >
           <BottomSheetView style={{ maxHeight, paddingBottom }}>
             <View style={styles.header}>
-              <Text role="heading" size="large" face="medium" numberOfLines={3} style={layout.fill}>
+              <Text role="heading" size="large" face="medium" style={layout.fill}>
                 {title}
               </Text>
               <IconButton icon={X} label={t("common.close")} onPress={onClose} />
             </View>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetBody>{children}</SheetBody>
             {buttons && <View style={[layout.wrap, styles.buttons]}>{buttons}</View>}
           </BottomSheetView>
         </BottomSheet>
@@ -117,6 +124,6 @@ const useStyles = themed((colors) => ({
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
-  content: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.md },
+
   buttons: { paddingHorizontal: space.lg, paddingTop: space.md },
 }));

@@ -85,9 +85,15 @@ export function ResultBand({ latest }: { latest: LatestScan | null }): ReactNode
               {look.verdict}
             </Text>
           </View>
-          <Text size="result" face={look.item ? "regular" : "mono"} numberOfLines={1}>
-            {subject}
-          </Text>
+          {look.item ? (
+            <Text size="result" numberOfLines={1}>
+              {subject}
+            </Text>
+          ) : (
+            <Text size="large" face="mono">
+              {subject}
+            </Text>
+          )}
         </>
       ) : (
         <Text muted>{words.t("scanner.ready")}</Text>

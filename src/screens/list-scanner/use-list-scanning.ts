@@ -21,7 +21,7 @@ export interface LatestScan {
   state: ScanState;
 }
 
-export interface UnsavedScan {
+interface UnsavedScan {
   spellings: Spellings;
   problem: Problem;
 }

@@ -9,7 +9,7 @@ import type { Words } from "@/i18n/words";
 import type { Line } from "@/lists/lines";
 import { layout } from "@/styles/layout";
 
-export function barcodeOf(line: Line): string {
+function barcodeOf(line: Line): string {
   if (line.kind === "entry") return line.scan.item.barcode;
   return line.kind === "stray" ? line.scan.barcode : mainSpelling(line.scan.spellings);
 }

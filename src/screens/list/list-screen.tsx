@@ -113,7 +113,7 @@ function ListDetail({ list, contents }: OpenList): ReactNode {
     />
   ) : (
     <>
-      <Button testID="select" {...select} />
+      <Button grow testID="select" {...select} />
       <Button
         grow
         testID="scan-more"

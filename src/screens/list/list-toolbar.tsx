@@ -42,6 +42,7 @@ export function ListToolbar({
           onChange={(starredOnly) => onFilter({ ...filter, starredOnly })}
         />
         <Button
+          grow
           testID="list-order"
           icon={ArrowDownUp}
           label={t(byShelf ? "list.shelfOrder" : "list.scanOrder")}

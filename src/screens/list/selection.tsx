@@ -31,8 +31,8 @@ export function SelectionBar({ count, total, onSelectAll, onAction }: BarProps):
   const all = count === total && total > 0;
   return (
     <View style={[layout.fill, layout.stack]}>
-      <View style={layout.row}>
-        <Text role="status" style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text role="status" style={layout.grow}>
           {t("list.selected", { count })}
         </Text>
         <Button

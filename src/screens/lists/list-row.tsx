@@ -32,7 +32,7 @@ export function ListRow({ list, onAction }: Props): ReactNode {
   // At rest the buttons are out of everyone's reach; the three-dot menu has the same actions.
   const hidden = swiped ? null : { "aria-hidden": true, inert: true };
   const actions = (
-    <View {...hidden} style={styles.actions}>
+    <View {...hidden} collapsable={false} style={styles.actions}>
       <Button label={t("lists.rename")} onPress={() => act("rename")} />
       <Button label={t("common.delete")} onPress={() => act("delete")} />
     </View>
