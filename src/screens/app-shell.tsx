@@ -7,6 +7,7 @@ import { useEffect, useMemo, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ThemeProvider } from "react-native-paper";
+import { Button } from "@/components/ui/button";
 import { EmptyLine, Failure } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { markLanguage } from "@/i18n/mark-language";
@@ -14,7 +15,7 @@ import { useWords } from "@/i18n/use-words";
 import { FONT_FILES } from "@/styles/fonts";
 import { paperTheme } from "@/styles/paper-theme";
 import { useColors } from "@/styles/theme";
-import { resume, startApp, useSession } from "@/workspace/session";
+import { leave, resume, startApp, useSession } from "@/workspace/session";
 
 // Nothing is kept once its screen has gone, since the next person may use another library. The
 // library itself decides what is offline and what may be tried again.
@@ -65,7 +66,10 @@ function Routes(): ReactNode {
         {session.phase === "waiting" ? (
           <EmptyLine>{t(`start.${session.obstacle}`)}</EmptyLine>
         ) : (
-          <Failure problem={session.problem} onRetry={() => void resume()} />
+          <>
+            <Failure problem={session.problem} onRetry={() => void resume()} />
+            <Button label={t("settings.switchUser")} onPress={() => void leave()} />
+          </>
         )}
       </Screen>
     );

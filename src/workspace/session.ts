@@ -61,7 +61,7 @@ async function enter({ signedInTo, server: known }: Connection): Promise<void> {
     server && credentials
       ? serverLibrary(server, credentials, {
           ended: life.signal,
-          onSignedOut: () => void leave({ code: "signedOut", values: {} }).catch(breakDown),
+          onSignedOut: () => void leave({ code: "signedOut", values: {} }),
         })
       : await demoLibrary();
   const workspace = await openWorkspace(deviceStorage, storagePrefix(server), library);
@@ -81,6 +81,7 @@ function breakDown(error: unknown): void {
 
 /** Opens what was open when the app last ran. It needs no connection. */
 export async function resume(): Promise<void> {
+  become({ phase: "starting" });
   try {
     const [connection] = await Promise.all([readConnection(), loadPreferences()]);
     await enter(connection);
@@ -131,30 +132,31 @@ export async function signIn({ baseUrl, staffLogin, password, ...typed }: SignIn
   await connect({ signedInTo: "server", server: { baseUrl, staffLogin, profile } });
 }
 
-/** Returns to Connect, and keeps the server's set-up and everyone's lists. */
-export async function leave(reason: Problem | null = null): Promise<void> {
+/** The workspace closes first, so that no failure can leave two of them open on one database. */
+async function endSession(tidyUp: () => Promise<void>): Promise<void> {
   const session = useSession.getState();
-  if (session.phase !== "signedIn") return;
-  const { server: known } = await readConnection();
-  // Whoever was turned out signs in again; after a switch, it is somebody else's turn.
-  const server = known && !reason ? { ...known, staffLogin: "" } : known;
-  await saveConnection({ signedInTo: null, server });
-  await session.end();
-  await showConnect(server, reason);
+  if (session.phase === "signedIn") await session.end();
+  await tidyUp().catch(breakDown);
+}
+
+/** Returns to Connect, and keeps the server's set-up and everyone's lists. */
+export function leave(reason: Problem | null = null): Promise<void> {
+  return endSession(async () => {
+    const { server: known } = await readConnection();
+    // Whoever was turned out signs in again; after a switch, it is somebody else's turn.
+    const server = known && !reason ? { ...known, staffLogin: "" } : known;
+    await saveConnection({ signedInTo: null, server });
+    await showConnect(server, reason);
+  });
 }
 
 /** Deletes this person's data, and the server's set-up and credentials. */
-export async function signOut(): Promise<void> {
-  const session = useSession.getState();
-  if (session.phase !== "signedIn") return;
-  await session.end();
-  try {
-    await eraseDatabase(deviceStorage, storagePrefix(session.server));
+export function signOut({ server }: SignedIn): Promise<void> {
+  return endSession(async () => {
+    await eraseDatabase(deviceStorage, storagePrefix(server));
     await saveCredentials(null);
     await saveConnection({ signedInTo: null, server: null });
     clearSharedFiles();
     await showConnect(null, null);
-  } catch (error) {
-    breakDown(error);
-  }
+  });
 }

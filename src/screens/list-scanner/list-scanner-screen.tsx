@@ -61,6 +61,11 @@ function ListScanner({ list, contents }: OpenList): ReactNode {
           <Text size="small" muted>
             {t("scanner.inList")}
           </Text>
+          {contents.waiting.length > 0 && (
+            <Text testID="waiting-count" size="small" tone="info">
+              {t("common.waiting", { count: contents.waiting.length })}
+            </Text>
+          )}
         </View>
       </View>
       <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="always">
@@ -89,6 +94,6 @@ function ListScanner({ list, contents }: OpenList): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: space.md },
-  count: { alignItems: "center", minWidth: 56, maxWidth: "45%" },
+  count: { alignItems: "center", minWidth: 72, maxWidth: "45%" },
   figure: { fontVariant: ["tabular-nums"] },
 });

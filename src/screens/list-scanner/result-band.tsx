@@ -109,7 +109,7 @@ const useStyles = themed(() => ({
     flexBasis: "60%",
     justifyContent: "center",
     gap: 2,
-    minHeight: 68,
+    minHeight: 72,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { LanguageRow, LanguageSheet } from "@/components/language-choice";
 import { Button } from "@/components/ui/button";
 import { Card, Row, SwitchRow } from "@/components/ui/card";
-import { Failure, Notice } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
@@ -71,7 +71,6 @@ export function SettingsScreen(): ReactNode {
       </Card>
       {!server && <DemoSettings />}
       <View style={layout.stack}>
-        <Failure problem={switching.problem} />
         <Button
           testID="switch-user"
           label={t("settings.switchUser")}

@@ -5,9 +5,11 @@ import { useWords } from "@/i18n/use-words";
 import { useListSummaries } from "@/screens/lists/use-list-summaries";
 import { useUnfinished } from "@/screens/use-unfinished";
 import { signOut } from "@/workspace/session";
+import { useSignedIn } from "@/workspace/use-workspace";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useWords();
+  const session = useSignedIn();
   const lists = useListSummaries();
   const unsent = useUnfinished();
   return (
@@ -15,7 +17,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t("settings.signOutTitle")}
       body={t("settings.signOutBody")}
       confirmLabel={t("settings.signOut")}
-      onConfirm={signOut}
+      onConfirm={() => signOut(session)}
       onClose={onClose}
     >
       {unsent.length > 0 && (
