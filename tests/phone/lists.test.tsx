@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+import { NAMED } from "@/library/demo/demo-records";
+import { enter, fill, find, listOf, newList, openDemo, press, restart } from "./support/app";
+import { see, setConnected, tap, until } from "./support/app";
+
+const { plain, second, third } = NAMED;
+
+beforeEach(openDemo);
+
+async function expectEntries(...items) {
+  await until(() => expect(screen.getAllByTestId("entry-row")).toHaveLength(items.length));
+  for (const { title } of items) expect(screen.getByText(title)).toBeOnTheScreen();
+}
+
+test("a list with its star is still there after a restart", async () => {
+  await newList("Weeding");
+  await enter(plain, second);
+  expect(await find("scan-count")).toHaveTextContent("2");
+  await press(`Star ${second.title}`);
+
+  await restart();
+  await tap("tile-lists");
+  expect(await find("list-row")).toHaveTextContent(/Weeding/);
+  await tap("list-row");
+  await expectEntries(plain, second);
+  await press("Starred", "tab");
+  await expectEntries(second);
+});
+
+test("a scan with no connection waits through a restart, and resolves by itself", async () => {
+  await newList("Basement");
+  await setConnected(false);
+  await enter(plain);
+  await see("Cannot reach server");
+
+  await restart();
+  await press("Waiting work");
+  expect(await find("job-row")).toHaveTextContent(new RegExp(plain.barcode));
+  await setConnected(true);
+  await see("Nothing is waiting.");
+  await press("Back");
+  await tap("continue-list");
+  expect(await find("scan-count")).toHaveTextContent("1");
+});
+
+test("selected entries move to a new list", async () => {
+  await listOf("Cart", plain, second, third);
+  await tap("select");
+  await press(new RegExp(third.title), "checkbox");
+  await tap("move");
+  await fill("name-field", "Repairs");
+  await tap("name-submit");
+  await see("Moved 1 entry to “Repairs”.");
+  await expectEntries(plain, second);
+  await press("Back");
+  await press(/^Repairs/);
+  await expectEntries(third);
+});
+
+test("a list is renamed, and deleted after a question", async () => {
+  await listOf("Cart", plain);
+  await press("Back");
+  await press("Actions for Cart");
+  await press("Rename", "menuitem");
+  await fill("name-field", "Display");
+  await tap("name-submit");
+  await press("Actions for Display");
+  await press("Delete", "menuitem");
+  await tap("confirm");
+  expect(await see("No lists yet. Tap + to scan items.")).toBeOnTheScreen();
+});
+
+test("a list that was sent can be imported again", async () => {
+  await listOf("Bindery", plain, second);
+  await tap("list-menu");
+  await press("Send to system", "menuitem");
+  await fill("name-field", "Sent for binding");
+  await tap("name-submit");
+  await see(/^Review file id: \d+$/);
+  await press("Done");
+  await press("Back");
+  await tap("import-open");
+  await press(/Sent for binding/);
+  await expectEntries(plain, second);
+});
+
+test("the demo mails a list, and refuses a bad address", async () => {
+  await listOf("Cart", plain);
+  await tap("list-menu");
+  await press("Email", "menuitem");
+  await fill("email-recipients", "abc@");
+  await tap("email-submit");
+  await see("Not a valid address: abc@");
+  await fill("email-recipients", "desk@example.org");
+  await tap("email-submit");
+  expect(await see("Sent")).toBeOnTheScreen();
+});
+
+test("a list's items are checked in", async () => {
+  await listOf("Returns", plain, second);
+  await tap("select");
+  await tap("select-all");
+  await tap("check-in");
+  await see("2 items will be checked in.");
+  await tap("confirm");
+  expect(await see("Checked in 2 of 2")).toBeOnTheScreen();
+});
