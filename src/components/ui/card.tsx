@@ -122,7 +122,8 @@ export function SwitchRow({
       </Text>
       <Switch
         {...knob}
-        aria-label={label}
+        // A phone's switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.accent }}

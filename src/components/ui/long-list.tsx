@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactNode } from "react";
 import { EmptyLine } from "@/components/ui/notice";
+import { useHasLayout } from "@/components/ui/use-has-layout";
 
 // Left on, it would keep the old first row in view, and a new scan would arrive above the screen.
 const FROM_THE_TOP = { disabled: true };
@@ -15,6 +16,7 @@ interface Props<Row> extends FlashListProps<Row> {
 export function LongList<Row>({ empty, topKey, ...props }: Props<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
+  if (!useHasLayout()) return null;
   return (
     <FlashList
       ref={list}
