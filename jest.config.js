@@ -14,7 +14,7 @@ const UNBUILT = [
 ];
 
 function phone(platform) {
-  const babel = ["babel-jest", { caller: { name: "metro", bundler: "jest", platform } }];
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/tests/phone"],
@@ -24,7 +24,7 @@ function phone(platform) {
       // The source, as Metro takes it: the built copy's gesture callbacks are not worklets.
       "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
     },
-    transform: { "\\.mjs$": babel },
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNBUILT.join("|")})`,
       "/node_modules/@react-native/babel-preset/",
