@@ -20,6 +20,7 @@ async function launch(label) {
 }
 
 async function shoot(page, path) {
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path });
 }

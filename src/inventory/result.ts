@@ -3,7 +3,7 @@ import type { Item } from "@/catalog/item";
 import type { Expected } from "@/inventory/expected";
 import type { ListContents } from "@/lists/lines";
 
-export interface ResultRow {
+interface ResultRow {
   id: string;
   barcode: string;
   item: Item | null;

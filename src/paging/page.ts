@@ -22,7 +22,7 @@ export const pickSchema = z.object({ pageId: z.string(), item: itemSchema });
 export type Page = z.infer<typeof pageSchema>;
 export type PagePick = z.infer<typeof pickSchema>;
 
-export type PageState =
+type PageState =
   | { kind: "open" }
   | { kind: "pending" }
   | { kind: "failed"; jobId: string; problem: Problem }

@@ -1,6 +1,6 @@
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Keyboard from "lucide-react-native/icons/keyboard";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { memo, useEffect, useRef, useState, type ReactNode } from "react";
 import { View, type TextInput } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Input, VERBATIM } from "@/components/ui/field";
@@ -10,6 +10,7 @@ import { CLEARING_CAN_FAIL, keepKeys, softKeyboardProps } from "@/scanning/keys"
 import { layout } from "@/styles/layout";
 
 const CLEAR_AGAIN_MS = 50;
+const CLEARED_AFTER_MS = 250;
 
 interface Props {
   /** While true, the field holds the focus, so that a hardware scanner needs no tap. */
@@ -18,9 +19,10 @@ interface Props {
 }
 
 /** It is uncontrolled: a scanner types faster than React could hand the text back. */
-export function BarcodeField({ listening, onText }: Props): ReactNode {
+export const BarcodeField = memo(function BarcodeField({ listening, onText }: Props): ReactNode {
   const { t } = useWords();
   const input = useRef<TextInput>(null);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [keyed] = useState(() => new KeyedText(CLEARING_CAN_FAIL));
   const [typing, setTyping] = useState(false);
 
@@ -35,12 +37,19 @@ export function BarcodeField({ listening, onText }: Props): ReactNode {
     };
   }, [listening, typing]);
 
+  /** A phone drops a clear that comes in the same batch as the last key. */
+  function clearAgain(): void {
+    if (keyed.hasText) return;
+    input.current?.clear();
+    // iOS does not report a clear that worked. With no key since, it did.
+    timer.current = setTimeout(() => keyed.cursorMoved(0), CLEARED_AFTER_MS);
+  }
+
   function submit(fieldText?: string): void {
     const text = keyed.take(fieldText, performance.now());
     input.current?.clear();
-    // A phone drops a clear that comes in the same batch as the last key.
-    if (CLEARING_CAN_FAIL)
-      setTimeout(() => keyed.hasText || input.current?.clear(), CLEAR_AGAIN_MS);
+    clearTimeout(timer.current);
+    if (CLEARING_CAN_FAIL) timer.current = setTimeout(clearAgain, CLEAR_AGAIN_MS);
     if (text !== null) onText(text);
   }
 
@@ -79,4 +88,4 @@ export function BarcodeField({ listening, onText }: Props): ReactNode {
       <IconButton icon={CornerDownLeft} label={t("scanner.submit")} onPress={() => submit()} />
     </View>
   );
-}
+});

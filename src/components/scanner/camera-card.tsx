@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { memo, useMemo, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -20,7 +20,7 @@ interface Props {
   onLabel: (text: string) => void;
 }
 
-export function CameraCard({ inView, paused, onLabel }: Props): ReactNode {
+export const CameraCard = memo(function CameraCard({ inView, paused, onLabel }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const { cameraOn, torch, zoom, extraSymbologies } = usePreferences();
@@ -75,7 +75,7 @@ export function CameraCard({ inView, paused, onLabel }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 /** Only a hint at where to aim: phones decode the whole picture. */
 function AimFrame(): ReactNode {

@@ -4,7 +4,7 @@ import Flashlight from "lucide-react-native/icons/flashlight";
 import FlashlightOff from "lucide-react-native/icons/flashlight-off";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { IconButton } from "@/components/ui/button";
 import { useWords } from "@/i18n/use-words";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
@@ -12,7 +12,7 @@ import type { ZoomStep } from "@/scanning/camera/camera-props";
 
 const NEXT_ZOOM: Record<ZoomStep, ZoomStep> = { 0: 1, 1: 2, 2: 0 };
 
-export function CameraControls(): ReactNode {
+export const CameraControls = memo(function CameraControls(): ReactNode {
   const { t } = useWords();
   const { cameraOn, torch, zoom } = usePreferences();
   return (
@@ -39,4 +39,4 @@ export function CameraControls(): ReactNode {
       />
     </>
   );
-}
+});

@@ -51,6 +51,9 @@ export function Scanner({ onScan, samples, children, ...screen }: Props): ReactN
     [onScan, play],
   );
 
+  // Kept stable, so that a scan redraws its results and not the camera or the controls.
+  const takeTyped = useCallback((text: string) => take(text, typedSpellings), [take]);
+
   return (
     <Screen {...screen}>
       <CameraCard inView={inView} paused={Boolean(screen.sheet)} onLabel={take} />
@@ -67,10 +70,7 @@ export function Scanner({ onScan, samples, children, ...screen }: Props): ReactN
             {complaint}
           </Text>
         )}
-        <BarcodeField
-          listening={inView && !screen.sheet}
-          onText={(text) => take(text, typedSpellings)}
-        />
+        <BarcodeField listening={inView && !screen.sheet} onText={takeTyped} />
       </View>
     </Screen>
   );

@@ -27,7 +27,10 @@ export function CountUseScreen(): ReactNode {
   const saves = useSaves();
   const jobs = useAllRows(counter.lane.table);
   const { log } = useStore(counter.settled);
-  const last = useRef<Spellings | null>(null);
+  const lastBarcode = log[0]?.barcode;
+  const last = useRef<Spellings | null>(
+    jobs.at(-1)?.work.spellings ?? (lastBarcode ? [lastBarcode] : null),
+  );
   const [repeat, setRepeat] = useState<Spellings | null>(null);
   const [choosing, setChoosing] = useState<Job<Use> | null>(null);
 

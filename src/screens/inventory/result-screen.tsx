@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { HoldUpNotice } from "@/components/hold-up-notice";
@@ -16,6 +15,7 @@ import { Tabs } from "@/components/ui/tabs";
 import { useWords } from "@/i18n/use-words";
 import { inventoryResult, type InventoryResult } from "@/inventory/result";
 import { ScansHeldUp } from "@/screens/list/waiting-notices";
+import { ScanMoreButton } from "@/screens/list/scan-more-button";
 import { WithList, type OpenList } from "@/screens/list/with-list";
 import { layout } from "@/styles/layout";
 import { useAllRows, useSaved, useWorkspace } from "@/workspace/use-workspace";
@@ -63,14 +63,7 @@ function Result({ list, contents }: OpenList): ReactNode {
         disabled={result.found.length === 0}
         onPress={() => setConfirming(true)}
       />
-      <Button
-        grow
-        testID="scan-more"
-        look="accent"
-        icon={ScanBarcode}
-        label={t("list.scanMore")}
-        onPress={() => router.push(`/lists/${list.id}/scan`)}
-      />
+      <ScanMoreButton listId={list.id} />
     </>
   );
 

@@ -1,8 +1,7 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Mail from "lucide-react-native/icons/mail";
-import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Upload from "lucide-react-native/icons/upload";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -24,6 +23,7 @@ import { ListToolbar, type Filter } from "@/screens/list/list-toolbar";
 import { SelectionBar, SelectionSheet, type SelectionAction } from "@/screens/list/selection";
 import { SendSheet } from "@/screens/list/send-sheet";
 import { useLineActions } from "@/screens/list/use-line-actions";
+import { ScanMoreButton } from "@/screens/list/scan-more-button";
 import { WithList, type OpenList } from "@/screens/list/with-list";
 import { layout } from "@/styles/layout";
 
@@ -114,14 +114,7 @@ function ListDetail({ list, contents }: OpenList): ReactNode {
   ) : (
     <>
       <Button grow testID="select" {...select} />
-      <Button
-        grow
-        testID="scan-more"
-        look="accent"
-        icon={ScanBarcode}
-        label={t("list.scanMore")}
-        onPress={() => router.push(`/lists/${list.id}/scan`)}
-      />
+      <ScanMoreButton listId={list.id} />
     </>
   );
 
