@@ -67,6 +67,23 @@ it.each(["unreachable", "refused", "itemNotFound"] as const)(
   },
 );
 
+it.each([true, false])(
+  "counts once when a use fails in doubt and another passes (written: %s)",
+  async (written) => {
+    const { phone, write, count, uses, jobs } = await openCounter();
+    write.mockImplementationOnce(async (id, value) => {
+      if (written) await phone.server.writeUseCount(id, value);
+      return failWith("outcomeUnknown")();
+    });
+    await count(plain);
+    vi.spyOn(phone.library, "readUseCount").mockImplementationOnce(failWith("refused"));
+    await count(plain);
+    expect(await jobs()).toMatchObject([problem("refused")]);
+    await phone.counter.lane.retry().then(rest);
+    expect(await uses()).toBe(2);
+  },
+);
+
 it("believes only the count that it reads back", async () => {
   const { phone, write, count, uses, jobs } = await openCounter();
   write.mockResolvedValueOnce();

@@ -81,7 +81,15 @@ export class UseCounter {
     const count = await this.library.readUseCount(item.id);
     if (countBefore !== null && count > countBefore) return count;
 
-    await this.amend(jobId, { candidates: [item], countBefore: count });
+    await this.database.transact(async (transaction) => {
+      // A failed use of this item that has not raised the count must not take this one for its own.
+      await transaction.edit(this.lane.table, (job) =>
+        job.work.candidates[0]?.id === item.id && job.work.countBefore === count
+          ? { ...job, work: { ...job.work, countBefore: null } }
+          : job,
+      );
+      await this.lane.amend(transaction, jobId, { candidates: [item], countBefore: count });
+    });
     try {
       await this.library.writeUseCount(item.id, count + 1);
     } catch (error) {
