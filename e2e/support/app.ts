@@ -67,3 +67,128 @@ export async function listOf(page, name, barcodes) {
   await goBack(page);
   await expect(byId(page, "scan-more")).toBeVisible();
 }
+
+export function tap(page, testId) {
+  return byId(page, testId).click();
+}
+
+export function expectText(page, text) {
+  return expect(byText(page, text).first()).toBeVisible();
+}
+
+export function barcodesOf(...records) {
+  return records.map(({ barcode }) => barcode);
+}
+
+/** Exactly these records' rows, from the top. Recycled rows stand in the page in any order. */
+export function expectRows(page, testId, records) {
+  const rows = byId(page, testId);
+  function fromTheTop(elements) {
+    return elements
+      .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
+      .map((element) => element.textContent);
+  }
+  return expect
+    .poll(() => rows.evaluateAll(fromTheTop))
+    .toEqual(records.map((record) => expect.stringContaining(record.title ?? record)));
+}
+
+export function rowOf(page, testId, record) {
+  return byId(page, testId).filter({ hasText: record.title ?? record });
+}
+
+/** Starts the app again, at Home. */
+export async function restart(page) {
+  await page.goto("/");
+  await expect(byId(page, "tile-lists")).toBeVisible();
+}
+
+export async function openList(page, name) {
+  await restart(page);
+  await tap(page, "tile-lists");
+  await byId(page, "list-row")
+    .filter({ has: page.getByText(name, { exact: true }) })
+    .click();
+}
+
+export async function listMenu(page, action) {
+  await tap(page, "list-menu");
+  await press(page, action, "menuitem");
+}
+
+export async function submitName(page, name) {
+  await byId(page, "name-field").fill(name);
+  await tap(page, "name-submit");
+}
+
+export async function selectAll(page) {
+  await tap(page, "select");
+  await tap(page, "select-all");
+}
+
+/** From Home and back: flips one of the demo's switches, or picks its version with the role "tab". */
+export async function setDemo(page, name, role = "switch") {
+  await tap(page, "tile-settings");
+  await press(page, name, role);
+  await goBack(page);
+}
+
+export async function openPaging(page) {
+  await tap(page, "tile-paging");
+  await rowOf(page, "branch-row", "Main Library").click();
+  await expect(byId(page, "paging-row").first()).toBeVisible();
+}
+
+/** From Home to the scanner of an inventory that expects the demo's three nature books. */
+export async function startInventory(page) {
+  await tap(page, "tile-inventory");
+  await tap(page, "new-inventory");
+  await tap(page, "inventory-location");
+  await byText(page, "Main nature corner").click();
+  await byId(page, "range-start").fill("570");
+  await byId(page, "range-end").fill("598");
+  await tap(page, "inventory-start");
+  await expect(byId(page, "scan-count")).toHaveText("0");
+}
+
+export function inventoryGroup(page, name) {
+  return page.getByRole("tab", { name }).click();
+}
+
+/** Every key and value that the app has in IndexedDB. */
+export function storedValues(page) {
+  return page.evaluate(async () => {
+    function done(request) {
+      return new Promise((resolve) =>
+        request.addEventListener("success", () => resolve(request.result)),
+      );
+    }
+    const pairs = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name));
+      for (const table of database.objectStoreNames) {
+        const store = database.transaction(table).objectStore(table);
+        const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+        pairs.push(...keys.map((key, index) => [key, values[index]]));
+      }
+      database.close();
+    }
+    return Object.fromEntries(pairs);
+  });
+}
+
+/** Makes a method of one of the browser's classes throw, until the returned function is called. */
+export async function breakMethod(page, owner, method) {
+  const mend = await page.evaluateHandle(
+    ([ownerName, name]) => {
+      const { prototype } = window[ownerName];
+      const original = prototype[name];
+      prototype[name] = () => {
+        throw new Error(`${name} is out of order`);
+      };
+      return () => void (prototype[name] = original);
+    },
+    [owner, method],
+  );
+  return () => mend.evaluate((restore) => restore());
+}
