@@ -155,7 +155,7 @@ test.describe("Check Out", () => {
     await signIn(page, sierra);
     await tap(page, "tile-check-out");
     await scan(page, ...barcodesOf(clear, plain));
-    await expect(byId(page, "action-card")).toContainText("Due");
+    await expect(rowOf(page, "action-card", plain)).toContainText("Due");
   });
 
   test("lends nothing after an unknown barcode until staff choose the patron", async ({

@@ -119,6 +119,7 @@ test.describe("in the demo", () => {
     await press(page, "Choose item");
     await expect(byId(page, "item-choice")).toHaveCount(2);
     await rowOf(page, "item-choice", NAMED.sharedSecond).click();
+    await expect(byId(page, "barcode-field")).toBeFocused();
     await expectCount(page, 3);
     await scan(page, third.barcode);
     await expectRows(page, "scan-row", [third, second, NAMED.sharedSecond, plain]);

@@ -266,7 +266,7 @@ test.describe("signed in", () => {
     await expect.poll(() => sierra.item(second.barcode).uses).toBe(8);
     await restart(page);
     await tap(page, "tile-count-use");
-    await scan(page, second.barcode);
+    await scan(page, ...barcodesOf(plain, second));
     await expectText(page, "In-library uses: 9");
     await scan(page, second.barcode);
     await expectText(page, "Count this item again?");
