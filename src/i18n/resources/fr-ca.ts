@@ -105,7 +105,7 @@ export const frCA: Resource = {
     new: "Nouvel inventaire",
     start: "Lancer l’inventaire",
     whichColumn: "Quelle colonne contient les codes à barres?",
-    counts: "Numérisés : %{numérised}, attendus : %{expected}",
+    counts: "Numérisés : %{scanned}, attendus : %{expected}",
   },
   email: {
     ...fr.email,
