@@ -90,7 +90,9 @@ describe("French typography", () => {
   it("lets none of France's terms or question spacing through to Canada", () => {
     const texts = [...wordings("fr-CA").values()].flat();
     expect(
-      texts.filter((text) => /\s\?|e-mail|codes?-barres|lecteur|scan|récolement/i.test(text)),
+      texts.filter((text) =>
+        /\s\?|e-mail|codes?-barres|lecteur|(?<!%\{)scan|récolement/i.test(text),
+      ),
     ).toEqual([]);
   });
 });
