@@ -92,6 +92,15 @@ test("tilted labels are read in the picture's corners", async ({ page }) => {
   await expect(byId(page, "scan-row")).toHaveCount(3);
 });
 
+test("labels are read in a browser that cannot stream frames to a worker", async ({ page }) => {
+  await film({ label: CODABAR, ms: 700 }, { label: CODE_39, ms: 700 });
+  await page.addInitScript(() => delete window.MediaStreamTrackProcessor);
+  await openScanner(page);
+  await expect(byId(page, "scan-count")).toHaveText("2");
+  await goBack(page);
+  await expect(byId(page, "entry-row")).toHaveCount(2);
+});
+
 test("an ISBN adds nothing until EAN/UPC is switched on", async ({ page }) => {
   await film({ label: ISBN, ms: 500 }, { label: CODABAR, ms: 500 });
   await openScanner(page);

@@ -5,6 +5,7 @@ import {
   onCameraAllowed,
   openTrack,
 } from "@/scanning/camera/browser/track";
+import type { DecodeAnswer } from "@/scanning/camera/browser/decoder-worker";
 import { readFrames } from "@/scanning/camera/browser/read-frames";
 import type { CameraProps, CameraState } from "@/scanning/camera/camera-props";
 import { PictureBox } from "@/scanning/camera/picture-box";
@@ -19,8 +20,11 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
   const live = state === "starting" || state === "running";
 
   const report = useEffectEvent(onState);
-  const deliver = useEffectEvent(onRead);
-  const wanted = useEffectEvent(() => symbologies);
+  const handleAnswer = useEffectEvent((reads: DecodeAnswer) => {
+    if (!reads) return setState("failed");
+    if (state === "starting") setState((current) => (current === "starting" ? "running" : current));
+    for (const read of reads) onRead(read);
+  });
 
   useEffect(() => {
     report(state);
@@ -32,13 +36,9 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
     async function run(element: HTMLVideoElement) {
       const opened = await openTrack(session.signal);
       opened.addEventListener("ended", () => setState("failed"), { signal: session.signal });
-      setTrack(opened);
       element.srcObject = new MediaStream([opened]);
       await element.play();
-      for await (const reads of readFrames(element, () => wanted(), session.signal)) {
-        setState((current) => (current === "starting" ? "running" : current));
-        for (const read of reads) deliver(read);
-      }
+      setTrack(opened);
     }
     if (video.current) {
       run(video.current).catch((error: unknown) => {
@@ -47,6 +47,16 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
     }
     return () => session.abort();
   }, [live]);
+
+  // By value, so that an equal list does not restart the decoder.
+  const wanted = symbologies.join();
+  const startReading = useEffectEvent((element: HTMLVideoElement, from: MediaStreamTrack) =>
+    readFrames(element, from, symbologies, handleAnswer),
+  );
+  useEffect(() => {
+    if (!live || !video.current || track?.readyState !== "live") return;
+    return startReading(video.current, track);
+  }, [live, track, wanted]);
 
   useEffect(() => {
     if (!live) return onCameraAllowed(() => setState("starting"));

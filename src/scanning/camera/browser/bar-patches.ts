@@ -1,17 +1,21 @@
-/** An area of parallel lines, which may be a barcode. */
+/** An area of parallel lines, which may be a barcode. Its sides are in the picture turned by `angle`. */
 export interface BarPatch {
   /** The direction across the bars, in radians clockwise from the picture's rows. */
   angle: number;
-  /** The centres of the tiles that it covers. */
-  tiles: { x: number; y: number }[];
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+  contrast: number;
 }
 
-export const TILE = 24;
+const TILE = 24;
 const STEP = 3;
 /** How much of a tile's contrast must run in one direction. Text and noise have far less. */
 const MIN_AGREEMENT = 0.6;
 const MAX_BEND = (10 * Math.PI) / 180;
-const MIN_TILES = 4;
+/** A single edge, such as a label's or a book's, makes a patch narrower than this. */
+const MIN_WIDTH = 3 * TILE;
 
 /** `cos` and `sin` sum the gradients at twice their angle, where a bar's two edges agree. */
 interface Tile {
@@ -22,21 +26,22 @@ interface Tile {
 }
 
 /** Green stands for brightness. */
-export function brightness({ data, width }: ImageData, x: number, y: number): number {
-  return data[(y * width + x) * 4 + 1] ?? 0;
+function brightness(data: Uint8ClampedArray, pixel: number): number {
+  return data[pixel * 4 + 1] ?? 0;
 }
 
-function stripedTile(picture: ImageData, left: number, top: number): Tile | null {
+function stripedTile({ data, width }: ImageData, left: number, top: number): Tile | null {
   let cos = 0;
   let sin = 0;
   let contrast = 0;
   for (let y = top + 1; y < top + TILE; y += STEP) {
     for (let x = left + 1; x < left + TILE; x += STEP) {
+      const at = y * width + x;
+      const falling = brightness(data, at + width + 1) - brightness(data, at - width - 1);
+      const rising = brightness(data, at - width + 1) - brightness(data, at + width - 1);
+      const right = brightness(data, at + 1) - brightness(data, at - 1);
+      const down = brightness(data, at + width) - brightness(data, at - width);
       // Scharr's weights keep the angle true for bars only two pixels wide.
-      const falling = brightness(picture, x + 1, y + 1) - brightness(picture, x - 1, y - 1);
-      const rising = brightness(picture, x + 1, y - 1) - brightness(picture, x - 1, y + 1);
-      const right = brightness(picture, x + 1, y) - brightness(picture, x - 1, y);
-      const down = brightness(picture, x, y + 1) - brightness(picture, x, y - 1);
       const dx = 10 * right + 3 * (falling + rising);
       const dy = 10 * down + 3 * (falling - rising);
       cos += dx * dx - dy * dy;
@@ -50,6 +55,22 @@ function stripedTile(picture: ImageData, left: number, top: number): Tile | null
 
 function bend(a: Tile, b: Tile): number {
   return Math.abs(Math.atan2(a.cos * b.sin - a.sin * b.cos, a.cos * b.cos + a.sin * b.sin)) / 2;
+}
+
+function patchOf(tiles: readonly Tile[]): BarPatch {
+  const cos = tiles.reduce((sum, tile) => sum + tile.cos, 0);
+  const sin = tiles.reduce((sum, tile) => sum + tile.sin, 0);
+  const angle = Math.atan2(sin, cos) / 2;
+  const across = tiles.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
+  const along = tiles.map(({ x, y }) => y * Math.cos(angle) - x * Math.sin(angle));
+  return {
+    angle,
+    left: Math.min(...across) - TILE / 2,
+    right: Math.max(...across) + TILE / 2,
+    top: Math.min(...along) - TILE / 2,
+    bottom: Math.max(...along) + TILE / 2,
+    contrast: Math.hypot(cos, sin),
+  };
 }
 
 /** The picture's areas of parallel lines, those with the most contrast first. */
@@ -68,19 +89,15 @@ export function findBarPatches(picture: ImageData): BarPatch[] {
   for (const [key, first] of free) {
     free.delete(key);
     const tiles = [first];
-    let cos = 0;
-    let sin = 0;
     for (const tile of tiles) {
-      cos += tile.cos;
-      sin += tile.sin;
       for (const offset of neighbours) {
         const nextKey = tile.y * row + tile.x + offset;
         const next = free.get(nextKey);
         if (next && bend(tile, next) < MAX_BEND && free.delete(nextKey)) tiles.push(next);
       }
     }
-    if (tiles.length < MIN_TILES) continue;
-    patches.push({ angle: Math.atan2(sin, cos) / 2, tiles, strength: Math.hypot(cos, sin) });
+    const patch = patchOf(tiles);
+    if (patch.right - patch.left >= MIN_WIDTH) patches.push(patch);
   }
-  return patches.sort((a, b) => b.strength - a.strength);
+  return patches.sort((a, b) => b.contrast - a.contrast);
 }

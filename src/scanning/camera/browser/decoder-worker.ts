@@ -3,35 +3,47 @@ import { decodePicture } from "@/scanning/camera/browser/decode-picture";
 import type { CameraRead, Symbology } from "@/scanning/symbology";
 
 export interface DecodeRequest {
-  frame: VideoFrame;
+  source: VideoFrame | ReadableStream<VideoFrame>;
   symbologies: readonly Symbology[];
   wasmUrl: string;
 }
 
-/** Null when the decoder cannot run. */
+/** One frame's reads, or null when the decoder cannot run. */
 export type DecodeAnswer = CameraRead[] | null;
 
 let loading: Promise<unknown> | undefined;
 let canvas: OffscreenCanvas | undefined;
 
-async function decode({ frame, symbologies, wasmUrl }: DecodeRequest): Promise<DecodeAnswer> {
+function answer(reads: DecodeAnswer): void {
+  self.postMessage(reads, {});
+}
+
+function takePixels(frame: VideoFrame): ImageData {
+  const { displayWidth: width, displayHeight: height } = frame;
+  if (canvas?.width !== width || canvas.height !== height) {
+    canvas = new OffscreenCanvas(width, height);
+  }
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  if (!context) throw new Error("The browser gave no canvas.");
+  context.drawImage(frame, 0, 0);
+  frame.close();
+  // A plain object: a real ImageData's fields are native getters, too slow to read for each pixel.
+  const { data, colorSpace } = context.getImageData(0, 0, width, height);
+  return { data, width, height, colorSpace };
+}
+
+async function decode({ source, symbologies, wasmUrl }: DecodeRequest): Promise<void> {
   // Left to itself, zxing-wasm fetches its binary from a CDN.
   loading ??= prepareZXingModule({
     overrides: { locateFile: () => wasmUrl },
     fireImmediately: true,
   });
   await loading;
-
-  const { displayWidth: width, displayHeight: height } = frame;
-  if (canvas?.width !== width || canvas.height !== height)
-    canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext("2d", { willReadFrequently: true });
-  if (!context) return null;
-  context.drawImage(frame, 0, 0);
-  frame.close();
-  return decodePicture(context.getImageData(0, 0, width, height), symbologies);
+  for await (const frame of source instanceof VideoFrame ? [source] : source) {
+    answer(await decodePicture(takePixels(frame), symbologies));
+  }
 }
 
-self.addEventListener("message", async (event: MessageEvent<DecodeRequest>) => {
-  self.postMessage(await decode(event.data).catch(() => null), {});
+self.addEventListener("message", (event: MessageEvent<DecodeRequest>) => {
+  decode(event.data).catch(() => answer(null));
 });

@@ -1,43 +1,51 @@
 import wasmUrl from "zxing-wasm/reader/zxing_reader.wasm";
 import type { DecodeAnswer, DecodeRequest } from "@/scanning/camera/browser/decoder-worker";
-import type { CameraRead, Symbology } from "@/scanning/symbology";
+import type { Symbology } from "@/scanning/symbology";
+
+// Only Chromium's browsers offer this to a page, so TypeScript's DOM types leave it out.
+declare const MediaStreamTrackProcessor:
+  | (new (init: { track: MediaStreamTrack; maxBufferSize: number }) => {
+      readable: ReadableStream<VideoFrame>;
+    })
+  | undefined;
 
 /**
- * Yields the reads of one frame after another until `signal` aborts, and throws if the decoder
- * cannot run. Decoding is in a worker, so a slow device skips frames and the screen stays free.
+ * Decodes the track that `video` plays, and answers once for each frame. The work is in a worker,
+ * so a slow device skips frames and its screen stays free. Returns how to stop.
  */
-export async function* readFrames(
+export function readFrames(
   video: HTMLVideoElement,
-  wanted: () => readonly Symbology[],
-  signal: AbortSignal,
-): AsyncGenerator<CameraRead[]> {
-  signal.throwIfAborted();
+  track: MediaStreamTrack,
+  symbologies: readonly Symbology[],
+  onAnswer: (answer: DecodeAnswer) => void,
+): () => void {
   // Metro bundles the worker only when it is named in exactly this form.
   const worker = new Worker(new URL("./decoder-worker", window.location.href));
-  signal.addEventListener("abort", () => worker.terminate());
+  worker.addEventListener("message", (event) => onAnswer(event.data));
+  worker.addEventListener("error", () => onAnswer(null));
 
-  let unloadable = false;
-  let settle: ((answer: DecodeAnswer) => void) | undefined;
-  worker.addEventListener("message", (event) => settle?.(event.data));
-  worker.addEventListener("error", () => {
-    unloadable = true;
-    settle?.(null);
-  });
-
-  function decode(request: DecodeRequest): Promise<DecodeAnswer> {
-    if (unloadable) return Promise.resolve(null);
-    worker.postMessage(request, [request.frame]);
-    return new Promise((resolve) => (settle = resolve));
+  function send(source: DecodeRequest["source"]) {
+    const request: DecodeRequest = { source, symbologies, wasmUrl };
+    worker.postMessage(request, [source]);
   }
 
-  while (!signal.aborted) {
-    // Asked for first, so that a frame that comes during the decoding is taken at once.
-    const nextFrame = new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-    // Unlike an ImageBitmap, this leaves the copying of pixels to the worker too.
-    const frame = new VideoFrame(video);
-    const reads = await decode({ frame, symbologies: wanted(), wasmUrl });
-    if (!reads) throw new Error("The barcode decoder cannot run.");
-    yield reads;
-    await nextFrame;
+  let waiting = 0;
+  function sendNextFrame() {
+    waiting = video.requestVideoFrameCallback(() => send(new VideoFrame(video)));
   }
+
+  if (typeof MediaStreamTrackProcessor === "function") {
+    // These frames bypass the screen's thread, so none is lost while the last scan is being drawn.
+    send(new MediaStreamTrackProcessor({ track, maxBufferSize: 2 }).readable);
+  } else if (typeof VideoFrame === "function") {
+    worker.addEventListener("message", sendNextFrame);
+    sendNextFrame();
+  } else {
+    onAnswer(null);
+  }
+
+  return () => {
+    worker.terminate();
+    if (waiting) video.cancelVideoFrameCallback(waiting);
+  };
 }

@@ -1,4 +1,4 @@
-import { type BarPatch, brightness, TILE } from "@/scanning/camera/browser/bar-patches";
+import type { BarPatch } from "@/scanning/camera/browser/bar-patches";
 
 const LINES = 32;
 /** Samples for each pixel, so that a bar's edge can fall between two pixels. */
@@ -12,18 +12,17 @@ const LIGHT_RADIUS = 60 * STRETCH;
 /** A bar is darker than this share of its surroundings. Under 1, so that plain paper is white. */
 const BAR_SHARE = 0.94;
 
-function brightnessBetweenPixels(picture: ImageData, atX: number, atY: number): number {
-  const x = Math.max(0, Math.min(picture.width - 2, atX));
-  const y = Math.max(0, Math.min(picture.height - 2, atY));
-  const left = Math.floor(x);
-  const top = Math.floor(y);
-  const right = x - left;
-  const upper =
-    brightness(picture, left, top) * (1 - right) + brightness(picture, left + 1, top) * right;
-  const lower =
-    brightness(picture, left, top + 1) * (1 - right) +
-    brightness(picture, left + 1, top + 1) * right;
-  return upper + (lower - upper) * (y - top);
+/** Reads the green of the four pixels around a point. Outside the picture, its edge goes on. */
+function brightnessAt({ data, width, height }: ImageData, atX: number, atY: number): number {
+  const x = Math.max(0, Math.min(width - 2, atX));
+  const y = Math.max(0, Math.min(height - 2, atY));
+  const right = x - Math.floor(x);
+  const down = y - Math.floor(y);
+  const above = (Math.floor(y) * width + Math.floor(x)) * 4 + 1;
+  const below = above + width * 4;
+  const upper = (data[above] ?? 0) * (1 - right) + (data[above + 4] ?? 0) * right;
+  const lower = (data[below] ?? 0) * (1 - right) + (data[below + 4] ?? 0) * right;
+  return upper + (lower - upper) * down;
 }
 
 /** `sums` holds a line's running totals, starting with 0. */
@@ -34,24 +33,21 @@ function mean(sums: Float64Array, centre: number, radius: number): number {
 }
 
 /** Lines drawn straight across a patch's bars, whatever their tilt, in pure black and white. */
-export function uprightStrip(picture: ImageData, { angle, tiles }: BarPatch): ImageData {
-  const cos = Math.cos(angle);
-  const sin = Math.sin(angle);
-  const across = tiles.map(({ x, y }) => x * cos + y * sin);
-  const along = tiles.map(({ x, y }) => y * cos - x * sin);
-  const left = Math.min(...across) - MARGIN;
-  const width = Math.ceil((Math.max(...across) + MARGIN - left) * STRETCH);
-  const top = Math.min(...along) - TILE / 2;
-  const pitch = (Math.max(...along) + TILE / 2 - top) / LINES;
+export function uprightStrip(picture: ImageData, patch: BarPatch): ImageData {
+  const cos = Math.cos(patch.angle);
+  const sin = Math.sin(patch.angle);
+  const left = patch.left - MARGIN;
+  const width = Math.ceil((patch.right + MARGIN - left) * STRETCH);
+  const pitch = (patch.bottom - patch.top) / LINES;
 
   const data = new Uint8ClampedArray(width * LINES * 4).fill(255);
   const sums = new Float64Array(width + 1);
   for (let line = 0; line < LINES; line++) {
-    const v = top + line * pitch;
+    const v = patch.top + line * pitch;
     let total = 0;
     for (let column = 0; column < width; column++) {
       const u = left + column / STRETCH;
-      total += brightnessBetweenPixels(picture, u * cos - v * sin, u * sin + v * cos);
+      total += brightnessAt(picture, u * cos - v * sin, u * sin + v * cos);
       sums[column + 1] = total;
     }
     for (let column = 0; column < width; column++) {
