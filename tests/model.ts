@@ -145,10 +145,6 @@ class Shift {
     server.nextWrite = "answered";
     await rest();
     this.goOnline();
-    // A job whose renewed token was refused too has failed in plain view, and staff try it again.
-    for (const lane of [this.workspace.lists.waiting, this.workspace.counter.lane]) {
-      await lane.retry(({ problem }) => problem?.values.words === "invalid_grant");
-    }
     await rest();
     await this.attempt({
       run: () => createList(this.workspace.lists, "Last"),

@@ -66,11 +66,11 @@ test.each(["drop", "gateway", "rateLimit", "wifiPage", { status: 403, body: "<h1
   },
 );
 
-test("a second 401 ends the call", async () => {
+test("a second 401 signs out, and does not loop", async () => {
   sierra.fail({ status: 401, body: { code: 120, name: "Unauthorized" } }, { match: /query/ });
-  await expect(library.findItems([barcode])).rejects.toThrow("refused");
+  await expect(library.findItems([barcode])).rejects.toThrow("signedOut");
   expect(sierra.requests.map(({ path }) => path)).toEqual(["items/query", "token", "items/query"]);
-  expect(access.onSignedOut).not.toHaveBeenCalled();
+  expect(access.onSignedOut).toHaveBeenCalledOnce();
 });
 
 test("offline, nothing is sent", async () => {

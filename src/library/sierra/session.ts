@@ -71,13 +71,15 @@ export function openSession(access: SierraAccess): Session {
     if (!access.isOnline()) throw new ProblemError("unreachable");
   }
 
+  function signOut(): never {
+    if (!isSignedOut) access.onSignedOut();
+    isSignedOut = true;
+    throw new ProblemError("signedOut");
+  }
+
   async function renew(): Promise<SierraToken> {
     token = await requestToken(access);
-    if (!token) {
-      isSignedOut = true;
-      access.onSignedOut();
-      throw new ProblemError("signedOut");
-    }
+    if (!token) return signOut();
     access.onToken(token);
     return token;
   }
@@ -130,9 +132,16 @@ export function openSession(access: SierraAccess): Session {
     return reply.status === 401 ? sendWith(await usableToken(call, bearer), call, isRead) : reply;
   }
 
+  async function answered(call: Call, isRead: boolean): Promise<Reply> {
+    const reply = await authorized(call, isRead);
+    // Sierra turned the renewed token away too, so the renewal did not work.
+    if (reply.status === 401 && reply.fault) signOut();
+    return verified(reply, isRead);
+  }
+
   return {
-    read: async (call) => verified(await authorized(call, true), true),
-    write: async (call) => verified(await authorized(call, false), false),
+    read: (call) => answered(call, true),
+    write: (call) => answered(call, false),
     probe: (call) => authorized(call, true),
   };
 }
