@@ -9,9 +9,9 @@ export async function identifyItem(library: LibraryApi, spellings: Spellings): P
   const [item, another] = matchesFor(spellings, found);
   if (!item) throw new ProblemError(whyUnknown(mainSpelling(spellings)));
   if (another) throw new ProblemError("barcodeShared");
-  // The scan may have matched the record's second barcode, while circulation uses the one given here.
-  return {
-    ...item,
-    barcode: spellings.find((spelling) => found.get(spelling)?.length) ?? item.barcode,
-  };
+  // The scan may have matched the record's second barcode, and only that one is known to be its alone.
+  const matched = spellings.find((spelling) => found.get(spelling)?.length) ?? item.barcode;
+  return matched.toUpperCase() === item.barcode.toUpperCase()
+    ? item
+    : { ...item, barcode: matched };
 }

@@ -6,6 +6,9 @@ import { useHasLayout } from "@/components/ui/use-has-layout";
 // Left on, it would keep the old first row in view, and a new scan would arrive above the screen.
 const FROM_THE_TOP = { disabled: true };
 
+/** As on phones. A browser would draw twice as far ahead, and every change would take longer. */
+const DRAW_AHEAD = 250;
+
 interface Props<Row> extends FlashListProps<Row> {
   empty?: string;
   /** When this changes, the list goes back to its top: for a new scan, or another view of the rows. */
@@ -20,6 +23,7 @@ export function LongList<Row>({ empty, topKey, ...props }: Props<Row>): ReactNod
   return (
     <FlashList
       ref={list}
+      drawDistance={DRAW_AHEAD}
       keyboardShouldPersistTaps="always"
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListEmptyComponent={empty ? <EmptyLine>{empty}</EmptyLine> : null}
