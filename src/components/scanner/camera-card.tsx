@@ -98,7 +98,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.surface,
     overflow: "hidden",
   },
-  lit: { flex: 2, backgroundColor: colors.camera },
+  lit: { flex: 4, backgroundColor: colors.camera },
   unlit: { maxHeight: "25%", backgroundColor: colors.raised },
   picture: { flex: 1 },
   noPicture: { height: 0, overflow: "hidden" },

@@ -77,7 +77,7 @@ export function Scanner({ onScan, samples, children, ...screen }: Props): ReactN
 }
 
 const useStyles = themed((colors) => ({
-  results: { flex: 3, overflow: "hidden" },
+  results: { flex: 5, overflow: "hidden" },
   controls: {
     gap: space.sm,
     paddingHorizontal: space.lg,
