@@ -9,7 +9,7 @@ import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Settings from "lucide-react-native/icons/settings";
 import Tally5 from "lucide-react-native/icons/tally-5";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Failure, Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
@@ -30,6 +30,9 @@ interface TileProps {
   path: string;
   icon: LucideIcon;
 }
+
+/** A longer note wraps, so that it does not push its tile onto a row of its own. */
+const NOTE_WIDTH = 120;
 
 const TILES: TileProps[] = [
   { name: "lists", path: "lists", icon: List },
@@ -100,6 +103,7 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const words = useWords();
+  const { fontScale } = useWindowDimensions();
   const { barriers } = useSignedIn().profile;
   const barrier = name === "settings" ? undefined : barriers[name];
   return (
@@ -112,7 +116,11 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
       <Icon size={iconSize.large} strokeWidth={1.5} color={colors.text} />
       <View style={layout.lines}>
         <Text size="large">{words.t(`home.${name}`)}</Text>
-        {barrier && <Text size="small">{barrierText(barrier, words)}</Text>}
+        {barrier && (
+          <Text size="small" style={{ maxWidth: NOTE_WIDTH * fontScale }}>
+            {barrierText(barrier, words)}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
