@@ -15,6 +15,9 @@ const UNBUILT = [
 
 function phone(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, { caller }] = transform["\\.[jt]sx?$"];
+  // Components go through the React Compiler, as in the app's bundles.
+  const compile = [babel, { caller: { ...caller, supportsReactCompiler: true } }];
   return {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/tests/phone"],
@@ -24,7 +27,7 @@ function phone(platform) {
       // The source, as Metro takes it: the built copy's gesture callbacks are not worklets.
       "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
     },
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.[jt]sx?$": compile, "\\.mjs$": compile },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNBUILT.join("|")})`,
       "/node_modules/@react-native/babel-preset/",

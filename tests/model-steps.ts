@@ -7,7 +7,7 @@ import { orderedLines, type Line } from "@/lists/lines";
 import { createList, deleteList } from "@/lists/list-edits";
 import { moveEntries } from "@/lists/move";
 import { saveScan } from "@/lists/scan";
-import type { Workspace } from "@/workspace/workspace";
+import type { Carrel } from "@/carrel/carrel";
 import { contentsOf } from "./support/contents";
 
 /** What staff believe: each list's scans by its name, in scan order. */
@@ -61,11 +61,11 @@ function barcodeOf(line: Line): string {
 }
 
 /** Each list as the app shows it. Entries must be stored in scan order. */
-export async function shownLists({ lists, database }: Workspace) {
+export async function shownLists({ lists, database }: Carrel) {
   const shown = [];
-  for (const { id, name } of (await database.load(lists.lists)).flat()) {
+  for (const { id, name } of (await database.load(lists.lists)).all) {
     const contents = await contentsOf(lists, id);
-    const positions = contents.entries.flat().map(({ position }) => position);
+    const positions = contents.entries.all.map(({ position }) => position);
     assert.deepEqual(
       positions,
       [...new Set(positions)].sort((a, b) => a - b),
@@ -95,7 +95,7 @@ function has(scans: { barcode: string }[], barcode: string): boolean {
 }
 
 /** What a step asks of the lists as they are shown. `serial` is unique to the step. */
-export function listDeeds({ lists }: Workspace, shown: Shown, step: Step, serial: number): Deed[] {
+export function listDeeds({ lists }: Carrel, shown: Shown, step: Step, serial: number): Deed[] {
   const { kind, list: name, pick } = step;
   const list = shown.find((candidate) => candidate.name === name);
   if (!list) return [{ run: () => createList(lists, name), expect: (b) => void (b[name] = []) }];

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { generatedBarcode, generatedById, generatedId } from "@/library/demo/generated-records";
 import { createList } from "@/lists/list-edits";
 import { problemOf } from "@/problems/problem";
-import { openWorkspace, type Workspace } from "@/workspace/workspace";
+import { openCarrel, type Carrel } from "@/carrel/carrel";
 import { ModelServer } from "./model-server";
 import { beliefIn, listDeeds, shownLists, stepsArbitrary, UNKNOWN } from "./model-steps";
 import type { Belief, Deed, Step } from "./model-steps";
@@ -25,7 +25,7 @@ type Tally = ReturnType<typeof emptyTally>;
 class Shift {
   private readonly disk = new Disk();
   readonly server = new ModelServer(() => this.disk.dead);
-  private workspace!: Workspace;
+  private carrel!: Carrel;
   private belief: Belief = {};
   /** A save that reported failure may have landed, and then shows after a restart. */
   private doubts: Belief[] = [];
@@ -35,7 +35,7 @@ class Shift {
   constructor(private readonly tally: Tally) {}
 
   async play(steps: Step[]): Promise<void> {
-    this.workspace = await openWorkspace(this.disk, PREFIX, this.server.client());
+    this.carrel = await openCarrel(this.disk, PREFIX, this.server.client());
     try {
       for (const [serial, step] of steps.entries()) {
         await this.take(step, serial);
@@ -43,7 +43,7 @@ class Shift {
       }
       await this.finish();
     } finally {
-      await this.workspace.close();
+      await this.carrel.close();
       await rest();
     }
   }
@@ -60,18 +60,17 @@ class Shift {
     else if (kind === "goOffline") server.online = false;
     else if (kind === "goOnline") this.goOnline();
     else if (kind === "countUse") await this.countUse(pick % USED_ITEMS, `USE${serial}`);
-    else
-      for (const deed of listDeeds(this.workspace, shown, step, serial)) await this.attempt(deed);
+    else for (const deed of listDeeds(this.carrel, shown, step, serial)) await this.attempt(deed);
   }
 
   private goOnline(): void {
     this.server.online = true;
-    this.workspace.queue.wake();
+    this.carrel.queue.wake();
   }
 
   /** Starts the app again if it was killed, and checks every list. */
   private async look(): ReturnType<typeof shownLists> {
-    const shown = await shownLists(this.workspace).catch((error: unknown) => {
+    const shown = await shownLists(this.carrel).catch((error: unknown) => {
       if (!this.disk.dead) throw error;
     });
     if (!shown || this.disk.dead) {
@@ -113,23 +112,23 @@ class Shift {
 
   /** The tag is a second spelling that no item has. It finds this use again after a restart. */
   private async countUse(item: number, tag: string): Promise<void> {
-    const counted = this.workspace.counter.count([generatedBarcode(item), tag]);
+    const counted = this.carrel.counter.count([generatedBarcode(item), tag]);
     if (await this.saved(counted)) this.uses[item] += 1;
     else this.doubtfulUses.set(tag, item);
   }
 
   private async restart(): Promise<void> {
     const { disk, server } = this;
-    await this.workspace.close();
+    await this.carrel.close();
     await rest();
     disk.recover();
     const wasOnline = server.online;
     server.online = false;
-    this.workspace = await openWorkspace(disk, PREFIX, server.client());
+    this.carrel = await openCarrel(disk, PREFIX, server.client());
 
-    const found = beliefIn(await shownLists(this.workspace));
+    const found = beliefIn(await shownLists(this.carrel));
     this.belief = this.doubts.find((doubt) => isDeepStrictEqual(doubt, found)) ?? this.belief;
-    for (const { work } of this.workspace.counter.lane.table.saved?.flat() ?? []) {
+    for (const { work } of this.carrel.counter.lane.table.saved?.all ?? []) {
       const item = this.doubtfulUses.get(work.spellings[1]);
       if (item !== undefined) this.uses[item] += 1;
     }
@@ -147,12 +146,12 @@ class Shift {
     this.goOnline();
     await rest();
     await this.attempt({
-      run: () => createList(this.workspace.lists, "Last"),
+      run: () => createList(this.carrel.lists, "Last"),
       expect: (belief) => void (belief.Last = []),
     });
     await this.restart();
 
-    assert.equal(this.workspace.queue.size(), 0, "jobs left in the queue");
+    assert.equal(this.carrel.queue.size(), 0, "jobs left in the queue");
     for (const { kind, barcode } of (await this.look()).flatMap(({ scans }) => scans)) {
       assert.equal(kind, barcode.startsWith(UNKNOWN) ? "stray" : "entry");
     }

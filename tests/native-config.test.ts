@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { AndroidConfig, XML } from "expo/config-plugins";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { languageSchema } from "@/i18n/languages";
+import { languageSchema } from "@/preferences/languages";
 
 const IOS = "ios/LibraryInventoryWorklist";
 const LANGUAGES = [...languageSchema.options].sort();

@@ -192,3 +192,14 @@ export async function breakMethod(page, owner, method) {
   );
   return () => mend.evaluate((restore) => restore());
 }
+
+/** Two real touches on one spot, as an impatient thumb makes them. */
+export async function doubleTap(page, control, gapMs = 200) {
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const spot = [x + width / 2, y + height / 2];
+  const second = page.waitForTimeout(gapMs);
+  await page.touchscreen.tap(...spot);
+  await second;
+  await page.touchscreen.tap(...spot);
+}

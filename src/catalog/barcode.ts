@@ -25,6 +25,23 @@ export function hasRightCheckDigit(text: string): boolean {
   return sum % 10 === 0;
 }
 
+const CODE_39 = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ-. $/+%";
+
+/** Fewer characters would too often end in a check character by chance, and be another item's. */
+const SHORTEST_UNCHECKED = 10;
+
+function hasRightMod43(text: string): boolean {
+  const values = [...text.toUpperCase()].map((character) => CODE_39.indexOf(character));
+  const check = values.pop();
+  return !values.includes(-1) && values.reduce((sum, value) => sum + value, 0) % 43 === check;
+}
+
+/** Null unless the barcode ends in a check character that is right. */
+export function withoutCheckCharacter(barcode: string): string | null {
+  if (barcode.length <= SHORTEST_UNCHECKED) return null;
+  return hasRightCheckDigit(barcode) || hasRightMod43(barcode) ? barcode.slice(0, -1) : null;
+}
+
 export function withoutCodabarLetters(text: string): string {
   return text.replace(/^[A-D]([\d$:/.+-]+)[A-D]$/i, "$1");
 }
@@ -80,10 +97,15 @@ function isIsbn(text: string): boolean {
   return /^\d{9}[\dX]$/.test(digits) && weightedSum(digits, (i) => 10 - i) % 11 === 0;
 }
 
+/** By convention a patron's label starts with 2, but a library is free to put such labels on items. */
+export function looksLikePatronCard(barcode: string): boolean {
+  return isLibraryLabel(barcode) && barcode.startsWith("2");
+}
+
 /** Why the catalogue may not know a barcode. */
 export function whyUnknown(
   barcode: string,
 ): Extract<ProblemCode, "patronCard" | "isbn" | "itemNotFound"> {
-  if (isLibraryLabel(barcode) && barcode.startsWith("2")) return "patronCard";
+  if (looksLikePatronCard(barcode)) return "patronCard";
   return isIsbn(barcode) ? "isbn" : "itemNotFound";
 }

@@ -1,8 +1,19 @@
 import { z } from "zod";
 
 const itemStatusSchema = z.object({
-  kind: z.enum(["available", "onLoan", "inTransit", "onHoldShelf", "missing", "other"]),
-  /** The library's own wording. Where it is null, the app words the kind. */
+  kind: z.enum([
+    "available",
+    "onLoan",
+    "inTransit",
+    "onHoldShelf",
+    "missing",
+    "billed",
+    "claimedReturned",
+    "lostAndPaid",
+    "libraryUseOnly",
+    "other",
+  ]),
+  /** The library's own wording. It shows only for a status of the site's own, which is `other`. */
   words: z.string().nullable(),
 });
 
@@ -15,6 +26,19 @@ export const itemSchema = z.object({
   callNumber: z.string(),
   location: z.string(),
   status: itemStatusSchema,
+
+  // The rest is absent where the record has nothing to say, which keeps stored items small.
+  otherBarcodes: z.array(z.string()).optional(),
+  author: z.string().optional(),
+  dueDate: z.string().optional(),
+  /** All of its loans, and the year of the last. */
+  loans: z.number().optional(),
+  lastLoanYear: z.number().optional(),
+  holds: z.number().optional(),
+  /** What the record tells staff at the desk. */
+  message: z.string().optional(),
+  /** How many further titles are bound with the first. */
+  moreTitles: z.number().optional(),
 });
 
 /** Where an item goes after a check-in. */
@@ -32,4 +56,9 @@ export type Routing = z.infer<typeof routingSchema>;
 /** On loan, in transit or on the hold shelf: not expected in the stacks. */
 export function isAway({ status }: Item): boolean {
   return status.kind === "onLoan" || status.kind === "inTransit" || status.kind === "onHoldShelf";
+}
+
+/** Nothing about its status calls for staff when it stands on the shelf. */
+export function hasUsualStatus({ status }: Item): boolean {
+  return status.kind === "available" || status.kind === "libraryUseOnly";
 }

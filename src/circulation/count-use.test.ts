@@ -96,7 +96,8 @@ it("believes only the count that it reads back", async () => {
 
 it("asks about a shared barcode, keeps an unknown one, and drops a patron's card", async () => {
   const { phone, count, uses, jobs } = await openCounter();
-  for (const label of [sharedFirst, { barcode: "NOPE" }, PATRONS.clear]) await count(label);
+  for (const label of [sharedFirst, { barcode: "NOPE" }]) await count(label);
+  await expect(count(PATRONS.clear)).rejects.toMatchObject(problem("patronCard"));
   const failed = await jobs();
   expect(failed).toMatchObject([problem("barcodeShared"), problem("itemNotFound")]);
   expect(phone.disk.text()).not.toContain(PATRONS.clear.barcode);

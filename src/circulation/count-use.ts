@@ -4,7 +4,8 @@ import { mainSpelling, matchesFor, spellingsSchema, whyUnknown } from "@/catalog
 import type { Spellings } from "@/catalog/barcode";
 import { itemSchema, type Item } from "@/catalog/item";
 import { failed, type Action } from "@/circulation/action";
-import type { LibraryApi } from "@/library/library-api";
+import { mayHaveLanded, type LibraryApi } from "@/library/library-api";
+import type { PatronCards } from "@/lists/patron-cards";
 import { problemOf, ProblemError } from "@/problems/problem";
 import type { Database } from "@/storage/database";
 import type { Job, Lane, Settle } from "@/sync/lane";
@@ -32,6 +33,7 @@ export class UseCounter {
     private readonly database: Database,
     queue: Queue,
     private readonly library: LibraryApi,
+    private readonly cards: PatronCards,
   ) {
     this.lane = queue.addLane({
       name: "uses",
@@ -42,6 +44,7 @@ export class UseCounter {
   }
 
   async count(spellings: Spellings): Promise<void> {
+    await this.cards.refuseCard(spellings);
     await this.database.transact((transaction) =>
       this.lane.add(transaction, [{ spellings, candidates: [], countBefore: null }]),
     );
@@ -94,8 +97,7 @@ export class UseCounter {
       await this.library.writeUseCount(item.id, count + 1);
     } catch (error) {
       // Nothing was written, so the next try must not take somebody else's use for its own.
-      if (problemOf(error).code !== "outcomeUnknown")
-        await this.amend(jobId, { countBefore: null });
+      if (!mayHaveLanded(problemOf(error))) await this.amend(jobId, { countBefore: null });
       throw error;
     }
     const after = await this.library.readUseCount(item.id);

@@ -12,7 +12,7 @@ import { layout } from "@/styles/layout";
 
 interface Props {
   title: string;
-  items: Item[];
+  items: readonly Item[];
   onChoose: (item: Item) => Promise<unknown>;
   onClose: () => void;
 }
@@ -27,6 +27,7 @@ export function ChooseItemSheet({ title, items, onChoose, onClose }: Props): Rea
         {items.map((item) => (
           <Touchable
             key={item.id}
+            guard
             testID="item-choice"
             style={layout.listRow}
             onPress={() => task.run(item)}

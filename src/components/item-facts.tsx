@@ -14,6 +14,10 @@ const STATUS_TONES: Record<ItemStatus["kind"], Tone> = {
   inTransit: "warning",
   onHoldShelf: "warning",
   missing: "bad",
+  billed: "bad",
+  claimedReturned: "bad",
+  lostAndPaid: "bad",
+  libraryUseOnly: "neutral",
   other: "warning",
 };
 
@@ -22,7 +26,7 @@ export function titleOf(item: Item, { t }: Words): string {
 }
 
 export function statusOf({ status }: Item, { t }: Words): string {
-  return status.words ?? t(`status.${status.kind}`);
+  return (status.kind === "other" && status.words) || t(`status.${status.kind}`);
 }
 
 function StatusPill({ item }: { item: Item }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ChoiceCard, Row } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
-import { LANGUAGE_NAMES, languageSchema } from "@/i18n/languages";
+import { LANGUAGE_NAMES, languageSchema } from "@/preferences/languages";
 import { useWords } from "@/i18n/use-words";
 import { setPreferences } from "@/preferences/preferences";
 

@@ -29,7 +29,7 @@ export async function mailContents(
 ): Promise<{ rows: MailRow[]; attachment: TextFile }> {
   const { name, rows } = await tables.database.transact(async (transaction) => ({
     name: (await readList(transaction, tables, listId)).name,
-    rows: (await transaction.read(tables.entries(listId))).flat().map(({ item }) => item),
+    rows: (await transaction.read(tables.entries(listId))).all.map(({ item }) => item),
   }));
   if (rows.length === 0) throw new ProblemError("sendEmpty");
   const text = listCsv(rows, headings);

@@ -9,7 +9,7 @@ import { frCA as frCADates } from "date-fns/locale/fr-CA";
 import { pl as plDates } from "date-fns/locale/pl";
 import { sv as svDates } from "date-fns/locale/sv";
 import * as plurals from "make-plural/cardinals";
-import type { Language } from "@/i18n/languages";
+import type { Language } from "@/preferences/languages";
 import type { Resource } from "@/i18n/resource";
 import { ca } from "@/i18n/resources/ca";
 import { en } from "@/i18n/resources/en";

@@ -1,4 +1,4 @@
-import type { Language } from "@/i18n/languages";
+import type { Language } from "@/preferences/languages";
 
 export function markLanguage(language: Language): void {
   document.documentElement.lang = language;

@@ -1,5 +1,5 @@
 import { getLocales } from "expo-localization";
-import { bestLanguage } from "@/i18n/languages";
+import { bestLanguage } from "@/preferences/languages";
 import { wordsFor, type Words } from "@/i18n/words";
 import { usePreferences } from "@/preferences/preferences";
 

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from "vitest";
-import { bestLanguage, languageSchema, type Language } from "@/i18n/languages";
+import { bestLanguage, languageSchema, type Language } from "@/preferences/languages";
 import { LOCALES } from "@/i18n/locales";
 import { wordsFor } from "@/i18n/words";
 

@@ -45,7 +45,7 @@ export class Inventories {
       send: async (batch) => {
         await Promise.all(batch.map(({ work }) => library.stampInventory(work.itemId, work.at)));
         return async (transaction, jobs) => {
-          const listIds = new Set((await transaction.read(store.lists)).flat().map(({ id }) => id));
+          const listIds = new Set((await transaction.read(store.lists)).all.map(({ id }) => id));
           for (const { work } of jobs.filter((job) => listIds.has(job.work.listId))) {
             await transaction.append(this.stamped(work.listId), [work.itemId]);
           }
@@ -70,8 +70,8 @@ export class Inventories {
   /** Queues the date of its scan for each found item that has not been sent. Nothing else changes. */
   send(listId: string, { found }: InventoryResult): Promise<void> {
     return this.store.database.transact(async (transaction) => {
-      const handled = new Set((await transaction.read(this.stamped(listId))).flat());
-      for (const { work } of (await transaction.read(this.lane.table)).flat()) {
+      const handled = new Set((await transaction.read(this.stamped(listId))).all);
+      for (const { work } of (await transaction.read(this.lane.table)).all) {
         if (work.listId === listId) handled.add(work.itemId);
       }
       const stamps = found.flatMap(({ item, scannedAt }) =>

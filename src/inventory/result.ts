@@ -38,12 +38,12 @@ export function inventoryResult(
     else if (!found.has(match)) found.set(match, { ...row, item: row.item ?? match.item });
   }
 
-  for (const { id, item, addedAt } of entries.flat()) {
+  for (const { id, item, addedAt } of entries.all) {
     const listed = byBarcode.get(item.barcode.toUpperCase());
     const match = byItem.get(item.id) ?? (listed?.item ? null : listed);
     place({ id, barcode: item.barcode, item, note: "unknown", scannedAt: addedAt }, match);
   }
-  for (const { id, barcode, candidates, addedAt } of strays.flat()) {
+  for (const { id, barcode, candidates, addedAt } of strays.all) {
     const note = candidates.length > 0 ? "shared" : "unknown";
     const listed = byBarcode.get(barcode.toUpperCase());
     place({ id, barcode, item: null, note, scannedAt: addedAt }, listed?.item ? null : listed);

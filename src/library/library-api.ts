@@ -1,5 +1,6 @@
 import type { Item, Routing } from "@/catalog/item";
 import type { ServerProfile } from "@/library/server-profile";
+import type { Problem } from "@/problems/problem";
 
 export interface Progress {
   done: number;
@@ -10,6 +11,8 @@ export interface Progress {
 /** Lets staff watch and cancel a long read. A cancelled call throws `cancelled`. */
 export interface Watch {
   signal?: AbortSignal;
+  /** Nobody holds a book and waits for this, so it leaves scans their share of the requests. */
+  background?: boolean;
   onProgress?: (progress: Progress) => void;
 }
 
@@ -27,6 +30,11 @@ export interface Branch {
 export interface Whereabouts {
   item: Item;
   routing: Routing;
+}
+
+/** Whether a write that ended in this problem may have been carried out all the same. */
+export function mayHaveLanded({ code }: Problem): boolean {
+  return code === "outcomeUnknown" || code === "serverFault";
 }
 
 export type PatronBlock = { kind: "blocked"; words: string } | { kind: "expired"; on: string };
@@ -68,9 +76,14 @@ type ReviewFileRoute =
 /**
  * One library system, as one signed-in member of staff.
  *
- * Calls throw `ProblemError`: `unreachable` when nothing was changed, `outcomeUnknown` when a write
- * may have been carried out, `refused` with the server's `words`, and `signedOut` when the
- * credentials no longer work. Dates are ISO 8601, with or without a time.
+ * Calls throw `ProblemError`:
+ * - `unreachable` when nothing was changed. Its `cause` is `timeout` or `rateLimit` where that is why.
+ * - `outcomeUnknown` when a write got no answer, and may have been carried out.
+ * - `serverFault`, with `words`, when the server or its firewall answered with an error that may pass
+ *   or may be about this very request. A write may have been carried out.
+ * - `refused` with the server's `words`, and `signedOut` when the credentials no longer work.
+ *
+ * Dates are ISO 8601, with or without a time.
  */
 export interface LibraryApi {
   readProfile(): Promise<ServerProfile>;

@@ -1,7 +1,11 @@
 import type { ListStore } from "@/lists/list-store";
-import { updateList } from "@/lists/list-tables";
-import type { Mark } from "@/lists/work-list";
+import { insertEntry, readList, updateList } from "@/lists/list-tables";
+import { requireRoom } from "@/lists/scan";
+import { byPosition, type Mark, type Removed } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
+
+/** Beyond this many entries, writing the list anew is quicker than putting each in its place. */
+const FEW = 100;
 
 /** A scan may stop waiting between a tap and its save, so an edit looks for it everywhere. */
 async function editScans(
@@ -36,9 +40,40 @@ export function removeScans(
   store: ListStore,
   listId: string,
   scanIds: ReadonlySet<string>,
-): Promise<void> {
+): Promise<Removed> {
   return store.database.transact(async (transaction) => {
-    await editScans(transaction, store, listId, (scan) => (scanIds.has(scan.id) ? null : scan));
+    function isGone({ id }: Mark): boolean {
+      return scanIds.has(id);
+    }
+    const jobs = await transaction.read(store.waiting.table);
+    const removed = {
+      entries: (await transaction.read(store.entries(listId))).all.filter(isGone),
+      strays: (await transaction.read(store.strays(listId))).all.filter(isGone),
+      waiting: jobs.all.map((job) => job.work).filter(isGone),
+    };
+    await editScans(transaction, store, listId, (scan) => (isGone(scan) ? null : scan));
+    await updateList(transaction, store, listId);
+    for (const listener of store.removalListeners) await listener(transaction, listId, removed);
+    return removed;
+  });
+}
+
+/** Puts removed scans back in their places. An item that was scanned again meanwhile stays as it is. */
+export function restoreScans(store: ListStore, listId: string, removed: Removed): Promise<void> {
+  return store.database.transact(async (transaction) => {
+    await readList(transaction, store, listId);
+    const table = store.entries(listId);
+    const present = await transaction.read(table);
+    const listed = new Set(present.all.map(({ item }) => item.id));
+    const entries = removed.entries.filter(({ item }) => !listed.has(item.id));
+    await requireRoom(transaction, store, listId, entries.length + removed.waiting.length);
+    if (entries.length > FEW) {
+      await transaction.replace(table, [...present.all, ...entries].sort(byPosition));
+    } else {
+      for (const entry of entries) await insertEntry(transaction, table, entry);
+    }
+    await transaction.append(store.strays(listId), removed.strays);
+    await store.waiting.add(transaction, removed.waiting);
     await updateList(transaction, store, listId);
   });
 }

@@ -38,8 +38,8 @@ function unsettledLines(strays: readonly Stray[], waiting: Job<WaitingScan>[]): 
 
 /** The newest scans first. It looks only at the end of the list. */
 export function latestLines({ entries, strays, waiting }: ListContents, limit: number): Line[] {
-  const lastEntries = entries.slice(-limit).flat().slice(-limit);
-  return [...lastEntries.map(entryLine), ...unsettledLines(strays.flat(), waiting)]
+  const lastEntries = entries.last(limit);
+  return [...lastEntries.map(entryLine), ...unsettledLines(strays.all, waiting)]
     .sort((a, b) => byPosition(b.scan, a.scan))
     .slice(0, limit);
 }
@@ -68,14 +68,14 @@ function searchText(line: Line): string {
 
 /** What needs staff first, then what waits, then the entries. */
 export function orderedLines(contents: ListContents, order: ListView["order"]): Line[] {
-  const entries = contents.entries.flat();
+  const entries = contents.entries.all;
   const ordered =
     order === "scan"
       ? entries
       : inShelfOrder(entries.map((entry) => ({ entry, callNumber: entry.item.callNumber }))).map(
           ({ entry }) => entry,
         );
-  return unsettledLines(contents.strays.flat(), contents.waiting).concat(ordered.map(entryLine));
+  return unsettledLines(contents.strays.all, contents.waiting).concat(ordered.map(entryLine));
 }
 
 export function filterLines(

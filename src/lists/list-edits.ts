@@ -10,7 +10,7 @@ async function namesBesides(
   store: ListStore,
   listId: string,
 ): Promise<string[]> {
-  const lists = (await transaction.read(store.lists)).flat();
+  const lists = (await transaction.read(store.lists)).all;
   return lists.filter((list) => list.id !== listId).map((list) => list.name);
 }
 
@@ -47,6 +47,7 @@ export function deleteList(store: ListStore, listId: string): Promise<void> {
   return store.database.transact(async (transaction) => {
     await transaction.edit(store.lists, (list) => (list.id === listId ? null : list));
     await store.waiting.take(transaction, (job) => job.work.listId === listId);
+    for (const listener of store.removalListeners) await listener(transaction, listId, null);
     transaction.drop(listPrefix(listId));
   });
 }

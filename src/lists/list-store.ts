@@ -1,14 +1,22 @@
 import type { LibraryApi } from "@/library/library-api";
 import { lookUpScans, type ScanResult } from "@/lists/look-up";
 import { openListTables, type ListTables } from "@/lists/list-tables";
-import { waitingScanSchema, type WaitingScan } from "@/lists/work-list";
-import type { Database } from "@/storage/database";
+import { waitingScanSchema, type Removed, type WaitingScan } from "@/lists/work-list";
+import type { Database, Transaction } from "@/storage/database";
 import type { Lane } from "@/sync/lane";
 import type { Queue } from "@/sync/queue";
 
 const SCANS_PER_LOOK_UP = 200;
 
+/** Told within the transaction that removes scans from a list. Null means the whole list. */
+type RemovalListener = (
+  transaction: Transaction,
+  listId: string,
+  removed: Removed | null,
+) => Promise<void>;
+
 export interface ListStore extends ListTables {
+  removalListeners: Set<RemovalListener>;
   waiting: Lane<WaitingScan>;
   resultListeners: Set<(results: ScanResult[]) => void>;
 }
@@ -25,5 +33,5 @@ export function openListStore(database: Database, queue: Queue, library: Library
         resultListeners.forEach((listener) => listener(results)),
       ),
   });
-  return { ...tables, waiting, resultListeners };
+  return { ...tables, waiting, resultListeners, removalListeners: new Set() };
 }

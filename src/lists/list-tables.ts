@@ -1,13 +1,18 @@
+import { itemKeys } from "@/catalog/same-barcode";
 import { entrySchema, straySchema, workListSchema } from "@/lists/work-list";
 import type { Entry, Stray, WorkList } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Database, Table, Transaction } from "@/storage/database";
-import { findRow, insertRow, rowFinder, type Rows } from "@/storage/rows";
+import { rowIndex } from "@/storage/rows";
+
+/** The tallies of a list's entries, which are known without reading them. */
+export const STARRED = "starred";
+export const FOUND = "found";
 
 export interface ListTables {
   database: Database;
   lists: Table<WorkList>;
-  /** In scan order. */
+  /** In scan order. An entry's key is its item's id. */
   entries: (listId: string) => Table<Entry>;
   strays: (listId: string) => Table<Stray>;
 }
@@ -21,7 +26,13 @@ export function openListTables(database: Database): ListTables {
   return {
     database,
     lists: database.table("lists", workListSchema),
-    entries: database.tablesOf((id) => `${listPrefix(id)}entries`, entrySchema),
+    entries: database.tablesOf((id) => `${listPrefix(id)}entries`, entrySchema, {
+      keyOf: (entry) => entry.item.id,
+      talliesOf: ({ starred, foundAt }) => [
+        ...(starred ? [STARRED] : []),
+        ...(foundAt ? [FOUND] : []),
+      ],
+    }),
     strays: database.tablesOf((id) => `${listPrefix(id)}strays`, straySchema),
   };
 }
@@ -31,26 +42,38 @@ export async function readList(
   { lists }: ListTables,
   listId: string,
 ): Promise<WorkList> {
-  const list = findRow(await transaction.read(lists), ({ id }) => id === listId);
+  const list = (await transaction.read(lists)).find(({ id }) => id === listId);
   if (!list) throw new ProblemError("listGone");
   return list;
 }
 
-export function updateList(
+/** Changes a setting of the list, and leaves its date alone. */
+export function amendList(
   transaction: Transaction,
   { lists }: ListTables,
   listId: string,
-  change: Partial<WorkList> = {},
+  change: Partial<WorkList>,
 ): Promise<void> {
-  const updatedAt = new Date().toISOString();
-  return transaction.edit(lists, (list) =>
-    list.id === listId ? { ...list, updatedAt, ...change } : list,
-  );
+  return transaction.edit(lists, (list) => (list.id === listId ? { ...list, ...change } : list));
 }
 
-export const entryForItem = rowFinder<Entry>((entry) => entry.item.id);
+export function updateList(
+  transaction: Transaction,
+  tables: ListTables,
+  listId: string,
+  change: Partial<WorkList> = {},
+): Promise<void> {
+  return amendList(transaction, tables, listId, { updatedAt: new Date().toISOString(), ...change });
+}
+
+export const entriesOfItem = rowIndex<Entry>((entry) => [entry.item.id]);
+export const entriesWithBarcode = rowIndex<Entry>((entry) => itemKeys(entry.item));
 
 /** Puts an entry where its position says, however late its answer came. */
-export function insertEntry(rows: Rows<Entry>, added: Entry): Rows<Entry> {
-  return insertRow(rows, added, (entry) => entry.position < added.position);
+export function insertEntry(
+  transaction: Transaction,
+  table: Table<Entry>,
+  added: Entry,
+): Promise<void> {
+  return transaction.insert(table, added, (entry) => entry.position < added.position);
 }

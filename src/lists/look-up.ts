@@ -1,7 +1,8 @@
-import { mainSpelling, matchesFor, whyUnknown } from "@/catalog/barcode";
+import { mainSpelling, whyUnknown } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
+import { matchScans } from "@/catalog/match-scans";
 import type { LibraryApi } from "@/library/library-api";
-import { entryForItem, insertEntry, type ListTables } from "@/lists/list-tables";
+import { entriesOfItem, insertEntry, type ListTables } from "@/lists/list-tables";
 import { byPosition, markOf, newEntry, type Entry, type WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 import type { Rows } from "@/storage/rows";
@@ -22,7 +23,7 @@ function titleBefore(entries: Rows<Entry>, position: number): string | null {
   function isEarlier(entry: Entry): boolean {
     return entry.position < position;
   }
-  const item = entries.findLast((chunk) => chunk.some(isEarlier))?.findLast(isEarlier)?.item;
+  const item = entries.findLast(isEarlier)?.item;
   return item ? item.title || item.barcode : null;
 }
 
@@ -38,7 +39,7 @@ async function settleScan(
   const barcode = mainSpelling(scan.spellings);
   const [item] = candidates;
 
-  if (item && candidates.every(({ id }) => entryForItem(entries, id))) {
+  if (item && candidates.every(({ id }) => entriesOfItem(entries, id).length > 0)) {
     if (scan.starred && candidates.length === 1) {
       await transaction.edit(entryTable, (entry) =>
         entry.item.id === item.id ? { ...entry, starred: true } : entry,
@@ -55,7 +56,7 @@ async function settleScan(
     return null;
   });
   if (item && candidates.length === 1) {
-    await transaction.change(entryTable, (rows) => insertEntry(rows, newEntry(mark, item, false)));
+    await insertEntry(transaction, entryTable, newEntry(mark, item, false));
     return { kind: "added", item };
   }
 
@@ -74,16 +75,15 @@ export async function lookUpScans(
   batch: Job<WaitingScan>[],
   onResults: (results: ScanResult[]) => void,
 ): Promise<Settle<WaitingScan>> {
-  const found = await library.findItems([...new Set(batch.flatMap((job) => job.work.spellings))]);
+  const matches = await matchScans(
+    batch.map((job) => job.work.spellings),
+    (barcodes) => library.findItems(barcodes),
+  );
+  const found = new Map(batch.map((job, index) => [job.work.id, matches[index]?.items]));
   return async (transaction, jobs) => {
     const results: ScanResult[] = [];
     for (const scan of jobs.map((job) => job.work).sort(byPosition)) {
-      const outcome = await settleScan(
-        transaction,
-        tables,
-        scan,
-        matchesFor(scan.spellings, found),
-      );
+      const outcome = await settleScan(transaction, tables, scan, found.get(scan.id) ?? []);
       results.push({ scan, outcome });
     }
     transaction.whenSaved.push(() => onResults(results));

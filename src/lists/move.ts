@@ -26,7 +26,7 @@ export function moveEntries(
         ? target.listId
         : await addList(transaction, store, "scanned", (taken) => checkName(target.name, taken));
     const { name, nextPosition } = await readList(transaction, store, targetId);
-    const targetEntries = (await transaction.read(store.entries(targetId))).flat();
+    const targetEntries = (await transaction.read(store.entries(targetId))).all;
     const present = new Set(targetEntries.map((entry) => entry.item.id));
 
     const moved: Entry[] = [];

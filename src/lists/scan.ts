@@ -1,26 +1,30 @@
-import { mainSpelling, type Spellings } from "@/catalog/barcode";
+import type { Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
+import { scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
-import { entryForItem, insertEntry, readList, updateList } from "@/lists/list-tables";
-import { MAX_ENTRIES, newEntry, type Entry, type WaitingScan } from "@/lists/work-list";
+import {
+  entriesOfItem,
+  entriesWithBarcode,
+  insertEntry,
+  readList,
+  updateList,
+} from "@/lists/list-tables";
+import { MAX_ENTRIES, newEntry, type WaitingScan } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
-import { countRows, findRow, rowFinder } from "@/storage/rows";
+import { rowIndex } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
 
 export type Saved = { kind: "waiting"; scanId: string } | { kind: "duplicate"; item: Item | null };
 
 function waitingKey(listId: string, spellings: Spellings): string {
-  return `${listId}/${mainSpelling(spellings).toUpperCase()}`;
+  return `${listId}/${scanKey(spellings)}`;
 }
 
-const entryForBarcode = rowFinder<Entry>(({ item, sharesBarcode }) =>
-  sharesBarcode ? null : item.barcode.toUpperCase(),
-);
-const waitingScanFor = rowFinder<Job<WaitingScan>>(({ work }) =>
+const waitingScansFor = rowIndex<Job<WaitingScan>>(({ work }) => [
   waitingKey(work.listId, work.spellings),
-);
+]);
 
 /** Waiting scans count, since each may become an entry. */
 export async function requireRoom(
@@ -29,10 +33,10 @@ export async function requireRoom(
   listId: string,
   wanted: number,
 ): Promise<void> {
-  const room = MAX_ENTRIES - countRows(await transaction.read(store.entries(listId))) - wanted;
+  const room = MAX_ENTRIES - (await transaction.read(store.entries(listId))).size - wanted;
   const jobs = await transaction.read(store.waiting.table);
-  if (countRows(jobs) <= room) return;
-  if (jobs.flat().filter((job) => job.work.listId === listId).length > room) {
+  if (jobs.size <= room) return;
+  if (jobs.all.filter((job) => job.work.listId === listId).length > room) {
     throw new ProblemError("listFull", { limit: MAX_ENTRIES });
   }
 }
@@ -42,16 +46,19 @@ export function saveScan(store: ListStore, listId: string, spellings: Spellings)
   return store.database.transact(async (transaction): Promise<Saved> => {
     const { nextPosition: position } = await readList(transaction, store, listId);
     const entries = await transaction.read(store.entries(listId));
-    const entry = entryForBarcode(entries, mainSpelling(spellings).toUpperCase());
+    const entry = entriesWithBarcode(entries, scanKey(spellings)).find((one) => !one.sharesBarcode);
     const jobs = await transaction.read(store.waiting.table);
-    if (entry || waitingScanFor(jobs, waitingKey(listId, spellings))) {
+    if (entry || waitingScansFor(jobs, waitingKey(listId, spellings)).length > 0) {
       return { kind: "duplicate", item: entry?.item ?? null };
     }
 
     await requireRoom(transaction, store, listId, 1);
     const mark = { id: newId(), position, addedAt: new Date().toISOString(), starred: false };
     await store.waiting.add(transaction, [{ ...mark, listId, spellings }]);
-    await updateList(transaction, store, listId, { nextPosition: position + 1 });
+    await updateList(transaction, store, listId, {
+      nextPosition: position + 1,
+      scannedAt: mark.addedAt,
+    });
     return { kind: "waiting", scanId: mark.id };
   });
 }
@@ -64,16 +71,14 @@ export function chooseItem(
   item: Item,
 ): Promise<void> {
   return store.database.transact(async (transaction) => {
-    const stray = findRow(await transaction.read(store.strays(listId)), ({ id }) => id === strayId);
+    const stray = (await transaction.read(store.strays(listId))).find(({ id }) => id === strayId);
     if (!stray) return;
-    if (entryForItem(await transaction.read(store.entries(listId)), item.id)) {
+    if (entriesOfItem(await transaction.read(store.entries(listId)), item.id).length > 0) {
       throw new ProblemError("alreadyInList");
     }
     await requireRoom(transaction, store, listId, 1);
     await transaction.edit(store.strays(listId), (row) => (row === stray ? null : row));
-    await transaction.change(store.entries(listId), (rows) =>
-      insertEntry(rows, newEntry(stray, item, true)),
-    );
+    await insertEntry(transaction, store.entries(listId), newEntry(stray, item, true));
     await updateList(transaction, store, listId);
   });
 }

@@ -23,7 +23,7 @@ export async function sendList(
   { listId, typedName }: { listId: string; typedName: string },
   watch: Watch,
 ): Promise<Sent> {
-  const items = (await tables.database.load(tables.entries(listId))).flat().map(({ item }) => item);
+  const items = (await tables.database.load(tables.entries(listId))).all.map(({ item }) => item);
   if (items.length === 0) throw new ProblemError("sendEmpty");
   if (items.length > MAX_SENT) throw new ProblemError("sendTooLarge", { limit: MAX_SENT });
   const name = checkName(typedName);

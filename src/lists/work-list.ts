@@ -12,6 +12,10 @@ export const workListSchema = z.object({
   updatedAt: z.string(),
   serverReviewFileId: z.string().nullable(),
   nextPosition: z.number(),
+  /** When staff last scanned into it. */
+  scannedAt: z.string().optional(),
+  /** Set while the shelf check is on. Each time that it is switched on, a new pass begins. */
+  shelfPass: z.number().optional(),
 });
 
 /** What a scan keeps all its life: while it waits, when it is set apart, and as an entry. */
@@ -20,6 +24,8 @@ const markSchema = z.object({
   position: z.number(),
   addedAt: z.string(),
   starred: z.boolean(),
+  /** Where the book stood among those scanned in one pass of the shelf check. */
+  shelfSpot: z.object({ pass: z.number(), turn: z.number() }).optional(),
 });
 
 export const waitingScanSchema = markSchema.extend({
@@ -32,6 +38,8 @@ export const entrySchema = markSchema.extend({
   /** Another item has the same barcode, so scanning it again may mean that one. */
   sharesBarcode: z.boolean(),
   checkedInAt: z.string().nullable(),
+  /** When Find items met it. */
+  foundAt: z.string().optional(),
 });
 
 /** A scan that matched no item, or several. It stays apart until staff deal with it. */
@@ -48,8 +56,8 @@ export type WaitingScan = z.infer<typeof waitingScanSchema>;
 export type Entry = z.infer<typeof entrySchema>;
 export type Stray = z.infer<typeof straySchema>;
 
-export function markOf({ id, position, addedAt, starred }: Mark): Mark {
-  return { id, position, addedAt, starred };
+export function markOf({ id, position, addedAt, starred, shelfSpot }: Mark): Mark {
+  return { id, position, addedAt, starred, ...(shelfSpot && { shelfSpot }) };
 }
 
 export function newEntry(mark: Mark, item: Item, sharesBarcode: boolean): Entry {
@@ -58,4 +66,11 @@ export function newEntry(mark: Mark, item: Item, sharesBarcode: boolean): Entry 
 
 export function byPosition(a: Pick<Mark, "position">, b: Pick<Mark, "position">): number {
   return a.position - b.position;
+}
+
+/** What was taken out of a list, whole, so that it can be put back. */
+export interface Removed {
+  entries: Entry[];
+  strays: Stray[];
+  waiting: WaitingScan[];
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Spellings } from "@/catalog/barcode";
 import { isAway, type Item } from "@/catalog/item";
+import { itemKeys, scanKeys } from "@/catalog/same-barcode";
 import { barcodesOf, soleHolder } from "@/catalog/sole-item";
 import type { LibraryApi, Watch } from "@/library/library-api";
 import { mergeReport, pageRows, pageSchema, pickSchema } from "@/paging/page";
@@ -38,7 +39,7 @@ export class Paging {
 
   chooseBranch({ id, name }: PagingBranch): Promise<void> {
     return this.database.transact(async (transaction) => {
-      const [current] = (await transaction.read(this.branch)).flat();
+      const [current] = (await transaction.read(this.branch)).all;
       await transaction.replace(this.branch, [{ id, name }]);
       if (current?.id === id) return;
       const unsent = (await this.rows(transaction)).filter(
@@ -67,15 +68,15 @@ export class Paging {
 
   /** Picks the scanned copy for the first open request that it fills. */
   pickScanned(spellings: Spellings): Promise<Item> {
-    const barcodes = spellings.map((spelling) => spelling.toUpperCase());
-    return this.pickWhere((_, copy) => barcodes.includes(copy.barcode.toUpperCase()));
+    const keys = scanKeys(spellings);
+    return this.pickWhere((_, copy) => itemKeys(copy).some((key) => keys.includes(key)));
   }
 
   /** A pick that failed has filled nothing, so a new one takes its place. */
   private pickWhere(test: (page: Page, copy: Item) => boolean): Promise<Item> {
     return this.database.transact(async (transaction) => {
-      const pages = (await transaction.read(this.pages)).flat();
-      const jobs = (await transaction.read(this.lane.table)).flat().filter((job) => !job.problem);
+      const pages = (await transaction.read(this.pages)).all;
+      const jobs = (await transaction.read(this.lane.table)).all.filter((job) => !job.problem);
       const matches = pageRows(pages, jobs).flatMap(({ page, copies, state }) =>
         copies.filter((copy) => test(page, copy)).map((item) => ({ pageId: page.id, item, state })),
       );
@@ -92,7 +93,7 @@ export class Paging {
 
   private async rows(transaction: Transaction): Promise<PageRow[]> {
     const pages = await transaction.read(this.pages);
-    return pageRows(pages.flat(), (await transaction.read(this.lane.table)).flat());
+    return pageRows(pages.all, (await transaction.read(this.lane.table)).all);
   }
 
   /** A pick is a check-in, which would end a loan made since the report. So it reads first. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
-import { languageSchema } from "@/i18n/languages";
+import { languageSchema } from "@/preferences/languages";
 import { deviceStorage } from "@/storage/device-storage";
 import { parseJson } from "@/storage/json";
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { STAGED_CODES } from "@/i18n/staged/all";
 
 /** Everything that can go wrong for staff. Screens turn a code into words; nothing else does. */
 const problemCodeSchema = z.enum([
@@ -53,6 +54,7 @@ const problemCodeSchema = z.enum([
   "readFailed",
   "newerFormat",
   "unexpected",
+  ...STAGED_CODES,
 ]);
 
 export const problemSchema = z.object({

@@ -3,25 +3,26 @@ import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ThemeProvider } from "react-native-paper";
 import { Button } from "@/components/ui/button";
 import { EmptyLine, Failure } from "@/components/ui/notice";
+import { TapShield } from "@/components/ui/press-guard";
 import { Screen } from "@/components/ui/screen";
 import { markLanguage } from "@/i18n/mark-language";
 import { useWords } from "@/i18n/use-words";
 import { FONT_FILES } from "@/styles/fonts";
 import { paperTheme } from "@/styles/paper-theme";
 import { useColors } from "@/styles/theme";
-import { leave, resume, startApp, useSession } from "@/workspace/session";
+import { leave, resume, startApp, useSession } from "@/carrel/session";
 
 // Nothing is kept once its screen has gone, since the next person may use another library. The
 // library itself decides what is offline and what may be tried again.
 const ONCE = { gcTime: 0, retry: false, networkMode: "always" } as const;
 const queryClient = new QueryClient({
-  defaultOptions: { queries: { ...ONCE, refetchOnWindowFocus: false }, mutations: ONCE },
+  defaultOptions: { queries: { ...ONCE, refetchOnWindowFocus: false } },
 });
 
 void preventAutoHideAsync();
@@ -29,7 +30,7 @@ void preventAutoHideAsync();
 export function AppShell(): ReactNode {
   const colors = useColors();
   const { language } = useWords();
-  const theme = useMemo(() => paperTheme(colors), [colors]);
+  const theme = paperTheme(colors);
   const phase = useSession((session) => session.phase);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = phase !== "starting" && (fontsLoaded || fontError !== null);
@@ -49,6 +50,7 @@ export function AppShell(): ReactNode {
           <ThemeProvider theme={theme}>
             <StatusBar />
             {ready && <Routes />}
+            <TapShield />
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

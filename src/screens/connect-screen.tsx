@@ -12,7 +12,7 @@ import { useTask } from "@/components/use-task";
 import { checkConnectForm, keepsCredentials, type ConnectForm } from "@/connection/connect-form";
 import { useWords } from "@/i18n/use-words";
 import { layout } from "@/styles/layout";
-import { enterDemo, signIn, useSession, type SignedOut } from "@/workspace/session";
+import { enterDemo, signIn, useSession, type SignedOut } from "@/carrel/session";
 
 export function ConnectScreen(): ReactNode {
   const session = useSession();

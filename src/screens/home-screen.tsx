@@ -19,15 +19,15 @@ import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import type { Feature } from "@/library/server-profile";
 import { sortLists } from "@/lists/sort";
-import { barrierText } from "@/screens/barrier-text";
-import { useListSummaries } from "@/screens/lists/use-list-summaries";
+import { barrierText } from "@/components/barrier-text";
+import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { layout } from "@/styles/layout";
 import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
-import { useSaved, useSignedIn, useWorkspace } from "@/workspace/use-workspace";
+import { useSaved, useSignedIn, useCarrel } from "@/carrel/use-carrel";
 
 interface TileProps {
   name: Feature | "settings";
-  path: string;
+  path: "lists" | "paging" | "check-in" | "check-out" | "count-use" | "inventory" | "settings";
   icon: LucideIcon;
 }
 
@@ -47,7 +47,7 @@ const TILES: TileProps[] = [
 export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const { t, language } = useWords();
-  const { database, queue } = useWorkspace();
+  const { database, queue } = useCarrel();
   const unfinished = useSaved(() => queue.size());
   const damaged = useSaved(() => database.damageUnseen);
   const acknowledging = useTask(() => database.acknowledgeDamage());

@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import { useUnfinished } from "@/screens/use-unfinished";
+import { useUnfinished } from "@/components/use-unfinished";
 import { layout } from "@/styles/layout";
 
 export function WaitingScreen(): ReactNode {

@@ -3,7 +3,7 @@ import { ProblemError } from "@/problems/problem";
 import { newId } from "@/storage/id";
 import { parseJson } from "@/storage/json";
 import type { KeyValue } from "@/storage/key-value";
-import { countRows, type Chunk, type Rows } from "@/storage/rows";
+import { countRows, type Chunk, type Chunks } from "@/storage/chunks";
 
 const FORMAT = 1;
 
@@ -97,7 +97,7 @@ export class ChunkStore {
   }
 
   /** Gives the rows that can be read, and sets the rest aside. */
-  async read<Row>(name: string, rowSchema: z.ZodType<Row>): Promise<Rows<Row>> {
+  async read<Row>(name: string, rowSchema: z.ZodType<Row>): Promise<Chunks<Row>> {
     const numbers = await this.readIndex(name);
     const texts = await get(this.storage, (numbers ?? []).map(this.keyOf));
     const chunkSchema = z.array(rowSchema);
@@ -120,7 +120,7 @@ export class ChunkStore {
   }
 
   async commit(
-    changes: ReadonlyMap<string, Rows<unknown>>,
+    changes: ReadonlyMap<string, Chunks<unknown>>,
     notes: Partial<Pick<Root, "setAside" | "damageUnseen">> = {},
   ): Promise<void> {
     if (!this.leftoversListed) await this.listLeftovers();

@@ -16,7 +16,7 @@ async function open(disk: Disk, prefix = "p/") {
   return {
     database,
     shelf,
-    read: async () => [(await database.load(shelf)).flat(), (await database.load(cart)).flat()],
+    read: async () => [(await database.load(shelf)).all, (await database.load(cart)).all],
     fill: () => database.transact((transaction) => transaction.append(shelf, ROWS)),
     jot: () => database.transact((transaction) => transaction.append(note, [1])).then(rest),
     move: () =>

@@ -3,9 +3,18 @@ import type { z } from "zod";
 import { ProblemError } from "@/problems/problem";
 import { ChunkStore } from "@/storage/chunk-store";
 import type { KeyValue } from "@/storage/key-value";
-import { appendRows, countRows, editRows, type Rows } from "@/storage/rows";
+import { appendRows, editRows, insertRow, type Chunks } from "@/storage/chunks";
+import { Rows } from "@/storage/rows";
 
-export interface Table<Row> {
+/** What can be known of a table's rows without reading them all. */
+export interface Digest<Row> {
+  /** Names a row for `holds` and `editByKey`. */
+  keyOf?(row: Row): string;
+  /** The names of the tallies that a row counts in, for `count`. */
+  talliesOf?(row: Row): readonly string[];
+}
+
+export interface Table<Row> extends Digest<Row> {
   readonly name: string;
   readonly schema: z.ZodType<Row>;
   /** What is safely stored. Null until the table has been read. */
@@ -22,16 +31,33 @@ export class Transaction {
   constructor(private readonly chunks: ChunkStore) {}
 
   async read<Row>(table: Table<Row>): Promise<Rows<Row>> {
-    table.saved ??= await this.chunks.read(table.name, table.schema);
+    table.saved ??= new Rows(await this.chunks.read(table.name, table.schema));
     return table.draft ?? table.saved;
   }
 
-  async change<Row>(table: Table<Row>, change: (rows: Rows<Row>) => Rows<Row>): Promise<void> {
-    const before = await this.read(table);
+  private async change<Row>(
+    table: Table<Row>,
+    change: (rows: Chunks<Row>) => Chunks<Row>,
+  ): Promise<void> {
+    const before = (await this.read(table)).chunks;
     const after = change(before);
     if (after === before) return;
-    table.draft = after;
-    this.changes.set(table.name, after);
+    table.draft = new Rows(after);
+    this.changes.set(table.name, table.draft);
+  }
+
+  /** Puts a row into a sorted table, after the last one that `isEarlier`. */
+  insert<Row>(table: Table<Row>, added: Row, isEarlier: (row: Row) => boolean): Promise<void> {
+    return this.change(table, (rows) => insertRow(rows, added, isEarlier));
+  }
+
+  /** Edits only the rows with these keys. */
+  editByKey<Row>(
+    table: Table<Row>,
+    keys: ReadonlySet<string>,
+    edit: (row: Row) => Row | null,
+  ): Promise<void> {
+    return this.edit(table, (row) => (keys.has(table.keyOf?.(row) ?? "") ? edit(row) : row));
   }
 
   append<Row>(table: Table<Row>, added: readonly Row[]): Promise<void> {
@@ -49,7 +75,7 @@ export class Transaction {
   /** Empties every table whose name starts with `prefix`, without reading them. */
   drop(prefix: string): void {
     for (const name of this.chunks.tableNames()) {
-      if (name.startsWith(prefix)) this.changes.set(name, []);
+      if (name.startsWith(prefix)) this.changes.set(name, new Rows([]));
     }
   }
 }
@@ -69,8 +95,8 @@ export class Database {
     return new Database(await ChunkStore.open(storage, prefix));
   }
 
-  table<Row>(name: string, schema: z.ZodType<Row>): Table<Row> {
-    const table: Table<Row> = { name, schema, saved: null, draft: null };
+  table<Row>(name: string, schema: z.ZodType<Row>, digest: Digest<Row> = {}): Table<Row> {
+    const table: Table<Row> = { ...digest, name, schema, saved: null, draft: null };
     this.tables.set(name, table);
     return table;
   }
@@ -79,18 +105,24 @@ export class Database {
   tablesOf<Row>(
     nameOf: (id: string) => string,
     schema: z.ZodType<Row>,
+    digest: Digest<Row> = {},
   ): (id: string) => Table<Row> {
     const made = new Map<string, Table<Row>>();
     return (id) => {
-      const table = made.get(id) ?? this.table(nameOf(id), schema);
+      const table = made.get(id) ?? this.table(nameOf(id), schema, digest);
       made.set(id, table);
       return table;
     };
   }
 
-  /** Known without reading the table. */
-  count(table: Table<unknown>): number {
-    return table.saved ? countRows(table.saved) : this.chunks.count(table.name);
+  /** All rows, or those in one tally. */
+  count(table: Table<unknown>, tally?: string): number {
+    if (tally === undefined) return table.saved?.size ?? this.chunks.count(table.name);
+    return table.saved?.all.filter((row) => table.talliesOf?.(row).includes(tally)).length ?? 0;
+  }
+
+  async holds<Row>(table: Table<Row>, key: string): Promise<boolean> {
+    return (await this.load(table)).find((row) => table.keyOf?.(row) === key) !== undefined;
   }
 
   async load<Row>(table: Table<Row>): Promise<Rows<Row>> {
@@ -104,7 +136,11 @@ export class Database {
       const { changes, whenSaved } = transaction;
       try {
         const result = await work(transaction);
-        if (changes.size > 0) await this.chunks.commit(changes);
+        if (changes.size > 0) {
+          await this.chunks.commit(
+            new Map([...changes].map(([name, rows]) => [name, rows.chunks])),
+          );
+        }
         for (const [name, rows] of changes) {
           const table = this.tables.get(name);
           if (table) table.saved = rows;

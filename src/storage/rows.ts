@@ -1,94 +1,85 @@
-/** Bounds what one changed row costs to store. */
-const CHUNK_SIZE = 40;
+import { countRows, type Chunk, type Chunks } from "@/storage/chunks";
 
-export type Chunk<Row> = readonly Row[];
+/** What a table holds at one instant. It never changes, so a new one means that the table did. */
+export class Rows<Row> {
+  readonly size: number;
+  private joined: readonly Row[] | undefined;
 
-/** A table's rows in chunks. A change makes new chunks only where rows differ; only those are written. */
-export type Rows<Row> = readonly Chunk<Row>[];
-
-export function countRows(rows: Rows<unknown>): number {
-  return rows.reduce((count, chunk) => count + chunk.length, 0);
-}
-
-export function appendRows<Row>(rows: Rows<Row>, added: readonly Row[]): Rows<Row> {
-  if (added.length === 0) return rows;
-  const last = rows.at(-1) ?? [];
-  const hasRoom = last.length < CHUNK_SIZE;
-  const chunks = hasRoom ? rows.slice(0, -1) : rows.slice();
-  const tail = hasRoom ? last.concat(added) : added;
-  for (let start = 0; start < tail.length; start += CHUNK_SIZE) {
-    chunks.push(tail.slice(start, start + CHUNK_SIZE));
+  /** Only `storage/` looks at the chunks. */
+  constructor(readonly chunks: Chunks<Row>) {
+    this.size = countRows(chunks);
   }
-  return chunks;
-}
 
-/** Puts a row into sorted rows, after the last one that `isEarlier`. At most one chunk is replaced. */
-export function insertRow<Row>(
-  rows: Rows<Row>,
-  added: Row,
-  isEarlier: (row: Row) => boolean,
-): Rows<Row> {
-  const at = rows.findLastIndex((chunk) => chunk.every(isEarlier)) + 1;
-  const chunk = rows[at];
-  if (!chunk) return appendRows(rows, [added]);
-  const grown = [...chunk.filter(isEarlier), added, ...chunk.filter((row) => !isEarlier(row))];
-  const half = CHUNK_SIZE / 2;
-  const parts = grown.length > CHUNK_SIZE ? [grown.slice(0, half), grown.slice(half)] : [grown];
-  return [...rows.slice(0, at), ...parts, ...rows.slice(at + 1)];
-}
-
-/** `edit` returns the row itself to keep it, another to replace it, or null to remove it. */
-export function editRows<Row>(rows: Rows<Row>, edit: (row: Row) => Row | null): Rows<Row> {
-  const chunks: Chunk<Row>[] = [];
-  let changed = false;
-  for (const chunk of rows) {
-    const edited = chunk.map(edit);
-    if (edited.every((row, index) => row === chunk[index])) {
-      chunks.push(chunk);
-      continue;
-    }
-    changed = true;
-    const kept = edited.filter((row) => row !== null);
-    const before = chunks.at(-1);
-    if (kept.length === 0) continue;
-    if (before && before.length + kept.length <= CHUNK_SIZE) {
-      chunks[chunks.length - 1] = before.concat(kept);
-    } else {
-      chunks.push(kept);
-    }
+  get all(): readonly Row[] {
+    this.joined ??= Array<Row>().concat(...this.chunks);
+    return this.joined;
   }
-  return changed ? chunks : rows;
-}
 
-/** Up to `limit` rows that pass `test`, from the start, without visiting the rest. */
-export function firstRows<Row>(rows: Rows<Row>, limit: number, test: (row: Row) => boolean): Row[] {
-  const found: Row[] = [];
-  for (const chunk of rows) {
-    found.push(...chunk.filter(test));
-    if (found.length >= limit) break;
+  find(test: (row: Row) => boolean = () => true): Row | undefined {
+    return this.first(1, test)[0];
   }
-  return found.slice(0, limit);
-}
 
-export function findRow<Row>(rows: Rows<Row>, test: (row: Row) => boolean): Row | undefined {
-  return firstRows(rows, 1, test)[0];
-}
+  findLast(test: (row: Row) => boolean = () => true): Row | undefined {
+    return this.last(1, test)[0];
+  }
 
-/** Makes a look-up by key that indexes each chunk once, for as long as the chunk lives. */
-export function rowFinder<Row>(
-  keyOf: (row: Row) => string | null,
-): (rows: Rows<Row>, key: string) => Row | undefined {
-  const indexes = new WeakMap<Chunk<Row>, Map<string | null, Row>>();
-  return (rows, key) => {
-    for (const chunk of rows) {
-      let index = indexes.get(chunk);
-      if (!index) {
-        index = new Map(chunk.map((row) => [keyOf(row), row]));
-        indexes.set(chunk, index);
-      }
-      const row = index.get(key);
-      if (row) return row;
+  /** Up to `limit` rows that pass `test`, from the start, without visiting the rest. */
+  first(limit: number, test: (row: Row) => boolean = () => true): Row[] {
+    const found: Row[] = [];
+    for (const chunk of this.chunks) {
+      found.push(...chunk.filter(test));
+      if (found.length >= limit) break;
     }
-    return undefined;
+    return found.slice(0, limit);
+  }
+
+  /** The same from the end. They keep the table's order. */
+  last(limit: number, test: (row: Row) => boolean = () => true): Row[] {
+    const found: Row[] = [];
+    for (let at = this.chunks.length - 1; at >= 0 && found.length < limit; at -= 1) {
+      found.unshift(...(this.chunks[at] ?? []).filter(test));
+    }
+    return found.slice(Math.max(0, found.length - limit));
+  }
+}
+
+/** Works something out once for each chunk, for as long as the chunk lives. */
+function perChunk<Row, Value>(work: (chunk: Chunk<Row>) => Value): (chunk: Chunk<Row>) => Value {
+  const known = new WeakMap<Chunk<Row>, Value>();
+  return (chunk) => {
+    let value = known.get(chunk);
+    if (value === undefined) known.set(chunk, (value = work(chunk)));
+    return value;
   };
+}
+
+/** Makes a look-up of the rows with a key. After a change, only the changed rows are indexed again. */
+export function rowIndex<Row>(
+  keysOf: (row: Row) => readonly string[],
+): (rows: Rows<Row>, key: string) => Row[] {
+  const indexOf = perChunk((chunk: Chunk<Row>) => {
+    const index = new Map<string, Row[]>();
+    for (const row of chunk) {
+      for (const key of keysOf(row)) {
+        const holders = index.get(key);
+        if (holders) holders.push(row);
+        else index.set(key, [row]);
+      }
+    }
+    return index;
+  });
+  return (rows, key) => {
+    const found: Row[] = [];
+    for (const chunk of rows.chunks) {
+      const holders = indexOf(chunk).get(key);
+      if (holders) found.push(...holders);
+    }
+    return found;
+  };
+}
+
+/** Makes a count of the rows that pass `test`. After a change, only the changed rows are tested again. */
+export function rowCount<Row>(test: (row: Row) => boolean): (rows: Rows<Row>) => number {
+  const countIn = perChunk((chunk: Chunk<Row>) => chunk.filter(test).length);
+  return (rows) => rows.chunks.reduce((count, chunk) => count + countIn(chunk), 0);
 }

@@ -2,7 +2,6 @@ import { z } from "zod";
 import { problemOf, problemSchema, type Problem, type ProblemCode } from "@/problems/problem";
 import type { Database, Table, Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
-import { firstRows } from "@/storage/rows";
 import { createStore } from "zustand/vanilla";
 
 export interface Job<Work> {
@@ -27,6 +26,7 @@ export interface LaneRules<Work> {
 const PASSING: ReadonlySet<ProblemCode> = new Set([
   "unreachable",
   "outcomeUnknown",
+  "serverFault",
   "signedOut",
   "saveFailed",
   "readFailed",
@@ -119,7 +119,7 @@ export class Lane<Work> {
     let size = this.rules.batchSize;
     while (!this.stopped) {
       const rows = await this.database.load(this.table);
-      const [first, ...others] = firstRows(rows, size, (job) => job.problem === null);
+      const [first, ...others] = rows.first(size, (job) => job.problem === null);
       if (!first) return;
       try {
         await this.send([first, ...others]);

@@ -67,7 +67,7 @@ it("keeps a refused job for retry or removal, and lets the others pass", async (
   const { queue, lane, server, add } = await openQueue(1);
   server.objections.set(1, "refused").set(2, "refused");
   await add([1, 2, 3]);
-  const failed = lane.table.saved?.flat() ?? [];
+  const failed = lane.table.saved?.all ?? [];
   expect(failed.map(({ problem }) => problem?.code)).toEqual(["refused", "refused"]);
   server.objections.clear();
   await lane.remove(failed[0].id);
@@ -83,6 +83,6 @@ it.each([0, 77, 199])("finds job %i in a refused batch by halving", async (bad) 
   server.objections.set(bad, "refused");
   await add(works);
   expect(server.taken).toEqual(works.filter((n) => n !== bad));
-  expect(lane.table.saved?.flat().map(({ work }) => work)).toEqual([bad]);
+  expect(lane.table.saved?.all.map(({ work }) => work)).toEqual([bad]);
   expect(server.calls).toBeLessThan(40);
 });

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { hasRightCheckDigit } from "@/catalog/barcode";
 import { NAMED, NAMED_RECORDS } from "@/library/demo/demo-records";
 import { generatedBarcode } from "@/library/demo/generated-records";
-import { useSession } from "@/workspace/session";
+import { useSession } from "@/carrel/session";
 import { find, newList, openDemo, pass } from "./support/app";
 import { device } from "./support/device";
 import { frame, phone } from "./support/stream";
@@ -60,10 +60,10 @@ function beeps() {
 }
 
 async function listedBarcodes() {
-  const { lists, database } = useSession.getState().workspace;
-  const [{ id }] = lists.lists.saved.flat();
+  const { lists, database } = useSession.getState().carrel;
+  const [{ id }] = lists.lists.saved.all;
   const entries = await database.transact((transaction) => transaction.read(lists.entries(id)));
-  return entries.flat().map(({ item }) => item.barcode);
+  return entries.all.map(({ item }) => item.barcode);
 }
 
 test("a row of 60 labels, cut reads among them, is listed once each and in order", async () => {

@@ -6,8 +6,8 @@ export function contentsOf(store: ListStore, listId: string): Promise<ListConten
   return store.database.transact(async (transaction) => ({
     entries: await transaction.read(store.entries(listId)),
     strays: await transaction.read(store.strays(listId)),
-    waiting: (await transaction.read(store.waiting.table))
-      .flat()
-      .filter(({ work }) => work.listId === listId),
+    waiting: (await transaction.read(store.waiting.table)).all.filter(
+      ({ work }) => work.listId === listId,
+    ),
   }));
 }

@@ -7,7 +7,7 @@ import { createList } from "@/lists/list-edits";
 import { saveScan } from "@/lists/scan";
 import { ProblemError, type ProblemCode } from "@/problems/problem";
 import type { Table } from "@/storage/database";
-import { openWorkspace } from "@/workspace/workspace";
+import { openCarrel } from "@/carrel/carrel";
 import { contentsOf } from "./contents";
 import { Disk } from "./disk";
 import { rest } from "./rest";
@@ -47,12 +47,12 @@ export async function openPhone(disk = new Disk(), replaced: Partial<LibraryApi>
     disk,
     conditions,
     server,
-    ...(await openWorkspace(disk, PREFIX, library)),
+    ...(await openCarrel(disk, PREFIX, library)),
     async restart() {
       await phone.close();
       await rest();
       disk.recover();
-      Object.assign(phone, await openWorkspace(disk, PREFIX, library));
+      Object.assign(phone, await openCarrel(disk, PREFIX, library));
       await rest();
     },
     async reconnect() {
@@ -70,7 +70,7 @@ export async function openPhone(disk = new Disk(), replaced: Partial<LibraryApi>
       for (const label of labels) await phone.scan(listId, label);
       return listId;
     },
-    rows: async <Row>(table: Table<Row>) => (await phone.database.load(table)).flat(),
+    rows: async <Row>(table: Table<Row>) => (await phone.database.load(table)).all,
     contents: (listId: string) => contentsOf(phone.lists, listId),
     entries: (listId: string) => phone.rows(phone.lists.entries(listId)),
     strays: (listId: string) => phone.rows(phone.lists.strays(listId)),

@@ -15,16 +15,18 @@ import { useAwake } from "@/scanning/use-awake";
 import { useInView } from "@/scanning/use-in-view";
 import { layout } from "@/styles/layout";
 import { space, themed } from "@/styles/theme";
-import { useSignedIn } from "@/workspace/use-workspace";
+import { useSignedIn } from "@/carrel/use-carrel";
 
-interface Props extends Omit<ScreenProps, "scroll" | "footer"> {
+interface Props extends Omit<ScreenProps, "scroll"> {
   onScan: (spellings: Spellings) => void;
+  /** A scan that is no barcode, such as 40 characters. The target shows it in place of its last result. */
+  onRefuse?: (refusal: { barcode: string; problem: Problem }) => void;
   /** Lets the demo offer patrons' cards, or a target's own items, in place of the usual samples. */
   samples?: { barcode: string; label: string }[];
 }
 
 /** The one scanner. It turns camera reads and typed text into scans, and knows no target. */
-export function Scanner({ onScan, samples, children, ...screen }: Props): ReactNode {
+export function Scanner({ onScan, onRefuse, samples, children, ...screen }: Props): ReactNode {
   const styles = useStyles();
   const words = useWords();
   const { server } = useSignedIn();
@@ -42,13 +44,15 @@ export function Scanner({ onScan, samples, children, ...screen }: Props): ReactN
         spellings = spell(text);
       } catch (error) {
         play("failed");
-        return setProblem(problemOf(error));
+        return onRefuse
+          ? onRefuse({ barcode: text, problem: problemOf(error) })
+          : setProblem(problemOf(error));
       }
       play("read");
       setProblem(null);
       onScan(spellings);
     },
-    [onScan, play],
+    [onScan, onRefuse, play],
   );
 
   // Kept stable, so that a scan redraws its results and not the camera or the controls.

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import type { Guard } from "@/components/ui/press-guard";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { layout } from "@/styles/layout";
@@ -17,12 +18,23 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  guard?: Guard;
   testID?: string;
 }
 
 /** Paper's own button cuts its label to one line, which long languages and large text overflow. */
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, look = "outline", icon: Icon, busy, disabled, grow, testID } = props;
+  const {
+    label,
+    onPress,
+    look = "outline",
+    icon: Icon,
+    busy,
+    disabled,
+    grow,
+    guard,
+    testID,
+  } = props;
   const styles = useStyles();
   const colors = useColors();
   const color = { outline: colors.text, accent: colors.onAccent, danger: colors.onDanger }[look];
@@ -30,6 +42,7 @@ export function Button(props: ButtonProps): ReactNode {
     <Touchable
       testID={testID}
       onPress={onPress}
+      guard={guard}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[styles.button, styles[look], grow && layout.grow]}
@@ -54,6 +67,7 @@ export interface IconButtonProps {
   /** Fills the icon's shape, as for a star. */
   filled?: boolean;
   disabled?: boolean;
+  guard?: Guard;
   testID?: string;
 }
 

@@ -22,9 +22,10 @@ export function ConfirmSheet(props: Props): ReactNode {
   const task = useTask(onConfirm, onClose);
   const buttons = (
     <>
-      <Button grow label={t("common.cancel")} onPress={onClose} />
+      <Button grow guard label={t("common.cancel")} onPress={onClose} />
       <Button
         grow
+        guard
         testID="confirm"
         look={look}
         label={confirmLabel}

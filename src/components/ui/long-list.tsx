@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactNode } from "react";
+import { use, useEffect, useRef, type ReactNode } from "react";
+import { NoticeHeight } from "@/components/ui/floating-notices";
 import { EmptyLine } from "@/components/ui/notice";
+import { GuardPlace } from "@/components/ui/press-guard";
 import { useHasLayout } from "@/components/ui/use-has-layout";
 
 // Left on, it would keep the old first row in view, and a new scan would arrive above the screen.
@@ -16,9 +18,10 @@ interface Props<Row> extends FlashListProps<Row> {
 }
 
 /** Draws only the rows in view, so its cost does not grow with its length. */
-export function LongList<Row>({ empty, topKey, ...props }: Props<Row>): ReactNode {
+export function LongList<Row>({ empty, topKey, renderItem, ...props }: Props<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
+  const paddingBottom = use(NoticeHeight);
   if (!useHasLayout()) return null;
   return (
     <FlashList
@@ -28,6 +31,12 @@ export function LongList<Row>({ empty, topKey, ...props }: Props<Row>): ReactNod
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListEmptyComponent={empty ? <EmptyLine>{empty}</EmptyLine> : null}
       tabIndex={0}
+      contentContainerStyle={{ paddingBottom }}
+      renderItem={(row) => (
+        <GuardPlace value={`${row.index}/${props.keyExtractor?.(row.item, row.index)}`}>
+          {renderItem?.(row)}
+        </GuardPlace>
+      )}
       {...props}
     />
   );

@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
+import type { Guard } from "@/components/ui/press-guard";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useWords } from "@/i18n/use-words";
@@ -13,7 +14,7 @@ interface NoticeProps {
   tone: Tone;
   text: string;
   detail?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; guard?: Guard; testID?: string };
   onDismiss?: () => void;
 }
 
@@ -35,7 +36,9 @@ export function Notice({ tone, text, detail, action, onDismiss }: NoticeProps): 
         </View>
         {action && <Button {...action} />}
       </View>
-      {onDismiss && <IconButton icon={X} label={t("common.dismiss")} onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton guard={text} icon={X} label={t("common.dismiss")} onPress={onDismiss} />
+      )}
     </View>
   );
 }

@@ -4,12 +4,11 @@ import { ProgressBar } from "react-native-paper";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
-import type { Progress } from "@/library/library-api";
 import { layout } from "@/styles/layout";
 import { space, themed } from "@/styles/theme";
 
 interface Props {
-  progress?: Progress | null;
+  progress?: { done: number; total: number | null } | null;
   label?: string;
   onCancel?: () => void;
 }

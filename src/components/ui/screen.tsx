@@ -1,23 +1,32 @@
 import { router, useNavigation } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { useEffect, type ReactNode } from "react";
+import { createContext, use, useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, type IconButtonProps } from "@/components/ui/button";
+import { FloatingNotices } from "@/components/ui/floating-notices";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
 import { layout } from "@/styles/layout";
 import { space, themed, TOUCH } from "@/styles/theme";
-import { useSession } from "@/workspace/session";
+
+/** A line under every header, such as the demo's. */
+export const Banner = createContext<string | null>(null);
 
 export interface ScreenProps {
   title: string;
   /** Null on a screen that has no way back. */
   onBack?: (() => void) | null;
+  /** Stands between the title and the actions, such as a count. */
+  aside?: ReactNode;
+  /** Takes the title's place, such as a search field. */
+  inTitle?: ReactNode;
   actions?: IconButtonProps[];
   /** A page of cards or fields. Without it, the children hold their own list. */
   scroll?: boolean;
+  /** They float over the foot of the children, and so move no row. */
+  notices?: ReactNode;
   footer?: ReactNode;
   /** Covers the screen, which is out of reach meanwhile. */
   sheet?: ReactNode;
@@ -31,10 +40,11 @@ function goBack(): void {
 
 export function Screen(props: ScreenProps): ReactNode {
   const { title, onBack = goBack, actions = [], scroll, footer, sheet, children } = props;
+  const { aside, inTitle, notices } = props;
   const styles = useStyles();
   const { t } = useWords();
   const insets = useSafeAreaInsets();
-  const inDemo = useSession((session) => session.phase === "signedIn" && session.server === null);
+  const banner = use(Banner);
   const covered = sheet ? { "aria-hidden": true, inert: true } : null;
 
   const body = scroll ? (
@@ -66,20 +76,23 @@ export function Screen(props: ScreenProps): ReactNode {
           <View style={styles.header}>
             <View style={[layout.rail, styles.bar, !onBack && styles.barAlone]}>
               {onBack && <IconButton icon={ArrowLeft} label={t("common.back")} onPress={onBack} />}
-              <Text role="heading" size="large" numberOfLines={2} style={layout.fill}>
-                {title}
-              </Text>
+              {inTitle ?? (
+                <Text role="heading" size="large" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+              )}
+              {aside}
               {actions.map((action) => (
                 <IconButton key={action.label} {...action} />
               ))}
             </View>
           </View>
-          {inDemo && (
+          {banner && (
             <Text size="small" muted style={styles.demo}>
-              {t("common.demoBanner")}
+              {banner}
             </Text>
           )}
-          {body}
+          <FloatingNotices notices={notices}>{body}</FloatingNotices>
           {footer && (
             <View style={styles.footer}>
               <View style={[layout.rail, layout.wrap, layout.listRow]}>{footer}</View>
@@ -112,6 +125,7 @@ const useStyles = themed((colors) => ({
     minHeight: TOUCH + space.sm,
     paddingHorizontal: space.xs,
   },
+  title: { flex: 1, minWidth: 0 },
   barAlone: { paddingLeft: space.lg },
   demo: { flexShrink: 0, textAlign: "center", paddingVertical: 2, backgroundColor: colors.raised },
   page: { padding: space.lg, gap: space.xl },

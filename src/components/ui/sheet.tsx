@@ -3,13 +3,14 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useLayoutEffect, type ReactNode } from "react";
+import { createContext, use, useEffect, useLayoutEffect, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
 import { onBackKey } from "@/components/ui/back-key";
 import { focusedField } from "@/components/ui/focused-field";
+import { shieldLastTap } from "@/components/ui/press-guard";
 import { SheetBody } from "@/components/ui/sheet-body";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
@@ -18,6 +19,9 @@ import { layout } from "@/styles/layout";
 import { radius, space, themed } from "@/styles/theme";
 
 const OPENING = { duration: 160 };
+
+/** True on a scanner, whose field must hear a hardware scanner under any sheet. */
+export const KeysStayBelow = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -43,8 +47,10 @@ export function Sheet({
   const maxHeight = useSafeAreaFrame().height - keyboard - insets.top - space.xxl - space.lg;
   const paddingBottom = space.lg + (keyboard > 0 ? 0 : insets.bottom);
   useEffect(() => onBackKey(onClose), [onClose]);
+  const keepsKeys = use(KeysStayBelow);
   // A field that the sheet covers would keep the keyboard and its keys.
-  useLayoutEffect(() => focusedField()?.blur(), []);
+  useLayoutEffect(() => (keepsKeys ? undefined : focusedField()?.blur()), [keepsKeys]);
+  useLayoutEffect(shieldLastTap, [title]);
   useAnnouncement(title);
 
   return (
@@ -83,7 +89,7 @@ export function Sheet({
               <Text role="heading" size="large" face="medium" style={layout.fill}>
                 {title}
               </Text>
-              <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+              <IconButton guard icon={X} label={t("common.close")} onPress={onClose} />
             </View>
             <SheetBody>{children}</SheetBody>
             {buttons && <View style={[layout.wrap, styles.buttons]}>{buttons}</View>}

@@ -4,12 +4,12 @@ import { CheckInSession } from "@/circulation/check-in";
 import { Scanner } from "@/components/scanner/scanner";
 import { useWords } from "@/i18n/use-words";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
-import { ActionLog, cueOf } from "@/screens/circulation/action-log";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { ActionLog, cueOf } from "@/components/action-log";
+import { useCarrel } from "@/carrel/use-carrel";
 
 export function CheckInScreen(): ReactNode {
   const { t } = useWords();
-  const { library } = useWorkspace();
+  const { library } = useCarrel();
   const play = useFeedback();
   const [session] = useState(() => new CheckInSession(library));
   const { log } = useStore(session.state);

@@ -15,13 +15,13 @@ import { DEMO_ITEM_SAMPLES, DEMO_PATRON_SAMPLES } from "@/library/demo/demo-samp
 import type { Patron } from "@/library/library-api";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
 import { useInView } from "@/scanning/use-in-view";
-import { ActionLog, cueOf } from "@/screens/circulation/action-log";
+import { ActionLog, cueOf } from "@/components/action-log";
 import { layout } from "@/styles/layout";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useCarrel } from "@/carrel/use-carrel";
 
 export function CheckOutScreen(): ReactNode {
   const { t } = useWords();
-  const { library } = useWorkspace();
+  const { library } = useCarrel();
   const play = useFeedback();
   const [session] = useState(() => new CheckOutSession(library));
   const { patron, doubt, log } = useStore(session.state);

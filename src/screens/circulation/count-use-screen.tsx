@@ -15,14 +15,14 @@ import { Failure } from "@/components/ui/notice";
 import { useSaves } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
-import { ActionCard, CardFrame, cueOf, LatestOutcome } from "@/screens/circulation/action-log";
+import { ActionCard, CardFrame, cueOf, LatestOutcome } from "@/components/action-log";
 import { layout } from "@/styles/layout";
 import type { Job } from "@/sync/lane";
-import { useAllRows, useWorkspace } from "@/workspace/use-workspace";
+import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 
 export function CountUseScreen(): ReactNode {
   const { t } = useWords();
-  const { counter } = useWorkspace();
+  const { counter } = useCarrel();
   const play = useFeedback();
   const saves = useSaves();
   const jobs = useAllRows(counter.lane.table);
@@ -117,7 +117,7 @@ function UseCard({
   onChoose: () => void;
 }): ReactNode {
   const { t } = useWords();
-  const { counter } = useWorkspace();
+  const { counter } = useCarrel();
   const [item = null, another] = work.candidates;
   return (
     <CardFrame>

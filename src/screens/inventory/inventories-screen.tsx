@@ -6,12 +6,12 @@ import { Card, Row } from "@/components/ui/card";
 import { EmptyLine } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useWords } from "@/i18n/use-words";
-import { useListSummaries } from "@/screens/lists/use-list-summaries";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useListSummaries } from "@/components/lists/use-list-summaries";
+import { useCarrel } from "@/carrel/use-carrel";
 
 export function InventoriesScreen(): ReactNode {
   const { t, date } = useWords();
-  const { database, inventories } = useWorkspace();
+  const { database, inventories } = useCarrel();
   const sessions = useListSummaries()
     .filter(({ source }) => source === "inventory")
     .reverse();

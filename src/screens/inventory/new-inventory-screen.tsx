@@ -16,7 +16,7 @@ import { readShelfList, type ShelfColumn } from "@/inventory/shelf-list";
 import type { Place, Watch } from "@/library/library-api";
 import { ColumnSheet, LocationSheet } from "@/screens/inventory/start-sheets";
 import { layout } from "@/styles/layout";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useCarrel } from "@/carrel/use-carrel";
 
 interface Plan {
   name: string;
@@ -26,7 +26,7 @@ interface Plan {
 export function NewInventoryScreen(): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { library, inventories } = useWorkspace();
+  const { library, inventories } = useCarrel();
   const [place, setPlace] = useState<Place>({ code: "", name: "" });
   const [rangeStart, setRangeStart] = useState("");
   const [rangeEnd, setRangeEnd] = useState("");

@@ -14,11 +14,11 @@ import { Screen } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
 import { useWords } from "@/i18n/use-words";
 import { inventoryResult, type InventoryResult } from "@/inventory/result";
-import { ScansHeldUp } from "@/screens/list/waiting-notices";
-import { ScanMoreButton } from "@/screens/list/scan-more-button";
-import { WithList, type OpenList } from "@/screens/list/with-list";
+import { ScansHeldUp } from "@/components/lists/waiting-notices";
+import { ScanMoreButton } from "@/components/lists/scan-more-button";
+import { WithList, type OpenList } from "@/components/lists/with-list";
 import { layout } from "@/styles/layout";
-import { useAllRows, useSaved, useWorkspace } from "@/workspace/use-workspace";
+import { useAllRows, useSaved, useCarrel } from "@/carrel/use-carrel";
 
 const GROUPS = ["found", "missing", "unexpected"] as const;
 
@@ -34,7 +34,7 @@ export function InventoryResultScreen(): ReactNode {
 
 function Result({ list, contents }: OpenList): ReactNode {
   const { t, number } = useWords();
-  const { inventories } = useWorkspace();
+  const { inventories } = useCarrel();
   const expected = useAllRows(inventories.expected(list.id));
   const result = useMemo(() => inventoryResult(expected, contents), [expected, contents]);
   const [group, setGroup] = useState<keyof InventoryResult>("missing");
@@ -104,7 +104,7 @@ function Result({ list, contents }: OpenList): ReactNode {
 
 function SendingState({ listId }: { listId: string }): ReactNode {
   const { t } = useWords();
-  const { database, inventories } = useWorkspace();
+  const { database, inventories } = useCarrel();
   const done = useSaved(() => database.count(inventories.stamped(listId)));
   const jobs = useAllRows(inventories.lane.table).filter(({ work }) => work.listId === listId);
   const failures = jobs.filter(({ problem }) => problem).length;

@@ -5,7 +5,7 @@ import { useServerRead } from "@/components/use-server-read";
 import { useWords } from "@/i18n/use-words";
 import type { ShelfColumn } from "@/inventory/shelf-list";
 import type { Place } from "@/library/library-api";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useCarrel } from "@/carrel/use-carrel";
 
 interface Props<Choice> {
   onChoose: (choice: Choice) => void;
@@ -14,7 +14,7 @@ interface Props<Choice> {
 
 export function LocationSheet({ onChoose, onClose }: Props<Place>): ReactNode {
   const { t } = useWords();
-  const { library } = useWorkspace();
+  const { library } = useCarrel();
   const { result: branches, state } = useServerRead(["branches"], () => library.listBranches());
   return (
     <Sheet title={t("inventory.chooseLocation")} onClose={onClose}>

@@ -22,6 +22,7 @@ export function ListRow({ list, onAction }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const swipeable = useRef<SwipeableMethods>(null);
+  const dragged = useRef(false);
   const [swiped, setSwiped] = useState(false);
 
   function act(action: ListAction): void {
@@ -43,15 +44,15 @@ export function ListRow({ list, onAction }: Props): ReactNode {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={() => actions}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwiped((dragged.current = true))}
+      onSwipeableClose={() => setSwiped((dragged.current = false))}
     >
       <View style={styles.row}>
         <Touchable
           testID="list-row"
           style={[layout.fill, layout.listRow]}
           // A swipe with a mouse ends in a press as well.
-          onPress={() => swiped || router.push(`/lists/${list.id}`)}
+          onPress={() => dragged.current || router.push(`/lists/${list.id}`)}
         >
           <SummaryFacts list={list} />
         </Touchable>

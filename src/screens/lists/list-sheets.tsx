@@ -10,7 +10,7 @@ import type { ListSummary } from "@/lists/sort";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
 import { NameSheet } from "@/screens/lists/name-sheet";
 import { SummaryFacts } from "@/screens/lists/summary-facts";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useCarrel } from "@/carrel/use-carrel";
 
 interface Closable {
   onClose: () => void;
@@ -24,7 +24,7 @@ export const SORT_LABELS = {
 
 export function NewListSheet({ onClose }: Closable): ReactNode {
   const { t } = useWords();
-  const { lists } = useWorkspace();
+  const { lists } = useCarrel();
   const task = useTask(
     (name: string) => createList(lists, name),
     (id) => {
@@ -47,7 +47,7 @@ export function NewListSheet({ onClose }: Closable): ReactNode {
 
 export function RenameSheet({ list, onClose }: Closable & { list: ListSummary }): ReactNode {
   const { t } = useWords();
-  const { lists } = useWorkspace();
+  const { lists } = useCarrel();
   const task = useTask((name: string) => renameList(lists, list.id, name), onClose);
   return (
     <NameSheet
@@ -63,7 +63,7 @@ export function RenameSheet({ list, onClose }: Closable & { list: ListSummary })
 
 export function DeleteListSheet({ list, onClose }: Closable & { list: ListSummary }): ReactNode {
   const { t } = useWords();
-  const { lists } = useWorkspace();
+  const { lists } = useCarrel();
   return (
     <ConfirmSheet
       title={t("lists.deleteTitle", { name: list.name })}

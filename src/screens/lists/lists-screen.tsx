@@ -22,7 +22,7 @@ import {
   SORT_LABELS,
   SortSheet,
 } from "@/screens/lists/list-sheets";
-import { useListSummaries } from "@/screens/lists/use-list-summaries";
+import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { layout } from "@/styles/layout";
 
 type Open = { kind: "new" } | { kind: "sort" } | { kind: ListAction; list: ListSummary };

@@ -7,12 +7,12 @@ import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
 import { pageRows, type PageRow } from "@/paging/page";
-import { routingText } from "@/screens/circulation/action-log";
+import { routingText } from "@/components/action-log";
 import { layout } from "@/styles/layout";
-import { useAllRows, useWorkspace } from "@/workspace/use-workspace";
+import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 
 export function usePageRows(): PageRow[] {
-  const { paging } = useWorkspace();
+  const { paging } = useCarrel();
   const pages = useAllRows(paging.pages);
   const jobs = useAllRows(paging.lane.table);
   return useMemo(() => pageRows(pages, jobs), [pages, jobs]);
@@ -21,7 +21,7 @@ export function usePageRows(): PageRow[] {
 export function PageRowView({ row, onPick }: { row: PageRow; onPick?: () => void }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { lane } = useWorkspace().paging;
+  const { lane } = useCarrel().paging;
   const { page, copies, state } = row;
   const [copy, ...others] = copies;
 

@@ -12,12 +12,12 @@ import { useFeedback } from "@/scanning/feedback/use-feedback";
 import { PageRowView, usePageRows } from "@/screens/paging/page-row";
 import { PickedProgress } from "@/screens/paging/picked-progress";
 import { layout } from "@/styles/layout";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useCarrel } from "@/carrel/use-carrel";
 
 export function PagingScannerScreen(): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { paging } = useWorkspace();
+  const { paging } = useCarrel();
   const play = useFeedback();
   const rows = usePageRows();
   const [scanned, setScanned] = useState<Item[]>([]);

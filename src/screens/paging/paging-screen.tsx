@@ -16,11 +16,11 @@ import { useSaves } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import type { PageRow } from "@/paging/page";
 import type { PagingBranch } from "@/paging/paging";
-import { BranchChoice, useBranch } from "@/screens/paging/branch-choice";
+import { BranchChoice, useBranch } from "@/components/branch-choice";
 import { PageRowView, usePageRows } from "@/screens/paging/page-row";
 import { PickedProgress } from "@/screens/paging/picked-progress";
 import { layout } from "@/styles/layout";
-import { useWorkspace } from "@/workspace/use-workspace";
+import { useCarrel } from "@/carrel/use-carrel";
 
 export function PagingScreen(): ReactNode {
   const { t } = useWords();
@@ -35,7 +35,7 @@ export function PagingScreen(): ReactNode {
 
 function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
   const { t } = useWords();
-  const { paging } = useWorkspace();
+  const { paging } = useCarrel();
   const rows = usePageRows();
   const saves = useSaves();
   const report = useServerRead(["paging", branch.id], (watch) =>

@@ -12,8 +12,8 @@ import { setPreferences, usePreferences } from "@/preferences/preferences";
 import { DemoSettings } from "@/screens/settings/demo-settings";
 import { SignOutSheet } from "@/screens/settings/sign-out-sheet";
 import { layout } from "@/styles/layout";
-import { leave } from "@/workspace/session";
-import { useSignedIn } from "@/workspace/use-workspace";
+import { leave } from "@/carrel/session";
+import { useSignedIn } from "@/carrel/use-carrel";
 
 const EXTRA_SYMBOLOGIES = [
   { symbology: "ean", name: "EAN/UPC" },

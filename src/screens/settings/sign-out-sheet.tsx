@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { Card, Row } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useWords } from "@/i18n/use-words";
-import { useListSummaries } from "@/screens/lists/use-list-summaries";
-import { useUnfinished } from "@/screens/use-unfinished";
-import { signOut } from "@/workspace/session";
-import { useSignedIn } from "@/workspace/use-workspace";
+import { useListSummaries } from "@/components/lists/use-list-summaries";
+import { useUnfinished } from "@/components/use-unfinished";
+import { signOut } from "@/carrel/session";
+import { useSignedIn } from "@/carrel/use-carrel";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useWords();

@@ -4,7 +4,7 @@ import { CameraView } from "expo-camera";
 import { renderRouter } from "expo-router/testing-library";
 import { AccessibilityInfo, AppState, DeviceEventEmitter } from "react-native";
 import { usePreferences } from "@/preferences/preferences";
-import { useSession } from "@/workspace/session";
+import { useSession } from "@/carrel/session";
 import { device, wipeDevice } from "./device";
 
 const appStateListeners = new Set();
@@ -56,14 +56,22 @@ export async function find(testId) {
   return (await until(() => screen.getAllByTestId(testId)))[0];
 }
 
-export async function tap(testId) {
-  fireEvent.press(await find(testId));
+/** A guarded control rests for a moment, which a person waits out without noticing. */
+async function pressWhenRested(control) {
+  for (let tries = 0; tries < 12; tries++) {
+    if (!(await until(control)).props.accessibilityState?.disabled) break;
+    await pass();
+  }
+  fireEvent.press(control());
   await pass();
 }
 
-export async function press(name, role = "button") {
-  fireEvent.press(await until(() => screen.getByRole(role, { name })));
-  await pass();
+export function tap(testId) {
+  return pressWhenRested(() => screen.getAllByTestId(testId)[0]);
+}
+
+export function press(name, role = "button") {
+  return pressWhenRested(() => screen.getByRole(role, { name }));
 }
 
 export async function fill(testId, text) {

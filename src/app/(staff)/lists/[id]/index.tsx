@@ -1,1 +1,1 @@
-export { ListScreen as default } from "@/screens/list/list-screen";
+export { ListScreen as default } from "@/screens/lists/list-screen";

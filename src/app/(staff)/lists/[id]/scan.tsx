@@ -1,1 +1,1 @@
-export { ListScannerScreen as default } from "@/screens/list-scanner/list-scanner-screen";
+export { ListScannerScreen as default } from "@/screens/lists/list-scanner-screen";

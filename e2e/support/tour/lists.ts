@@ -1,0 +1,44 @@
+import { byId, press } from "../app";
+
+export async function lists({ page, t, at, tap, back, close, sheet }) {
+  await tap("tile-lists");
+  await tap("sort-lists");
+  await at("sort", sheet);
+  await close();
+  await press(page, t("lists.actionsFor", { name: "Weeding, 2nd floor" }));
+  await at("list-menu", sheet);
+  await press(page, t("common.delete"), "menuitem");
+  await at("delete-list", byId(page, "confirm"));
+  await close();
+  await tap("import-open");
+  await at("import", byId(page, "review-file-row"));
+  await tap("review-file-row");
+  await at("list-imported", byId(page, "entry-row"));
+  await back();
+  await byId(page, "list-row").filter({ hasText: "Weeding, 2nd" }).click();
+  await tap("list-menu");
+  await press(page, t("send.title"), "menuitem");
+  await at("send", byId(page, "name-field"));
+  await tap("name-submit");
+  await at("sent", sheet.getByRole("status"));
+  await close();
+  await tap("list-menu");
+  await press(page, t("email.title"), "menuitem");
+  await byId(page, "email-recipients").fill("abc@");
+  await tap("email-submit");
+  await at("email", sheet.getByRole("alert"));
+  await close();
+  await tap("select");
+  await tap("select-all");
+  await at("select", byId(page, "move"));
+  await tap("move");
+  await at("move", byId(page, "move-target"));
+  await close();
+  await tap("check-in");
+  await at("list-check-in", byId(page, "away-row"));
+  await tap("confirm");
+  await at("list-checked-in", page.getByRole("button", { name: t("common.done") }));
+  await back();
+  await back();
+  await back();
+}

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from "expo-router";
+import { useMemo, type ComponentType, type ReactNode } from "react";
+import { EmptyLine } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { useWords } from "@/i18n/use-words";
+import type { ListContents } from "@/lists/lines";
+import type { WorkList } from "@/lists/work-list";
+import { useAllRows, useRows, useCarrel } from "@/carrel/use-carrel";
+
+export interface OpenList {
+  list: WorkList;
+  contents: ListContents;
+}
+
+/** Reads the list that the route names, and shows `screen` once it is there. */
+export function WithList({ screen: ListView }: { screen: ComponentType<OpenList> }): ReactNode {
+  const { t } = useWords();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { lists } = useCarrel();
+  const list = useAllRows(lists.lists).find((row) => row.id === id);
+  const entries = useRows(lists.entries(id));
+  const strays = useRows(lists.strays(id));
+  const jobs = useAllRows(lists.waiting.table);
+  const contents = useMemo(
+    () =>
+      entries &&
+      strays && { entries, strays, waiting: jobs.filter((job) => job.work.listId === id) },
+    [entries, strays, jobs, id],
+  );
+
+  if (list && contents) return <ListView list={list} contents={contents} />;
+  return (
+    <Screen title={list?.name ?? t("home.lists")}>
+      <EmptyLine>{t(list ? "common.loading" : "problem.listGone")}</EmptyLine>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+/** Lets scans, taps and drawing have their turn on the one JavaScript thread. */
+export function breathe(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Maps a long list `size` rows at a time, and breathes between them. A short one never waits. */
+export async function mapInSlices<Row, Result>(
+  rows: readonly Row[],
+  size: number,
+  map: (row: Row, index: number) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < rows.length; start += size) {
+    if (start > 0) await breathe();
+    results.push(...rows.slice(start, start + size).map((row, at) => map(row, start + at)));
+  }
+  return results;
+}
