@@ -32,8 +32,8 @@ const PART_AFTER_CLASS = new RegExp(
   "g",
 );
 
-function plainCapitals(callNumber: string): string {
-  const text = callNumber.trim().toUpperCase();
+function plainCapitals(callNumber: string, language: string): string {
+  const text = callNumber.trim().toLocaleUpperCase(language);
   if (!/[^ -&(-~]/.test(text)) return text;
   return text
     .normalize("NFKD")
@@ -99,26 +99,41 @@ function classedKey(text: string): string {
 }
 
 /** Keys compare with plain `<`. An empty call number goes last. */
-export function shelfKey(callNumber: string): string {
-  const text = plainCapitals(callNumber);
+export function shelfKey(callNumber: string, language = "en"): string {
+  const text = plainCapitals(callNumber, language);
   return (SUDOC.test(text) ? naturalKey(text) : classedKey(text)) || NO_CALL_NUMBER;
 }
 
 /** Rows with the same call number keep their order. */
-export function inShelfOrder<T extends { callNumber: string }>(rows: readonly T[]): T[] {
+export function byShelf<Row>(
+  rows: readonly Row[],
+  callNumberOf: (row: Row) => string,
+  language: string,
+): Row[] {
   return rows
-    .map((row) => ({ row, key: shelfKey(row.callNumber) }))
+    .map((row) => ({ row, key: shelfKey(callNumberOf(row), language) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ row }) => row);
+}
+
+export function inShelfOrder<Row extends { callNumber: string }>(
+  rows: readonly Row[],
+  language = "en",
+): Row[] {
+  return byShelf(rows, (row) => row.callNumber, language);
 }
 
 /**
  * Either end may be empty. The end includes everything that starts with it. An item without a call
  * number is only in the range that has no ends.
  */
-export function shelfRange(start: string, end: string): (callNumber: string) => boolean {
-  const first = plainCapitals(start);
-  const last = plainCapitals(end);
+export function shelfRange(
+  start: string,
+  end: string,
+  language = "en",
+): (callNumber: string) => boolean {
+  const first = plainCapitals(start, language);
+  const last = plainCapitals(end, language);
   const classed = { from: classedKey(first), to: classedKey(last) + AFTER_ANYTHING };
   // Staff may leave the colon off a document's stem, so documents get their own reading of the ends.
   const natural = { from: naturalKey(first), to: naturalKey(last) + AFTER_ANYTHING };
@@ -127,8 +142,8 @@ export function shelfRange(start: string, end: string): (callNumber: string) => 
   if (classedKey(first + last) === "") return () => true;
 
   return (callNumber) => {
-    const key = shelfKey(callNumber);
-    const { from, to } = SUDOC.test(plainCapitals(callNumber)) ? natural : classed;
+    const key = shelfKey(callNumber, language);
+    const { from, to } = SUDOC.test(plainCapitals(callNumber, language)) ? natural : classed;
     return key !== NO_CALL_NUMBER && from <= key && key < to;
   };
 }
