@@ -3,6 +3,7 @@ import type { Item } from "@/catalog/item";
 import { ItemFacts } from "@/components/item-facts";
 import { Card } from "@/components/ui/card";
 import { Failure } from "@/components/ui/notice";
+import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -13,11 +14,13 @@ import { layout } from "@/styles/layout";
 interface Props {
   title: string;
   items: readonly Item[];
+  /** The ids of the items that the list holds already. */
+  listed?: ReadonlySet<string>;
   onChoose: (item: Item) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function ChooseItemSheet({ title, items, onChoose, onClose }: Props): ReactNode {
+export function ChooseItemSheet({ title, items, listed, onChoose, onClose }: Props): ReactNode {
   const { t } = useWords();
   const task = useTask(onChoose, onClose);
   return (
@@ -36,6 +39,7 @@ export function ChooseItemSheet({ title, items, onChoose, onClose }: Props): Rea
               <Text size="small" muted>
                 {t("list.record", { id: item.id })}
               </Text>
+              {listed?.has(item.id) && <Pill tone="info" label={t("problem.alreadyInList")} />}
             </ItemFacts>
           </Touchable>
         ))}

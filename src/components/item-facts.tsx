@@ -40,10 +40,13 @@ interface Props {
   /** Pills that follow the item's status. */
   children?: ReactNode;
   withStatus?: boolean;
+  /** False under a heading that names the location. */
+  withLocation?: boolean;
 }
 
 /** An item as every list shows it. */
-export function ItemFacts({ item, barcode, withStatus = true, children }: Props): ReactNode {
+export function ItemFacts(props: Props): ReactNode {
+  const { item, barcode, withStatus = true, withLocation = true, children } = props;
   const words = useWords();
   if (!item) {
     return (
@@ -69,9 +72,11 @@ export function ItemFacts({ item, barcode, withStatus = true, children }: Props)
         </Text>
       </View>
       <View style={layout.facts}>
-        <Text size="small" muted>
-          {item.location}
-        </Text>
+        {withLocation && (
+          <Text size="small" muted>
+            {item.location}
+          </Text>
+        )}
         {withStatus && <StatusPill item={item} />}
         {children}
       </View>

@@ -1,5 +1,5 @@
 import type { ListStore } from "@/lists/list-store";
-import { listPrefix, updateList } from "@/lists/list-tables";
+import { amendList, listPrefix } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
 import type { WorkList } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
@@ -39,7 +39,7 @@ export function createList(store: ListStore, typedName: string): Promise<string>
 export function renameList(store: ListStore, listId: string, typedName: string): Promise<void> {
   return store.database.transact(async (transaction) => {
     const name = checkName(typedName, await namesBesides(transaction, store, listId));
-    await updateList(transaction, store, listId, { name });
+    await amendList(transaction, store, listId, { name, updatedAt: new Date().toISOString() });
   });
 }
 

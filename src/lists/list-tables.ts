@@ -57,13 +57,25 @@ export function amendList(
   return transaction.edit(lists, (list) => (list.id === listId ? { ...list, ...change } : list));
 }
 
+/** Notes that the list's contents changed. */
 export function updateList(
   transaction: Transaction,
   tables: ListTables,
   listId: string,
   change: Partial<WorkList> = {},
 ): Promise<void> {
-  return amendList(transaction, tables, listId, { updatedAt: new Date().toISOString(), ...change });
+  const updatedAt = new Date().toISOString();
+  return amendList(transaction, tables, listId, { updatedAt, changedSinceSent: true, ...change });
+}
+
+export function markSent(
+  transaction: Transaction,
+  tables: ListTables,
+  listId: string,
+  fileId: string,
+): Promise<void> {
+  const change = { serverReviewFileId: fileId, changedSinceSent: false };
+  return updateList(transaction, tables, listId, change);
 }
 
 export const entriesOfItem = rowIndex<Entry>((entry) => [entry.item.id]);

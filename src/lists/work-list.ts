@@ -7,13 +7,17 @@ export const MAX_ENTRIES = 50_000;
 export const workListSchema = z.object({
   id: z.string(),
   name: z.string(),
-  source: z.enum(["scanned", "reviewFile", "paging", "inventory"]),
+  source: z.enum(["scanned", "reviewFile", "paging", "inventory", "file"]),
   createdAt: z.string(),
   updatedAt: z.string(),
   serverReviewFileId: z.string().nullable(),
+  /** Whether its contents changed after it became that review file. */
+  changedSinceSent: z.boolean().optional(),
   nextPosition: z.number(),
   /** When staff last scanned into it. */
   scannedAt: z.string().optional(),
+  /** The book really scanned last, which after a rescan is not the last entry. */
+  lastScanId: z.string().optional(),
   /** Set while the shelf check is on. Each time that it is switched on, a new pass begins. */
   shelfPass: z.number().optional(),
 });
@@ -31,6 +35,8 @@ const markSchema = z.object({
 export const waitingScanSchema = markSchema.extend({
   listId: z.string(),
   spellings: spellingsSchema,
+  /** The id of the scan made just before. */
+  follows: z.string().optional(),
 });
 
 export const entrySchema = markSchema.extend({
@@ -48,6 +54,7 @@ export const straySchema = markSchema.extend({
   candidates: z.array(itemSchema),
   /** The title scanned just before, which tells staff where on the shelf to look. */
   after: z.string().nullable(),
+  afterCallNumber: z.string().optional(),
 });
 
 export type WorkList = z.infer<typeof workListSchema>;

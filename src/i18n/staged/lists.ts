@@ -1,7 +1,7 @@
 export const codes = [] as const;
 
 export const texts = {
-  en: {},
+  en: { lists: { file: "File" } },
   ca: {},
   es: {},
   fr: {},

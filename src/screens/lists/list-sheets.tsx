@@ -8,7 +8,7 @@ import { useWords } from "@/i18n/use-words";
 import { createList, deleteList, renameList } from "@/lists/list-edits";
 import type { ListSummary } from "@/lists/sort";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
-import { NameSheet } from "@/screens/lists/name-sheet";
+import { NameSheet } from "@/components/lists/name-sheet";
 import { SummaryFacts } from "@/screens/lists/summary-facts";
 import { useCarrel } from "@/carrel/use-carrel";
 

@@ -11,7 +11,7 @@ import { moveEntries, type MoveTarget } from "@/lists/move";
 import { sortLists } from "@/lists/sort";
 import type { Entry } from "@/lists/work-list";
 import { usePreferences } from "@/preferences/preferences";
-import { NameSheet } from "@/screens/lists/name-sheet";
+import { NameSheet } from "@/components/lists/name-sheet";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { layout } from "@/styles/layout";
 import { useSignedIn, useCarrel } from "@/carrel/use-carrel";

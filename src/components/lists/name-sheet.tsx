@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { Field } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import type { Task } from "@/components/use-task";
+import { useWords } from "@/i18n/use-words";
+
+interface Props {
+  title: string;
+  label: string;
+  submitLabel: string;
+  initial?: string;
+  task: Pick<Task<string, unknown>, "run" | "running" | "problem">;
+  autoFocus?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Asks for one name: of a new list, a renamed one, a move's target or a review file. */
+export function NameSheet(props: Props): ReactNode {
+  const {
+    title,
+    label,
+    submitLabel,
+    initial = "",
+    task,
+    autoFocus = true,
+    onClose,
+    children,
+  } = props;
+  const words = useWords();
+  const [name, setName] = useState(initial);
+  const button = (
+    <Button
+      grow
+      testID="name-submit"
+      look="accent"
+      label={submitLabel}
+      busy={task.running}
+      onPress={() => task.run(name)}
+    />
+  );
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      holdsWork={name !== initial || task.running}
+      buttons={button}
+    >
+      <Field
+        testID="name-field"
+        label={label}
+        value={name}
+        error={task.problem && words.problem(task.problem)}
+        autoFocus={autoFocus}
+        selectTextOnFocus={initial !== ""}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={setName}
+        onSubmitEditing={() => task.run(name)}
+      />
+      {children}
+    </Sheet>
+  );
+}
