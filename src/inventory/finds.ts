@@ -1,0 +1,78 @@
+import { barcodeKey, bestMatch, itemKeys } from "@/catalog/same-barcode";
+import type { Expected } from "@/inventory/expected";
+import type { Line } from "@/lists/lines";
+import type { Rows } from "@/storage/rows";
+
+// The one rule for which expected row a scan finds.
+
+/** A spreadsheet drops a number's leading zeros, so a shelf list may say 451 for 0000451. */
+export function unpaddedKey(barcode: string): string {
+  return barcodeKey(barcode).replace(/^0+(?=\d+$)/, "");
+}
+
+const NONE: readonly Expected[] = [];
+
+type Index = ReadonlyMap<string, readonly Expected[]>;
+
+/** Built on first use. An inventory's expected rows never change. */
+function indexBy(keysOf: (row: Expected) => readonly string[]): (rows: Rows<Expected>) => Index {
+  const built = new WeakMap<Rows<Expected>, Index>();
+  return (rows) => {
+    const known = built.get(rows);
+    if (known) return known;
+    const index = new Map<string, Expected[]>();
+    rows.all.forEach((row) => {
+      for (const key of keysOf(row)) {
+        const holders = index.get(key);
+        if (!holders) index.set(key, [row]);
+        else if (holders.at(-1) !== row) holders.push(row);
+      }
+    });
+    built.set(rows, index);
+    return index;
+  };
+}
+
+const byItem = indexBy(({ item }) => (item ? [item.id] : []));
+const byBarcode = indexBy(({ barcode, item }) => (item ? itemKeys(item) : [barcodeKey(barcode)]));
+const uncatalogued = indexBy(({ barcode, item }) => (item ? [] : [unpaddedKey(barcode)]));
+
+function uncataloguedWith(expected: Rows<Expected>, key: string): readonly Expected[] | undefined {
+  const holders = uncatalogued(expected).get(unpaddedKey(key));
+  if (!holders) return undefined;
+  const exact = holders.filter(({ barcode }) => barcodeKey(barcode) === key);
+  return exact.length > 0 ? exact : holders;
+}
+
+/**
+ * The expected rows that a scan may be. There are several only for a shared barcode whose item has
+ * not been chosen. A waiting scan goes by its barcode, so this needs no connection.
+ */
+export function candidatesFor(expected: Rows<Expected>, line: Line): readonly Expected[] {
+  if (line.kind === "entry") {
+    const { item } = line.scan;
+    const known = byItem(expected).get(item.id);
+    if (known || uncatalogued(expected).size === 0) return known ?? NONE;
+    return itemKeys(item)
+      .flatMap((key) => uncataloguedWith(expected, key) ?? NONE)
+      .slice(0, 1);
+  }
+  if (line.kind === "stray" && line.scan.candidates.length > 0) {
+    const known = line.scan.candidates.flatMap(({ id }) => byItem(expected).get(id) ?? NONE);
+    return known.length > 0
+      ? known
+      : (uncataloguedWith(expected, barcodeKey(line.scan.barcode)) ?? NONE);
+  }
+  return bestMatch(
+    line.kind === "stray" ? [line.scan.barcode] : line.scan.spellings,
+    (key) => byBarcode(expected).get(key) ?? uncataloguedWith(expected, key),
+  );
+}
+
+/** The row that a scan of a shared barcode counts for: none, once any book with it has been found. */
+export function stillToFind(
+  candidates: readonly Expected[],
+  isFound: (row: Expected) => boolean,
+): Expected | undefined {
+  return candidates.some(isFound) ? undefined : candidates[0];
+}
