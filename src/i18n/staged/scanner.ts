@@ -2,6 +2,42 @@ export const codes = ["serverFault", "patronCardUnchecked"] as const;
 
 export const texts = {
   en: {
+    book: {
+      loans: { one: "%{count} loan", other: "%{count} loans" },
+      lastLoan: "last in %{year}",
+      holds: { one: "%{count} hold", other: "%{count} holds" },
+      message: "Message: %{message}",
+      boundWith: {
+        one: "Bound with %{count} more title",
+        other: "Bound with %{count} more titles",
+      },
+    },
+    scanner: {
+      readyTyping: "Type a barcode, or use a hand scanner.",
+      onHold: "On hold",
+      found: "Found, %{found} of %{total}",
+      foundAgain: "Already found, %{found} of %{total}",
+      foundSoFar: "%{found} of %{total} found",
+      notListed: "Not on this list",
+      removed: "Removed from the list",
+      unfound: "No longer marked as found",
+      belongsAt: "Belongs at %{place}",
+      filesBefore: "Out of order: it files before %{callNumber}",
+      alsoIn: "Also in %{lists}",
+      next: "Next",
+      allFound: "All found",
+      expectedSpan: "From %{first} to %{last}",
+      listedAlready: "Already in list",
+      star: "Star",
+      unstar: "Starred",
+      undo: "Undo",
+      putBack: "Restore",
+      shelfCheck: "Shelf check",
+      latest: "Latest scans",
+      openScans: "Open scans",
+      needAttention: { one: "%{count} needs attention", other: "%{count} need attention" },
+      dismissAll: "Dismiss all",
+    },
     status: {
       billed: "Billed",
       claimedReturned: "Claimed returned",

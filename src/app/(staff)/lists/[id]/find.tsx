@@ -1,0 +1,1 @@
+export { ListScannerScreen as default } from "@/screens/lists/list-scanner-screen";
