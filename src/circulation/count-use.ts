@@ -1,9 +1,9 @@
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { mainSpelling, matchesFor, spellingsSchema, whyUnknown } from "@/catalog/barcode";
+import { mainSpelling, matchesFor, whyUnknown } from "@/catalog/barcode";
 import type { Spellings } from "@/catalog/barcode";
-import { itemSchema, type Item } from "@/catalog/item";
+import { type Item } from "@/catalog/item";
 import { failed, type Action } from "@/circulation/action";
+import { useSchema, type Use } from "@/circulation/use";
 import { mayHaveLanded, type LibraryApi } from "@/library/library-api";
 import type { PatronCards } from "@/lists/patron-cards";
 import { problemOf, ProblemError } from "@/problems/problem";
@@ -13,15 +13,7 @@ import type { Queue } from "@/sync/queue";
 
 const LOG_LENGTH = 500;
 
-const useSchema = z.object({
-  spellings: spellingsSchema,
-  /** The items with this barcode, once known. Staff narrow several down to one. */
-  candidates: z.array(itemSchema),
-  /** The count that this use raises by one. Saved before the write, so that a repeat can tell. */
-  countBefore: z.number().nullable(),
-});
-
-export type Use = z.infer<typeof useSchema>;
+export type { Use };
 
 /** In-library use. The library has no call to add one, so a use is read, write, read back. */
 export class UseCounter {
@@ -52,6 +44,11 @@ export class UseCounter {
 
   async choose(jobId: string, item: Item): Promise<void> {
     await this.amend(jobId, { candidates: [item] });
+    await this.lane.retry((job) => job.id === jobId);
+  }
+
+  async countAnyway(jobId: string): Promise<void> {
+    await this.amend(jobId, { countBefore: null });
     await this.lane.retry((job) => job.id === jobId);
   }
 
