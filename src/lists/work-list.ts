@@ -16,8 +16,8 @@ export const workListSchema = z.object({
   nextPosition: z.number(),
   /** When staff last scanned into it. */
   scannedAt: z.string().optional(),
-  /** The book really scanned last, which after a rescan is not the last entry. */
-  lastScanId: z.string().optional(),
+  /** The barcode really scanned last, which after a rescan is not the last entry. */
+  lastBarcode: z.string().optional(),
   /** Set while the shelf check is on. Each time that it is switched on, a new pass begins. */
   shelfPass: z.number().optional(),
 });
@@ -35,8 +35,10 @@ const markSchema = z.object({
 export const waitingScanSchema = markSchema.extend({
   listId: z.string(),
   spellings: spellingsSchema,
-  /** The id of the scan made just before. */
+  /** The barcode scanned just before. */
   follows: z.string().optional(),
+  /** Further scans of it made offline. Each may be another book that shares the barcode. */
+  repeats: z.number().optional(),
 });
 
 export const entrySchema = markSchema.extend({
@@ -52,9 +54,10 @@ export const entrySchema = markSchema.extend({
 export const straySchema = markSchema.extend({
   barcode: z.string(),
   candidates: z.array(itemSchema),
-  /** The title scanned just before, which tells staff where on the shelf to look. */
+  /** The title scanned just before, or else its barcode, which tells staff where on the shelf to look. */
   after: z.string().nullable(),
   afterCallNumber: z.string().optional(),
+  repeats: z.number().optional(),
 });
 
 export type WorkList = z.infer<typeof workListSchema>;
