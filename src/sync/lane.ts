@@ -1,151 +1,178 @@
-import { z } from "zod";
-import { problemOf, problemSchema, type Problem, type ProblemCode } from "@/problems/problem";
+import { createStore } from "zustand/vanilla";
+import { ProblemError, type Problem } from "@/problems/problem";
 import type { Database, Table, Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
-import { createStore } from "zustand/vanilla";
+import type { Rows } from "@/storage/rows";
+import { Courier, type Delivered, type Probe } from "@/sync/courier";
+import { isPending, jobSchema, type Batch, type Job, type LaneRules } from "@/sync/job";
 
-export interface Job<Work> {
-  id: string;
-  work: Work;
-  /** Set when the job has failed. It then waits for staff, and those behind it go on. */
-  problem: Problem | null;
-}
+export type { Job, Settle } from "@/sync/job";
 
-/** Saves what came of the jobs that are still queued, in the transaction that takes them off. */
-export type Settle<Work> = (transaction: Transaction, jobs: Job<Work>[]) => Promise<void>;
+/** How many of the jobs added last may pass a backlog. */
+const NEWCOMERS = 10;
 
-export interface LaneRules<Work> {
-  name: string;
-  schema: z.ZodType<Work>;
-  batchSize: number;
-  /** Runs again after an outage or a kill, so it must be safe to repeat. */
-  send: (jobs: [Job<Work>, ...Job<Work>[]]) => Promise<Settle<Work>>;
-}
+/** Jobs by their ids, which costs the same in any lane, or by a test, which visits every job. */
+type Choice<Work> = ReadonlySet<string> | ((job: Job<Work>) => boolean);
 
-/** These say nothing about the job itself, so it keeps its place. */
-const PASSING: ReadonlySet<ProblemCode> = new Set([
-  "unreachable",
-  "outcomeUnknown",
-  "serverFault",
-  "signedOut",
-  "saveFailed",
-  "readFailed",
-]);
-
-const FIRST_PAUSE_MS = 2000;
-const LONGEST_PAUSE_MS = 15_000;
-
-/** The queue's jobs of one kind, sent in order. */
+/** The queue's jobs of one kind. */
 export class Lane<Work> {
   readonly table: Table<Job<Work>>;
-  /** Why the lane is held up, until a job gets through. */
-  readonly status = createStore<{ holdUp: Problem | null }>(() => ({ holdUp: null }));
-  private running = false;
-  private wokenAgain = false;
-  private stopped = false;
-  private pauseMs = FIRST_PAUSE_MS;
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  readonly status: Courier<Work>["status"];
+  readonly backlog: Courier<Work>["backlog"];
+  /** The jobs that may be changing something on the server right now. */
+  readonly underWay = createStore<{ ids: ReadonlySet<string> }>(() => ({ ids: new Set() }));
+  private readonly courier: Courier<Work>;
+  /** Jobs that got no reply to a try, and so may have been carried out. */
+  private readonly unanswered = new Set<string>();
+  private newcomers: string[] = [];
 
   constructor(
     private readonly database: Database,
     private readonly rules: LaneRules<Work>,
+    probe: Probe,
   ) {
-    const job = z.object({ id: z.string(), work: rules.schema, problem: problemSchema.nullable() });
-    this.table = database.table(`queue/${rules.name}`, job);
+    this.table = database.table(`queue/${rules.name}`, jobSchema(rules.schema), {
+      keyOf: (job) => job.id,
+    });
+    this.courier = new Courier(
+      rules,
+      {
+        claim: (size, wanted) => this.claim(size, wanted),
+        has: (wanted) => !!this.table.saved && this.next(this.table.saved, 1, wanted).length > 0,
+        settle: (delivered) => this.settle(delivered),
+        fail: (id, problem) => database.transact((within) => this.fail(within, id, problem)),
+        release: (unanswered) => this.release(unanswered),
+      },
+      probe,
+    );
+    this.status = this.courier.status;
+    this.backlog = this.courier.backlog;
   }
 
   async add(transaction: Transaction, works: Work[]): Promise<Job<Work>[]> {
     const jobs = works.map((work) => ({ id: newId(), work, problem: null }));
     await transaction.append(this.table, jobs);
-    transaction.whenSaved.push(() => this.wake());
+    transaction.whenSaved.push(() => {
+      this.newcomers = this.newcomers.concat(jobs.map(({ id }) => id)).slice(-NEWCOMERS);
+      this.courier.jobAdded();
+    });
     return jobs;
   }
 
   amend(transaction: Transaction, id: string, change: Partial<Work>): Promise<void> {
-    return transaction.edit(this.table, (job) =>
-      job.id === id ? { ...job, work: { ...job.work, ...change } } : job,
-    );
+    return transaction.editByKey(this.table, new Set([id]), (job) => ({
+      ...job,
+      work: { ...job.work, ...change },
+    }));
   }
 
   /** Failed jobs go to the back: a job that is half done must finish before any other starts. */
-  retry(test: (job: Job<Work>) => boolean = () => true): Promise<void> {
+  retry(choice: Choice<Work> = () => true): Promise<void> {
     return this.database.transact(async (transaction) => {
-      const failed = await this.take(transaction, (job) => job.problem !== null && test(job));
-      const again = failed.map((job) => ({ ...job, problem: null }));
+      const again: Job<Work>[] = [];
+      await this.edit(transaction, choice, (job) => {
+        if (isPending(job)) return job;
+        again.push({ ...job, problem: null });
+        return null;
+      });
       await transaction.append(this.table, again);
       transaction.whenSaved.push(() => this.wake());
     });
   }
 
-  async remove(id: string): Promise<void> {
-    await this.database.transact((transaction) => this.take(transaction, (job) => job.id === id));
+  /**
+   * Removing a job tells staff that it was not carried out. So one that is under way stays, and
+   * throws `beingSent`; one whose reply was lost first fails with `mayBeSent`, for staff to read.
+   */
+  remove(id: string): Promise<void> {
+    return this.database.transact(async (transaction) => {
+      if (this.underWay.getState().ids.has(id)) throw new ProblemError("beingSent");
+      if (this.unanswered.has(id)) {
+        await this.fail(transaction, id, { code: "mayBeSent", values: {} });
+      } else {
+        await this.take(transaction, new Set([id]));
+      }
+    });
   }
 
-  async take(transaction: Transaction, test: (job: Job<Work>) => boolean): Promise<Job<Work>[]> {
+  async take(transaction: Transaction, choice: Choice<Work>): Promise<Job<Work>[]> {
     const taken: Job<Work>[] = [];
-    await transaction.edit(this.table, (job) => {
-      if (!test(job)) return job;
+    await this.edit(transaction, choice, (job) => {
       taken.push(job);
       return null;
     });
+    transaction.whenSaved.push(() => this.forget(taken.map(({ id }) => id)));
     return taken;
   }
 
+  /** Tries now, whatever pause the lane is in. */
   wake(): void {
-    this.wokenAgain = true;
-    if (!this.running) void this.run();
+    this.courier.wake();
   }
 
   stop(): void {
-    this.stopped = true;
-    clearTimeout(this.timer);
+    this.courier.stop();
   }
 
-  private async run(): Promise<void> {
-    this.running = true;
-    clearTimeout(this.timer);
-    let holdUp: Problem | null = null;
-    while (this.wokenAgain && !this.stopped) {
-      this.wokenAgain = false;
-      holdUp = await this.drain().then(() => null, problemOf);
-      this.status.setState({ holdUp });
-    }
-    this.running = false;
-    if (holdUp && !this.stopped) this.timer = setTimeout(() => this.wake(), this.pauseMs);
-    this.pauseMs = holdUp ? Math.min(this.pauseMs * 2, LONGEST_PAUSE_MS) : FIRST_PAUSE_MS;
+  private edit(
+    transaction: Transaction,
+    choice: Choice<Work>,
+    edit: (job: Job<Work>) => Job<Work> | null,
+  ): Promise<void> {
+    return typeof choice === "function"
+      ? transaction.edit(this.table, (job) => (choice(job) ? edit(job) : job))
+      : transaction.editByKey(this.table, choice, edit);
   }
 
-  private async drain(): Promise<void> {
-    let size = this.rules.batchSize;
-    while (!this.stopped) {
-      const rows = await this.database.load(this.table);
-      const [first, ...others] = rows.first(size, (job) => job.problem === null);
-      if (!first) return;
-      try {
-        await this.send([first, ...others]);
-        size = this.rules.batchSize;
-      } catch (error) {
-        const problem = problemOf(error);
-        if (PASSING.has(problem.code)) throw error;
-        // Halving a refused batch finds the one job that the server objects to.
-        size = Math.ceil((others.length + 1) / 2);
-        if (others.length === 0) await this.fail(first.id, problem);
+  private next(jobs: Rows<Job<Work>>, limit: number, wanted: (id: string) => boolean): Job<Work>[] {
+    const { batchSize, atOnce = 1, newestFirst } = this.rules;
+    if (batchSize * atOnce === 1) return jobs.first(1, isPending).filter(({ id }) => wanted(id));
+
+    const newest = (newestFirst ? jobs.last(NEWCOMERS) : [])
+      .filter((job) => isPending(job) && wanted(job.id) && this.newcomers.includes(job.id))
+      .slice(-limit);
+    const oldest = jobs.first(
+      limit - newest.length,
+      (job) => isPending(job) && wanted(job.id) && !newest.includes(job),
+    );
+    return [...oldest, ...newest];
+  }
+
+  /** A transaction, so that no job is both sent and removed. */
+  private claim(size: number, wanted: (id: string) => boolean): Promise<Batch<Work>[]> {
+    return this.database.transact(async (transaction) => {
+      const { atOnce = 1, readsOnly } = this.rules;
+      const jobs = this.next(await transaction.read(this.table), size * atOnce, wanted);
+      if (!readsOnly && jobs.length > 0) {
+        this.underWay.setState({ ids: new Set(jobs.map(({ id }) => id)) });
       }
-      if (this.status.getState().holdUp) this.status.setState({ holdUp: null });
-    }
-  }
-
-  private async send(jobs: [Job<Work>, ...Job<Work>[]]): Promise<void> {
-    const settle = await this.rules.send(jobs);
-    const ids = new Set(jobs.map((job) => job.id));
-    await this.database.transact(async (transaction) => {
-      await settle(transaction, await this.take(transaction, (job) => ids.has(job.id)));
+      return jobs.flatMap((job, at): Batch<Work>[] =>
+        at % size === 0 ? [[job, ...jobs.slice(at + 1, at + size)]] : [],
+      );
     });
   }
 
-  private fail(id: string, problem: Problem): Promise<void> {
-    return this.database.transact((transaction) =>
-      transaction.edit(this.table, (job) => (job.id === id ? { ...job, problem } : job)),
-    );
+  private release(unanswered: string[]): void {
+    if (this.rules.readsOnly) return;
+    for (const id of unanswered) this.unanswered.add(id);
+    this.underWay.setState({ ids: new Set() });
+  }
+
+  private settle(delivered: Delivered<Work>[]): Promise<void> {
+    return this.database.transact(async (transaction) => {
+      for (const { batch, settle } of delivered) {
+        await settle(transaction, await this.take(transaction, new Set(batch.map(({ id }) => id))));
+      }
+    });
+  }
+
+  private fail(transaction: Transaction, id: string, problem: Problem): Promise<void> {
+    transaction.whenSaved.push(() => this.forget([id]));
+    return transaction.editByKey(this.table, new Set([id]), (job) => ({ ...job, problem }));
+  }
+
+  private forget(ids: string[]): void {
+    for (const id of ids) this.unanswered.delete(id);
+    this.courier.jobsLeft(ids);
   }
 }

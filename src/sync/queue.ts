@@ -1,9 +1,12 @@
+import { createStore } from "zustand/vanilla";
 import type { Database } from "@/storage/database";
-import { Lane, type LaneRules } from "@/sync/lane";
+import type { Probe } from "@/sync/courier";
+import type { LaneRules } from "@/sync/job";
+import { Lane } from "@/sync/lane";
 
 export type AnyLane = Pick<
   Lane<unknown>,
-  "table" | "status" | "retry" | "remove" | "wake" | "stop"
+  "table" | "status" | "backlog" | "underWay" | "retry" | "remove" | "wake" | "stop"
 >;
 
 /**
@@ -11,13 +14,23 @@ export type AnyLane = Pick<
  * inventory dates never hold up the title of the book in hand.
  */
 export class Queue {
+  /** Whether a backlog is on its way to the server. */
+  readonly state = createStore(() => ({ draining: false }));
   private readonly lanes: AnyLane[] = [];
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly probe: Probe = async () => {},
+  ) {}
 
   addLane<Work>(rules: LaneRules<Work>): Lane<Work> {
-    const lane = new Lane(this.database, rules);
+    const lane = new Lane(this.database, rules, this.probe);
     this.lanes.push(lane);
+    lane.backlog.subscribe(() =>
+      this.state.setState({
+        draining: this.lanes.some(({ backlog }) => backlog.getState().draining),
+      }),
+    );
     return lane;
   }
 
