@@ -19,6 +19,7 @@ function phone(platform) {
   // Components go through the React Compiler, as in the app's bundles.
   const compile = [babel, { caller: { ...caller, supportsReactCompiler: true } }];
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/tests/phone"],
     testMatch: ["**/*.test.tsx"],

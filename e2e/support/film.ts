@@ -21,8 +21,14 @@ export interface Shot {
   at?: { x: number; y: number };
 }
 
-const WIDTH = 1280;
-const HEIGHT = 720;
+interface Picture {
+  width: number;
+  height: number;
+}
+
+const WIDE: Picture = { width: 1280, height: 720 };
+/** What the camera of a phone that is held upright gives. */
+export const UPRIGHT: Picture = { width: 720, height: 1280 };
 /** Chromium plays an .mjpeg file at this rate, in a loop. */
 const FRAMES_PER_SECOND = 30;
 /** A hand never holds still: a shot's frames take turns at these extra tilts, with new noise. */
@@ -55,15 +61,15 @@ function printLabel({ symbology, text }: Label): Promise<Buffer> {
   });
 }
 
-async function place(picture: Buffer | string, shot: Shot, shake: number) {
+async function place(picture: Buffer | string, shot: Shot, shake: number, frame: Picture) {
   const tilt = (shot.tilt ?? 0) + shake;
   const { width, height } = await sharp(picture).metadata();
   const sin = Math.abs(Math.sin((tilt * Math.PI) / 180));
   const cos = Math.abs(Math.cos((tilt * Math.PI) / 180));
   const scale = Math.min(
     shot.photo ? 2 : 1,
-    (WIDTH - 8) / (width * cos + height * sin),
-    (HEIGHT - 8) / (width * sin + height * cos),
+    (frame.width - 8) / (width * cos + height * sin),
+    (frame.height - 8) / (width * sin + height * cos),
   );
   const sized = await sharp(picture)
     .flatten({ background: PAPER })
@@ -76,8 +82,8 @@ async function place(picture: Buffer | string, shot: Shot, shake: number) {
     .png({ compressionLevel: 0 })
     .toBuffer({ resolveWithObject: true });
   const { x, y } = shot.at ?? { x: 0.5, y: 0.5 };
-  const left = Math.round((WIDTH - info.width) * x);
-  return { input: data, left, top: Math.round((HEIGHT - info.height) * y) };
+  const left = Math.round((frame.width - info.width) * x);
+  return { input: data, left, top: Math.round((frame.height - info.height) * y) };
 }
 
 /**
@@ -91,12 +97,17 @@ async function paperTone(photo: string) {
 }
 
 /** One frame as a camera would give it: a little soft, noisy and compressed. */
-async function shootFrame(shot: Shot, shake: number, seed: number): Promise<Buffer> {
+async function shootFrame(
+  shot: Shot,
+  shake: number,
+  seed: number,
+  frame: Picture,
+): Promise<Buffer> {
   const picture = shot.label ? await printLabel(shot.label) : shot.photo;
   const background = shot.photo ? await paperTone(shot.photo) : COVER;
-  const raw = { width: WIDTH, height: HEIGHT, channels: 3 } as const;
+  const raw = { ...frame, channels: 3 } as const;
   const scene = await sharp({ create: { ...raw, background } })
-    .composite(picture ? [await place(picture, shot, shake)] : [])
+    .composite(picture ? [await place(picture, shot, shake, frame)] : [])
     .removeAlpha()
     .raw()
     .toBuffer();
@@ -110,7 +121,11 @@ async function shootFrame(shot: Shot, shake: number, seed: number): Promise<Buff
 }
 
 /** Writes the shots to `file`, which must end in .mjpeg. The same shots give the same film. */
-export async function makeFilm(file: string, shots: readonly Shot[]): Promise<void> {
+export async function makeFilm(
+  file: string,
+  shots: readonly Shot[],
+  picture = WIDE,
+): Promise<void> {
   const frames: Buffer[] = [];
   let elapsed = 0;
   for (const shot of shots) {
@@ -118,7 +133,7 @@ export async function makeFilm(file: string, shots: readonly Shot[]): Promise<vo
     const count = Math.round((elapsed * FRAMES_PER_SECOND) / 1000) - frames.length;
     const shakes = SHAKES.slice(0, shot.label || shot.photo ? count : 1);
     const takes = await Promise.all(
-      shakes.map((shake, index) => shootFrame(shot, shake, frames.length + index)),
+      shakes.map((shake, index) => shootFrame(shot, shake, frames.length + index, picture)),
     );
     for (let index = 0; index < count; index++) frames.push(takes[index % takes.length]);
   }

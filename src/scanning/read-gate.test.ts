@@ -47,30 +47,45 @@ it("scans a label again after two seconds out of view", () => {
   expect(film([LABEL, LABEL], "codabar", 2000)).toEqual([LABEL, LABEL]);
 });
 
-it("does not repeat a scan that stayed in view through a pause", () => {
-  const gate = new ReadGate();
-  const read = { symbology: "codabar", text: LABEL } as const;
-  expect(gate.admit(read, 0)).toBe(LABEL);
-  gate.watch(read, 1500);
-  expect(gate.admit(read, 3000)).toBeNull();
+it("scans a label that looks like part of the last one, once its reads are steady", () => {
+  const [long, short] = ["39157000004591", "0000451"];
+  const frames = [long, long, short, short, short, short];
+  expect(film(frames, "codabar", 33)).toEqual([long, null, null, null, short, null]);
 });
 
-it("takes a short label that looks like part of the last one, once that has gone", () => {
-  const frames = [LABEL, ...Array<string>(12).fill("0517")];
-  expect(film(frames).indexOf("0517")).toBe(11);
+it("takes a cut read that keeps coming back between whole ones for what it is", () => {
+  const cut = LABEL.slice(1);
+  const frames = [cut, LABEL, cut, cut, LABEL, cut, cut, cut, LABEL, cut, cut, cut, cut];
+  expect(film(frames).filter(Boolean)).toEqual([LABEL]);
 });
 
-it("scans each label of a row once, whatever cut reads follow its first", () => {
-  const cuts = fc.array(fc.tuple(fc.nat(13), fc.integer({ min: 1, max: 8 })), { maxLength: 5 });
+it("does not join two neighbours' equal cut reads into a scan", () => {
+  const [first, second] = [libraryLabel(3, 1), libraryLabel(3, 2)];
+  const cut = first.slice(0, -2);
+  expect(film([first, cut, cut, second], "codabar", 900).filter(Boolean)).toEqual([first, second]);
+});
+
+it("scans each label of a row once, wherever among its reads the cut ones come", () => {
+  const cut = fc.record({
+    at: fc.nat(5),
+    lost: fc.integer({ min: 1, max: 3 }),
+    tail: fc.boolean(),
+  });
+  const shown = fc.record({
+    checked: fc.boolean(),
+    wholeReads: fc.integer({ min: 2, max: 6 }),
+    cut,
+    place: fc.nat(6),
+  });
   fc.assert(
-    fc.property(fc.array(cuts, { maxLength: 30 }), (row) => {
-      const labels = row.map((_, serial) => libraryLabel(3, serial));
-      const frames = labels.flatMap((label, n) => [
-        label,
-        ...row[n].map(([at, lost]) => label.slice(0, at) + label.slice(at + lost)),
-        label,
-      ]);
-      expect(film(frames).filter(Boolean)).toEqual(labels);
+    fc.property(fc.array(shown, { maxLength: 30 }), (row) => {
+      const labels = row.map(({ checked }, n) => (checked ? libraryLabel(3, n) : `T${62_480 + n}`));
+      const frames = row.flatMap(({ wholeReads, cut: { at, lost, tail }, place }, n) => {
+        const label = labels[n];
+        const part = tail ? label.slice(0, -lost) : label.slice(0, at) + label.slice(at + lost);
+        return Array<string>(wholeReads).fill(label).toSpliced(place, 0, part);
+      });
+      expect(film(frames, "code39", 33).filter(Boolean)).toEqual(labels);
     }),
     { seed: 1 },
   );

@@ -1,18 +1,22 @@
-import { hasRightCheckDigit, withoutCodabarLetters } from "@/catalog/barcode";
-import type { CameraRead, Symbology } from "@/scanning/symbology";
+import { hasRightCheckDigit } from "@/catalog/barcode";
+import { labelKey, type CameraRead, type Symbology } from "@/scanning/symbology";
 
 /** A label that was out of view for this long is a new scan when it comes back. */
 const OUT_OF_VIEW_MS = 2000;
 
-/** For this long after a text was read, a text that it contains counts as a misread of it. */
-const FRAGMENT_MS = 1000;
+const AGREEING_READS = 2;
+/** What a text needs when it may be a cut read of a longer one in view. */
+const STEADY_READS = 3;
 
 /** These carry a check character that the decoder has verified. */
 const SELF_CHECKING: ReadonlySet<Symbology> = new Set(["code128", "code93", "ean"]);
 
 interface Sighting {
   lastSeen: number;
-  reads: number;
+  /** Reads since a longer text that holds this one was last read. */
+  run: number;
+  /** Cut reads take turns with whole ones, so each run that was broken asks for a longer one. */
+  brokenRuns: number;
   accepted: boolean;
 }
 
@@ -30,34 +34,34 @@ export class ReadGate {
 
   /** Returns the label's text when this read makes it a scan. */
   admit(read: CameraRead, now: number): string | null {
-    const [text, sighting] = this.watch(read, now);
+    const text = labelKey(read);
+    const sighting = this.see(text, now);
     if (sighting.accepted) return null;
 
     const vouchedFor = SELF_CHECKING.has(read.symbology) || hasRightCheckDigit(text);
-    if (!vouchedFor) {
-      sighting.reads = this.isLikelyFragment(text, now) ? 0 : sighting.reads + 1;
-      if (sighting.reads < 2) return null;
-    }
-    sighting.accepted = true;
-    return text;
+    const mayBeCut = [...this.inView.keys()].some((other) => isFragment(text, other));
+    const needed = mayBeCut ? STEADY_READS + sighting.brokenRuns : AGREEING_READS;
+    sighting.accepted = vouchedFor || sighting.run >= needed;
+    return sighting.accepted ? text : null;
   }
 
   /** Notes that a label is in view without scanning it, so that a pause does not repeat a scan. */
-  watch(read: CameraRead, now: number): [string, Sighting] {
-    for (const [text, { lastSeen }] of this.inView) {
-      if (now - lastSeen >= OUT_OF_VIEW_MS) this.inView.delete(text);
-    }
-    const bare = read.symbology === "codabar" ? withoutCodabarLetters(read.text) : read.text;
-    const text = bare.trim();
-    const sighting = this.inView.get(text) ?? { lastSeen: now, reads: 0, accepted: false };
-    sighting.lastSeen = now;
-    this.inView.set(text, sighting);
-    return [text, sighting];
+  watch(read: CameraRead, now: number): void {
+    this.see(labelKey(read), now);
   }
 
-  private isLikelyFragment(text: string, now: number): boolean {
-    return [...this.inView].some(
-      ([other, { lastSeen }]) => now - lastSeen < FRAGMENT_MS && isFragment(text, other),
-    );
+  private see(text: string, now: number): Sighting {
+    for (const [other, sighting] of this.inView) {
+      if (now - sighting.lastSeen >= OUT_OF_VIEW_MS) {
+        this.inView.delete(other);
+      } else if (sighting.run > 0 && isFragment(other, text)) {
+        sighting.run = 0;
+        sighting.brokenRuns += 1;
+      }
+    }
+    const before = this.inView.get(text) ?? { run: 0, brokenRuns: 0, accepted: false };
+    const sighting = { ...before, lastSeen: now, run: before.run + 1 };
+    this.inView.set(text, sighting);
+    return sighting;
   }
 }

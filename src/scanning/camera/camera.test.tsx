@@ -1,4 +1,4 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Camera as Permissions, CameraView } from "expo-camera";
 import { Platform } from "react-native";
 import { Camera } from "@/scanning/camera/camera";
@@ -21,12 +21,12 @@ beforeEach(() => {
     .mockImplementation(async () => lenses);
 });
 
-async function mount(symbologies = ["codabar", "code39", "code128"]) {
+async function mount(symbologies = ["codabar", "code39", "code128"], torch = false) {
   const seen = { reads: [], state: null };
   render(
     <Camera
       symbologies={symbologies}
-      torch={false}
+      torch={torch}
       zoom={0}
       onRead={(read) => seen.reads.push(read)}
       onState={(state) => (seen.state = state)}
@@ -61,6 +61,50 @@ test.each([
   const seen = await mount(["codabar", "code128", "ean"]);
   await emit("onBarcodeScanned", event);
   expect(seen.reads).toEqual([{ symbology, text }]);
+});
+
+function labelAt(x, y, data, type = "codabar") {
+  const cornerPoints = [-110, 110, 110, -110].map((right, n) => ({
+    x: x + right,
+    y: y + (n < 2 ? -30 : 30),
+  }));
+  return { type, data, cornerPoints };
+}
+
+function resize(width, height) {
+  const layout = { x: 0, y: 0, width, height };
+  fireEvent(screen.getByTestId("camera-preview"), "layout", { nativeEvent: { layout } });
+}
+
+test.each([
+  ["a phone", 328, 120],
+  ["a tablet on its side", 688, 260],
+])("on %s only the labels that show are read", async (_, width, height) => {
+  const seen = await mount();
+  resize(width, height);
+  await emit("onBarcodeScanned", labelAt(width / 2, -40, "1"));
+  await emit("onBarcodeScanned", labelAt(width / 2, height / 2, "2"));
+  await emit("onBarcodeScanned", labelAt(width / 2, height + 40, "3"));
+  await emit("onBarcodeScanned", labelAt(width / 2, height - 10, "4"));
+  await emit("onBarcodeScanned", labelAt(width + 120, height / 2, "5"));
+  expect(seen.reads.map((read) => read.text)).toEqual(["2", "4"]);
+});
+
+test("a read without corners counts, unless the other reader has just placed it outside", async () => {
+  const seen = await mount();
+  resize(328, 120);
+  await emit("onBarcodeScanned", labelAt(164, 160, "A451B"));
+  await emit("onBarcodeScanned", { type: "Codabar", data: "451" });
+  await emit("onBarcodeScanned", { type: "Codabar", data: "452" });
+  await emit("onBarcodeScanned", { type: "codabar", data: "453", cornerPoints: [] });
+  expect(seen.reads.map((read) => read.text)).toEqual(["452", "453"]);
+});
+
+test("a remembered torch is set once the camera runs", async () => {
+  await mount(["codabar"], true);
+  expect(screen.UNSAFE_getByType(CameraView).props.enableTorch).toBe(false);
+  await emit("onCameraReady");
+  expect(screen.UNSAFE_getByType(CameraView).props.enableTorch).toBe(true);
 });
 
 test("a type that was not asked for is dropped", async () => {

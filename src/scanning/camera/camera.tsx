@@ -1,19 +1,19 @@
 import { type BarcodeScanningResult, CameraView } from "expo-camera";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import type { CameraProps, CameraState } from "@/scanning/camera/camera-props";
 import {
   barcodeTypes,
   NO_CAMERA_MESSAGE,
   phoneRead,
-  PICTURE_ASPECT,
   ZOOM_VALUES,
 } from "@/scanning/camera/phone-device";
 import { cameraIsAllowed } from "@/scanning/camera/phone-permission";
-import { PictureBox } from "@/scanning/camera/picture-box";
+import { PhonePreview } from "@/scanning/camera/phone-preview";
 
 export function Camera({ symbologies, torch, zoom, onRead, onState, children }: CameraProps) {
   const view = useRef<CameraView>(null);
+  const [preview] = useState(() => new PhonePreview());
   const [allowed, setAllowed] = useState(false);
   const [state, setState] = useState<CameraState>("starting");
 
@@ -47,7 +47,7 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
     // it equals no later one, so a label without coordinates gets its second read on the next frame.
     Object.assign(event, { delivered: true });
     const read = phoneRead(event, symbologies);
-    if (read) onRead(read);
+    if (read && preview.shows(read, event.cornerPoints, performance.now())) onRead(read);
   }
 
   const picture = allowed && (state === "starting" || state === "running") && (
@@ -56,9 +56,8 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
       key={symbologies.join()}
       ref={view}
       style={StyleSheet.absoluteFill}
-      // Android only: shows the whole picture in place of filling the view.
-      ratio="4:3"
-      enableTorch={torch}
+      // iOS lights the torch only when it is set after the camera has started.
+      enableTorch={torch && state === "running"}
       zoom={ZOOM_VALUES[zoom]}
       barcodeScannerSettings={{ barcodeTypes: barcodeTypes(symbologies) }}
       onBarcodeScanned={handleBarcode}
@@ -70,8 +69,17 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
   );
 
   return (
-    <PictureBox aspectRatio={PICTURE_ASPECT} picture={picture}>
+    <View
+      testID="camera-preview"
+      style={styles.preview}
+      onLayout={({ nativeEvent }) => preview.resize(nativeEvent.layout)}
+    >
+      {picture}
       {children}
-    </PictureBox>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+});

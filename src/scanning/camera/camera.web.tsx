@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   applyLens,
   cameraProblem,
@@ -8,15 +9,18 @@ import {
 import type { DecodeAnswer } from "@/scanning/camera/browser/decoder-worker";
 import { readFrames } from "@/scanning/camera/browser/read-frames";
 import type { CameraProps, CameraState } from "@/scanning/camera/camera-props";
-import { PictureBox } from "@/scanning/camera/picture-box";
 
-const VIDEO_STYLE = { width: "100%", height: "100%", objectFit: "contain" } as const;
+const VIDEO_STYLE = {
+  position: "absolute",
+  width: "100%",
+  height: "100%",
+  objectFit: "cover",
+} as const;
 
 export function Camera({ symbologies, torch, zoom, onRead, onState, children }: CameraProps) {
   const video = useRef<HTMLVideoElement>(null);
   const [state, setState] = useState<CameraState>("starting");
   const [track, setTrack] = useState<MediaStreamTrack | null>(null);
-  const [aspectRatio, setAspectRatio] = useState(16 / 9);
   const live = state === "starting" || state === "running";
 
   const report = useEffectEvent(onState);
@@ -66,23 +70,19 @@ export function Camera({ symbologies, torch, zoom, onRead, onState, children }: 
     if (track) applyLens(track, torch, zoom);
   }, [track, torch, zoom]);
 
-  const picture = live && (
-    <video
-      ref={video}
-      style={VIDEO_STYLE}
-      muted
-      playsInline
-      disablePictureInPicture
-      aria-hidden
-      onResize={({ currentTarget: { videoWidth, videoHeight } }) => {
-        if (videoHeight > 0) setAspectRatio(videoWidth / videoHeight);
-      }}
-    />
-  );
-
   return (
-    <PictureBox aspectRatio={aspectRatio} picture={picture}>
+    <View testID="camera-preview" style={StyleSheet.absoluteFill}>
+      {live && (
+        <video
+          ref={video}
+          style={VIDEO_STYLE}
+          muted
+          playsInline
+          disablePictureInPicture
+          aria-hidden
+        />
+      )}
       {children}
-    </PictureBox>
+    </View>
   );
 }

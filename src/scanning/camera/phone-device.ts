@@ -7,13 +7,6 @@ import type { CameraRead, Symbology } from "@/scanning/symbology";
 // What the app assumes about phone cameras. It follows expo-camera 57's source, not a device test.
 
 /**
- * Both phones decode an upright 4:3 picture: iOS through its default "Photo" preset, Android
- * through CameraX's default shape for analysis. iOS crops its preview to fill the view, so only a
- * view of this shape shows all that is decoded.
- */
-export const PICTURE_ASPECT = 3 / 4;
-
-/**
  * iOS magnifies by (its largest zoom) ^ value and Android by (its largest zoom) x value. The steps
  * come to about 1.6 and 2.7 times where the largest zoom is 120 on iOS and 8 on Android.
  */
@@ -43,7 +36,7 @@ export function phoneRead(
   event: BarcodeScanningResult,
   wanted: readonly Symbology[],
 ): CameraRead | null {
-  // iOS reports Codabar and Code 39 under Apple's names, such as "org.iso.Code39".
+  // iOS's slower reader reports Codabar and Code 39 under Apple's names, such as "org.iso.Code39".
   const name = event.type.split(".").pop()?.toLowerCase();
   const symbology = wanted.find((each) => EXPO_TYPES[each].some((type) => type === name));
   if (!symbology) return null;

@@ -19,9 +19,13 @@ async function label(bcid, text, { tilt = 0, gravity = "centre", scale = 2 } = {
   return { input: await sharp(printed).rotate(tilt, { background: "#0000" }).toBuffer(), gravity };
 }
 
-async function pictureOf(...labels) {
-  const cover = sharp({ create: { ...SIZE, channels: 4, background: "#777" } });
-  return { ...SIZE, data: await cover.composite(labels).raw().toBuffer() };
+async function pictureIn(size, labels) {
+  const cover = sharp({ create: { ...size, channels: 4, background: "#777" } });
+  return { ...size, data: await cover.composite(labels).raw().toBuffer() };
+}
+
+function pictureOf(...labels) {
+  return pictureIn(SIZE, labels);
 }
 
 test("a label is read once at any tilt, anywhere in the picture", async () => {
@@ -35,14 +39,46 @@ test("a label is read once at any tilt, anywhere in the picture", async () => {
     const [bcid, text] =
       symbology === "codabar" ? ["rationalizedCodabar", `A${digits}B`] : [symbology, digits];
     const picture = await pictureOf(await label(bcid, text, place));
-    expect(await decodePicture(picture, ALL)).toEqual([{ symbology, text }]);
+    expect(await decodePicture(picture, ALL, SIZE)).toEqual([{ symbology, text }]);
   });
   await fc.assert(property, { seed: 1, numRuns: 25 });
 });
 
+test("a label is read when it shows in the preview, and only then", async () => {
+  const cases = fc.record({
+    upright: fc.boolean(),
+    height: fc.integer({ min: 120, max: 260 }),
+    tilt: fc.integer({ min: -40, max: 40 }),
+    // From the picture's centre, where 1 is the preview's edge.
+    offset: fc.integer({ min: -100, max: 100 }).map((percent) => percent / 100),
+    hidden: fc.boolean(),
+  });
+  const property = fc.asyncProperty(cases, async ({ upright, height, tilt, offset, hidden }) => {
+    const size = upright || hidden ? { width: 720, height: 1280 } : SIZE;
+    const { input } = await label("code128", "4711", { tilt });
+    const printed = await sharp(input).metadata();
+    const edge = Math.min(size.height / 2 - printed.height / 2, (height * size.width) / 328 / 2);
+    const shift = hidden ? (offset < 0 ? -1 : 1) * (edge + printed.height / 2) : offset * edge;
+    const top = Math.round((size.height - printed.height) / 2 + shift);
+    const picture = await pictureIn(size, [{ input, top, left: 200 }]);
+    const reads = await decodePicture(picture, ALL, { width: 328, height });
+    expect(reads.map(({ text }) => text)).toEqual(hidden ? [] : ["4711"]);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test("a preview narrower than the picture hides its sides", async () => {
+  const picture = await pictureOf(
+    await label("code128", "4711"),
+    await label("code128", "4712", { gravity: "west" }),
+  );
+  const reads = await decodePicture(picture, ALL, { width: 260, height: 260 });
+  expect(reads.map(({ text }) => text)).toEqual(["4711"]);
+});
+
 test("a label that fills the picture is read", async () => {
   const picture = await pictureOf(await label("code128", "4711", { scale: 12 }));
-  expect(await decodePicture(picture, ALL)).toEqual([{ symbology: "code128", text: "4711" }]);
+  expect(await decodePicture(picture, ALL, SIZE)).toEqual([{ symbology: "code128", text: "4711" }]);
 });
 
 test("two labels at different tilts are both read, and an ISBN only when it is wanted", async () => {
@@ -52,8 +88,8 @@ test("two labels at different tilts are both read, and an ISBN only when it is w
   );
   const item = { symbology: "code39", text: "T0042" };
   const isbn = { symbology: "ean", text: "9780140013993" };
-  expect(await decodePicture(picture, ["codabar", "code39"])).toEqual([item]);
-  expect(new Set(await decodePicture(picture, ALL))).toEqual(new Set([item, isbn]));
+  expect(await decodePicture(picture, ["codabar", "code39"], SIZE)).toEqual([item]);
+  expect(new Set(await decodePicture(picture, ALL, SIZE))).toEqual(new Set([item, isbn]));
 });
 
 test.each([
@@ -65,6 +101,6 @@ test.each([
   ["UPC-E", "upce", "01234565", "01234565"],
   ["ITF with leading zeros", "interleaved2of5", "00123456", "00123456"],
 ])("%s keeps the text that a phone gives", async (_name, bcid, encoded, text) => {
-  const reads = await decodePicture(await pictureOf(await label(bcid, encoded)), ALL);
+  const reads = await decodePicture(await pictureOf(await label(bcid, encoded)), ALL, SIZE);
   expect(reads.map((read) => read.text)).toEqual([text]);
 });

@@ -6,6 +6,7 @@ import {
 } from "zxing-wasm/reader";
 import { findBarPatches } from "@/scanning/camera/browser/bar-patches";
 import { uprightStrip } from "@/scanning/camera/browser/upright-strip";
+import { lineShows, middleBar, type Size } from "@/scanning/camera/browser/visible-part";
 import { labelText } from "@/scanning/camera/label-text";
 import type { CameraRead, Symbology } from "@/scanning/symbology";
 
@@ -27,10 +28,21 @@ function printedText({ format, text, extra }: ReadResult): string {
   return (format === "UPCE" && /\d{8}/.exec(extra)?.[0]) || text;
 }
 
-/** Every label in the picture, at any tilt, once each. */
+function resultShows({ position }: ReadResult, picture: Size, preview: Size): boolean {
+  const { topLeft, topRight, bottomLeft, bottomRight } = position;
+  const top = { x: (topLeft.x + topRight.x) / 2, y: (topLeft.y + topRight.y) / 2 };
+  const bottom = { x: (bottomLeft.x + bottomRight.x) / 2, y: (bottomLeft.y + bottomRight.y) / 2 };
+  return lineShows([top, bottom], picture, preview);
+}
+
+/**
+ * Every label that shows in a preview of this size, at any tilt, once each. The picture comes whole,
+ * because a tilted label's ends may reach past the preview.
+ */
 export async function decodePicture(
   picture: ImageData,
   wanted: readonly Symbology[],
+  preview: Size,
 ): Promise<CameraRead[]> {
   const options: ReaderOptions = {
     formats: wanted.map((symbology) => FORMATS[symbology]),
@@ -43,14 +55,18 @@ export async function decodePicture(
   };
 
   const results: ReadResult[] = [];
-  for (const patch of findBarPatches(picture).slice(0, MOST_PATCHES)) {
+  const patches = findBarPatches(picture).filter((patch) =>
+    lineShows(middleBar(patch), picture, preview),
+  );
+  for (const patch of patches.slice(0, MOST_PATCHES)) {
     const strip = uprightStrip(picture, patch);
     results.push(...(await readBarcodes(strip, { ...options, binarizer: "FixedThreshold" })));
   }
   // Very close to the lens, bars are wider than a tile and form no patch. Such a label is tall, so
   // many lines can agree, which the few lines that run off a tilted label's edge cannot.
   if (results.length === 0) {
-    results.push(...(await readBarcodes(picture, { ...options, minLineCount: 10 })));
+    const large = await readBarcodes(picture, { ...options, minLineCount: 10 });
+    results.push(...large.filter((result) => resultShows(result, picture, preview)));
   }
 
   const reads = new Map<string, CameraRead>();

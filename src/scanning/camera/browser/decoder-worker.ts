@@ -1,18 +1,23 @@
 import { prepareZXingModule } from "zxing-wasm/reader";
 import { decodePicture } from "@/scanning/camera/browser/decode-picture";
+import type { Size } from "@/scanning/camera/browser/visible-part";
 import type { CameraRead, Symbology } from "@/scanning/symbology";
 
-export interface DecodeRequest {
+interface DecodeRequest {
   source: VideoFrame | ReadableStream<VideoFrame>;
   symbologies: readonly Symbology[];
   wasmUrl: string;
 }
+
+/** Frames to decode, or the preview's size from now on. */
+export type DecoderMessage = DecodeRequest | { preview: Size };
 
 /** One frame's reads, or null when the decoder cannot run. */
 export type DecodeAnswer = CameraRead[] | null;
 
 let loading: Promise<unknown> | undefined;
 let canvas: OffscreenCanvas | undefined;
+let preview: Size = { width: 0, height: 0 };
 
 function answer(reads: DecodeAnswer): void {
   self.postMessage(reads, {});
@@ -40,10 +45,11 @@ async function decode({ source, symbologies, wasmUrl }: DecodeRequest): Promise<
   });
   await loading;
   for await (const frame of source instanceof VideoFrame ? [source] : source) {
-    answer(await decodePicture(takePixels(frame), symbologies));
+    answer(await decodePicture(takePixels(frame), symbologies, preview));
   }
 }
 
-self.addEventListener("message", (event: MessageEvent<DecodeRequest>) => {
-  decode(event.data).catch(() => answer(null));
+self.addEventListener("message", ({ data }: MessageEvent<DecoderMessage>) => {
+  if ("preview" in data) preview = data.preview;
+  else decode(data).catch(() => answer(null));
 });

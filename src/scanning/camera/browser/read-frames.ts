@@ -1,5 +1,5 @@
 import wasmUrl from "zxing-wasm/reader/zxing_reader.wasm";
-import type { DecodeAnswer, DecodeRequest } from "@/scanning/camera/browser/decoder-worker";
+import type { DecodeAnswer, DecoderMessage } from "@/scanning/camera/browser/decoder-worker";
 import type { Symbology } from "@/scanning/symbology";
 
 // Only Chromium's browsers offer this to a page, so TypeScript's DOM types leave it out.
@@ -24,8 +24,14 @@ export function readFrames(
   worker.addEventListener("message", (event) => onAnswer(event.data));
   worker.addEventListener("error", () => onAnswer(null));
 
-  function send(source: DecodeRequest["source"]) {
-    const request: DecodeRequest = { source, symbologies, wasmUrl };
+  const sizing = new ResizeObserver(() => {
+    const { clientWidth: width, clientHeight: height } = video;
+    worker.postMessage({ preview: { width, height } } satisfies DecoderMessage, []);
+  });
+  sizing.observe(video);
+
+  function send(source: VideoFrame | ReadableStream<VideoFrame>) {
+    const request: DecoderMessage = { source, symbologies, wasmUrl };
     worker.postMessage(request, [source]);
   }
 
@@ -45,6 +51,7 @@ export function readFrames(
   }
 
   return () => {
+    sizing.disconnect();
     worker.terminate();
     if (waiting) video.cancelVideoFrameCallback(waiting);
   };
