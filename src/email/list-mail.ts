@@ -1,56 +1,34 @@
 import escapeHtml from "escape-html";
-import Papa from "papaparse";
-import type { Item } from "@/catalog/item";
-
-export type MailRow = Pick<Item, "title" | "callNumber" | "location" | "barcode">;
-export type Headings = Record<keyof MailRow, string>;
+import type { ListCells } from "@/files/list-csv";
+import { mapInSlices } from "@/pacing/slices";
 
 /** Android hands the body to the mail app in a small buffer. The attachment has every row. */
 const PLAIN_ROWS = 50;
 const PLAIN_CELL_CHARACTERS = 200;
+const ROWS_AT_ONCE = 500;
 
-/** papaparse's own pattern misses a formula behind a space, and one that holds a line break. */
-const FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
-const NUMBER_OR_DATE = /^\d[\d\s.,:/E-]*$/i;
-
-function cellsOf({ title, callNumber, location, barcode }: MailRow): string[] {
+function cellsOf({ title, callNumber, location, barcode }: ListCells): string[] {
   return [title, callNumber, location, barcode];
 }
 
-/**
- * A spreadsheet turns what looks like a number into one, even in quotes, and so loses leading zeros
- * and a long barcode's digits. A tab at the end keeps the cell text, and trims away in any program.
- */
-function keptAsText(cell: string): string {
-  return cell === "" ? cell : `${cell}\t`;
-}
-
-export function listCsv(rows: readonly MailRow[], headings: Headings): string {
-  const data = rows.map((row) =>
-    cellsOf({
-      ...row,
-      callNumber: NUMBER_OR_DATE.test(row.callNumber) ? keptAsText(row.callNumber) : row.callNumber,
-      barcode: keptAsText(row.barcode),
-    }),
-  );
-  const csv = Papa.unparse([cellsOf(headings), ...data], { quotes: true, escapeFormulae: FORMULA });
-  // Excel reads a CSV as UTF-8 only when it starts with this mark.
-  return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
-}
-
-function htmlRow(row: MailRow, tag: "th" | "td"): string {
+function htmlRow(row: ListCells, tag: "th" | "td"): string {
   const cells = cellsOf(row).map((cell) => `<${tag}>${escapeHtml(cell)}</${tag}>`);
   return `<tr>${cells.join("")}</tr>`;
 }
 
-export function listHtml(rows: readonly MailRow[], headings: Headings, note: string): string {
+export async function listHtml(
+  rows: readonly ListCells[],
+  headings: ListCells,
+  note: string,
+): Promise<string> {
+  const body = await mapInSlices(rows, ROWS_AT_ONCE, (row) => htmlRow(row, "td"));
   const noteHtml = escapeHtml(note.trim()).replace(/\r\n?|\n/g, "<br>");
   return [
     ...(noteHtml ? [`<p>${noteHtml}</p>`] : []),
     '<table border="1" cellpadding="6" style="border-collapse: collapse; text-align: left">',
     `<thead>${htmlRow(headings, "th")}</thead>`,
     "<tbody>",
-    ...rows.map((row) => htmlRow(row, "td")),
+    body.join("\n"),
     "</tbody>",
     "</table>",
   ].join("\n");
@@ -64,8 +42,8 @@ function plainCell(cell: string): string {
 
 /** For the phone's mail app, since Android cannot hand over a table. */
 export function listPlainText(
-  rows: readonly MailRow[],
-  headings: Headings,
+  rows: readonly ListCells[],
+  headings: ListCells,
   note: string,
   more: (count: number) => string,
 ): string {

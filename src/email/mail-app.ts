@@ -6,8 +6,7 @@ export async function handToMailApp(draft: MailDraft): Promise<HandOver> {
   if (!(await isAvailableAsync())) return "noMailApp";
   const { status } = await composeAsync({
     recipients: draft.recipients,
-    // A subject is a mail header, which a line break would end.
-    subject: draft.subject.replace(/\s+/g, " "),
+    subject: draft.subject,
     body: draft.body,
     isHtml: false,
     attachments: [writeToOutbox(draft.attachment)],

@@ -2,6 +2,7 @@ import type { TextFile } from "@/files/text-file";
 
 export interface MailDraft {
   recipients: string[];
+  /** One line. */
   subject: string;
   /** Plain text. */
   body: string;

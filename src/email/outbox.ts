@@ -1,77 +1,97 @@
 import { z } from "zod";
-import { listCsv, listHtml, type MailRow } from "@/email/list-mail";
-import { fileName, type TextFile } from "@/files/text-file";
-import type { LibraryApi } from "@/library/library-api";
+import { listHtml } from "@/email/list-mail";
+import { listCellsSchema, listCsv, type ListCells } from "@/files/list-csv";
+import type { LibraryApi, Mail } from "@/library/library-api";
 import { readList, type ListTables } from "@/lists/list-tables";
+import { requireSome } from "@/lists/send-scope";
 import { ProblemError } from "@/problems/problem";
-import type { Lane } from "@/sync/lane";
+import type { Table, Transaction } from "@/storage/database";
+import { newId } from "@/storage/id";
+import type { Job, Lane } from "@/sync/lane";
 import type { Queue } from "@/sync/queue";
 
-const emailSchema = z.object({
+const letterSchema = z.object({
   listId: z.string(),
   recipients: z.array(z.string()),
   subject: z.string(),
   note: z.string(),
   /** In the language that the sender was using. */
-  headings: z.object({
-    title: z.string(),
-    callNumber: z.string(),
-    location: z.string(),
-    barcode: z.string(),
-  }),
+  headings: listCellsSchema,
 });
 
-export type Email = z.infer<typeof emailSchema>;
+const emailSchema = letterSchema.extend({
+  /** Names the rows as they were at Send. A mail from version 1.0 has none, and reads its list. */
+  copy: z.object({ id: z.string(), listName: z.string(), entryCount: z.number() }).optional(),
+});
 
-export async function mailContents(
-  tables: ListTables,
-  { listId, headings }: Email,
-): Promise<{ rows: MailRow[]; attachment: TextFile }> {
-  const { name, rows } = await tables.database.transact(async (transaction) => ({
-    name: (await readList(transaction, tables, listId)).name,
-    rows: (await transaction.read(tables.entries(listId))).all.map(({ item }) => item),
-  }));
-  if (rows.length === 0) throw new ProblemError("sendEmpty");
-  const text = listCsv(rows, headings);
-  return { rows, attachment: { name: fileName(name, "csv"), mimeType: "text/csv", text } };
+export type Letter = z.infer<typeof letterSchema>;
+type Email = z.infer<typeof emailSchema>;
+
+export interface Enclosure {
+  listName: string;
+  rows: readonly ListCells[];
+  /** The first rows are entries, and make the table. The attachment has the rest too. */
+  entryCount: number;
 }
 
 /** Mail that the library system sends. A sent mail leaves the queue, and its addresses with it. */
 export class Outbox {
   readonly lane: Lane<Email>;
+  readonly isOffered: boolean;
+  /** Apart from the queue, which is read at every start. */
+  private readonly copies: (id: string) => Table<ListCells>;
 
   constructor(
     private readonly tables: ListTables,
     queue: Queue,
     { sendMail }: LibraryApi,
   ) {
+    this.isOffered = sendMail !== null;
+    this.copies = tables.database.tablesOf((id) => `mail/${id}/rows`, listCellsSchema);
     this.lane = queue.addLane({
       name: "emails",
       schema: emailSchema,
       batchSize: 1,
-      async send([{ id, work }]) {
+      send: async ([job]) => {
         if (!sendMail) throw new ProblemError("notOffered");
-        const { recipients, subject, headings, note } = work;
-        const { rows, attachment } = await mailContents(tables, work);
-        await sendMail({
-          id,
-          recipients,
-          subject,
-          html: listHtml(rows, headings, note),
-          attachment,
-        });
-        return async () => {};
+        await sendMail(await this.compose(job));
+        return async (transaction, jobs) => this.dropCopies(transaction, jobs);
       },
     });
   }
 
   /** Returns the job's id. */
-  post(email: Email): Promise<string | undefined> {
-    const { database, entries } = this.tables;
-    return database.transact(async (transaction) => {
-      if (database.count(entries(email.listId)) === 0) throw new ProblemError("sendEmpty");
-      const [job] = await this.lane.add(transaction, [email]);
+  post(letter: Letter, { rows, ...about }: Enclosure): Promise<string | undefined> {
+    return this.tables.database.transact(async (transaction) => {
+      const copy = { id: newId(), ...about };
+      await transaction.append(this.copies(copy.id), rows);
+      const [job] = await this.lane.add(transaction, [{ ...letter, copy }]);
       return job?.id;
     });
+  }
+
+  private async compose({ id, work }: Job<Email>): Promise<Mail> {
+    const { recipients, subject, headings, note } = work;
+    const { listName, rows, entryCount } = await this.enclosureOf(work);
+    requireSome(rows.length);
+    const html = await listHtml(rows.slice(0, entryCount), headings, note);
+    return { id, recipients, subject, html, attachment: await listCsv(listName, headings, rows) };
+  }
+
+  private async enclosureOf({ listId, copy }: Email): Promise<Enclosure> {
+    const { database, entries } = this.tables;
+    if (copy) return { ...copy, rows: (await database.load(this.copies(copy.id))).all };
+    const { name } = await database.transact((transaction) =>
+      readList(transaction, this.tables, listId),
+    );
+    const rows = (await database.load(entries(listId))).all.map(({ item }): ListCells => {
+      const { title, callNumber, location, barcode } = item;
+      return { title, callNumber, location, barcode };
+    });
+    return { listName: name, rows, entryCount: rows.length };
+  }
+
+  private dropCopies(transaction: Transaction, jobs: Job<Email>[]): void {
+    for (const { work } of jobs) if (work.copy) transaction.drop(this.copies(work.copy.id).name);
   }
 }

@@ -15,13 +15,22 @@ const addressSchema = z
  * `Last, First <…>`, and never an `@`, which makes a word an address of its own.
  */
 const NAMED_ADDRESS =
-  /(?:"[^"\n]{0,200}" *|(?:^|[\s,;])[^@<>;,"\n]{0,100}(?:,[^@<>;,"\n]{0,100})?)?<([^<>]*)>/g;
+  /(?:"[^"\n]{0,200}" *|(?:^|[\s,;])([^@<>;,"\n]{0,100}(?:,[^@<>;,"\n]{0,100})?))?<([^<>]*)>/g;
+
+/** Among a name's words, one like `john.example.org` is an address that has lost its `@`. */
+const DOTTED_WORD = /[^\s,]*[^\s,.]\.[a-z]{2,}(?=[\s,]|$)/g;
+
+function withoutName(_: string, name: string | undefined, address: string): string {
+  // A mail app may show `jane.doe <jane.doe@…>`, where it knows no better name.
+  const slips = name?.match(DOTTED_WORD)?.filter((word) => !address.includes(word)) ?? [];
+  return ` ${[...slips, address].join(" ")} `;
+}
 
 /** Addresses as typed, or as pasted from a mail app or a spreadsheet. */
 export function parseRecipients(text: string): string[] {
   const words = text
     .replace(/\p{Cf}/gu, "")
-    .replace(NAMED_ADDRESS, " $1 ")
+    .replace(NAMED_ADDRESS, withoutName)
     .split(/[\s,;]+/)
     .map((word) => word.replace(/^mailto:/i, ""));
   const distinct = new Map<string, string>();

@@ -1,30 +1,39 @@
 import type { Item } from "@/catalog/item";
 import { barcodesOf, soleHolder } from "@/catalog/sole-item";
 import type { LibraryApi, Watch } from "@/library/library-api";
-import { updateList, type ListTables } from "@/lists/list-tables";
+import { markSent, type ListTables } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
-import { ProblemError, type ProblemCode } from "@/problems/problem";
+import { requireSome } from "@/lists/send-scope";
+import type { Entry } from "@/lists/work-list";
+import { ProblemError, problemOf, type Problem, type ProblemCode } from "@/problems/problem";
 
 const MAX_SENT = 10_000;
 
 export type Sent =
-  | { kind: "created"; fileId: string }
+  | {
+      kind: "created";
+      fileId: string;
+      count: number;
+      /** Why the list could not remember the file, which exists all the same. */
+      unsaved: Problem | null;
+    }
   | {
       kind: "queryFile";
       name: string;
       /** Null when every entry was left out. */
       query: string | null;
+      count: number;
       leftOut: { item: Item; why: ProblemCode }[];
     };
 
 export async function sendList(
   tables: ListTables,
   library: LibraryApi,
-  { listId, typedName }: { listId: string; typedName: string },
+  { listId, entries, typedName }: { listId: string; entries: readonly Entry[]; typedName: string },
   watch: Watch,
 ): Promise<Sent> {
-  const items = (await tables.database.load(tables.entries(listId))).all.map(({ item }) => item);
-  if (items.length === 0) throw new ProblemError("sendEmpty");
+  const items = entries.map(({ item }) => item);
+  requireSome(items.length);
   if (items.length > MAX_SENT) throw new ProblemError("sendTooLarge", { limit: MAX_SENT });
   const name = checkName(typedName);
   const route = library.reviewFileRoute;
@@ -34,10 +43,10 @@ export async function sendList(
       name,
       items.map((item) => item.id),
     );
-    await tables.database.transact((transaction) =>
-      updateList(transaction, tables, listId, { serverReviewFileId: fileId }),
-    );
-    return { kind: "created", fileId };
+    const unsaved = await tables.database
+      .transact((transaction) => markSent(transaction, tables, listId, fileId))
+      .then(() => null, problemOf);
+    return { kind: "created", fileId, count: items.length, unsaved };
   }
 
   // The file feeds bulk edits, so each barcode must lead to its own item today, not just when scanned.
@@ -50,5 +59,5 @@ export async function sendList(
     else barcodes.push(item.barcode);
   }
   const query = barcodes.length > 0 ? route.compose(barcodes) : null;
-  return { kind: "queryFile", name, query, leftOut };
+  return { kind: "queryFile", name, query, count: barcodes.length, leftOut };
 }

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { ScopeChoice, type OutgoingProps } from "@/components/outgoing/scope-choice";
+import { wordingOf } from "@/components/outgoing/wording";
+import { Button } from "@/components/ui/button";
+import { Failure } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useTask } from "@/components/use-task";
+import { shareFile } from "@/files/share-file";
+import { useWords } from "@/i18n/use-words";
+import { barcodeFile, csvFile } from "@/lists/send-file";
+
+export function ShareSheet({ list, choice, onClose }: OutgoingProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { scope } = choice;
+  const csv = useTask(async () => shareFile(await csvFile(list.name, scope, wordingOf(words))));
+  const plain = useTask(async () => shareFile(await barcodeFile(list.name, scope)));
+  const withoutBarcode = scope.entries.filter(({ item }) => item.barcode === "").length;
+
+  const buttons = (
+    <>
+      <Button
+        grow
+        guard
+        testID="save-barcodes"
+        label={t("share.barcodes")}
+        busy={plain.running}
+        disabled={csv.running}
+        onPress={() => plain.run()}
+      />
+      <Button
+        grow
+        guard
+        testID="save-csv"
+        look="accent"
+        label={t("share.csv")}
+        busy={csv.running}
+        disabled={plain.running}
+        onPress={() => csv.run()}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t("share.title")} onClose={onClose} buttons={buttons}>
+      <Failure problem={csv.problem ?? plain.problem} />
+      <ScopeChoice hasCsv choice={choice} />
+      {withoutBarcode > 0 && (
+        <Text muted>{t("share.withoutBarcode", { count: withoutBarcode })}</Text>
+      )}
+      <Text muted>{t("share.help")}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import Papa from "papaparse";
+import { z } from "zod";
+import { fileName, type TextFile } from "@/files/text-file";
+import { mapInSlices } from "@/pacing/slices";
+
+/** The headings of a list's CSV, or the cells of one row. An early mail has only the first four. */
+export const listCellsSchema = z.object({
+  title: z.string(),
+  callNumber: z.string(),
+  location: z.string(),
+  barcode: z.string(),
+  author: z.string().optional(),
+  status: z.string().optional(),
+  star: z.string().optional(),
+  found: z.string().optional(),
+});
+
+export type ListCells = z.infer<typeof listCellsSchema>;
+
+/** Marks a star or a find. It is the same in every language, and survives any encoding. */
+export const MARK = "x";
+
+const COLUMNS = listCellsSchema.keyof().options;
+const ROWS_AT_ONCE = 250;
+
+/** papaparse's own pattern misses a formula behind a space, and one that holds a line break. */
+const FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+const NUMBER_OR_DATE =
+  /^\s*(?:[$€£(.]?\d[\d\s.,:/E+%)-]*|true|false|(?:\d+[ -])?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[ -]?\d[\d ,-]*)$/i;
+
+/**
+ * A spreadsheet turns what looks like a number or a date into one, even in quotes, and so loses
+ * leading zeros and a long barcode's digits. A tab at the end keeps the cell text, and trims away
+ * in any program.
+ */
+function keptAsText(cell: string, column: keyof ListCells): string {
+  return (column === "barcode" && cell !== "") || NUMBER_OR_DATE.test(cell) ? `${cell}\t` : cell;
+}
+
+export async function listCsv(
+  listName: string,
+  headings: ListCells,
+  rows: readonly ListCells[],
+): Promise<TextFile> {
+  const columns = COLUMNS.filter((column) => headings[column] !== undefined);
+  function line(cells: string[]): string {
+    return `${Papa.unparse([cells], { quotes: true, escapeFormulae: FORMULA })}\r\n`;
+  }
+  const lines = await mapInSlices(rows, ROWS_AT_ONCE, (row) =>
+    line(columns.map((column) => keptAsText(row[column] ?? "", column))),
+  );
+  // Excel reads a CSV as UTF-8 only when it starts with this mark.
+  const top = Papa.BYTE_ORDER_MARK + line(columns.map((column) => headings[column] ?? ""));
+  return { name: fileName(listName, "csv"), mimeType: "text/csv", text: top + lines.join("") };
+}
