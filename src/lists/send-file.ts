@@ -29,7 +29,9 @@ export async function listRows(
     return { title, callNumber, location, barcode, author, status, ...marks };
   });
   const nothing = { title: "", callNumber: "", location: "", status: unknownStatus };
-  return rows.concat(unknown.map((barcode) => ({ ...nothing, barcode })));
+  return rows.concat(
+    unknown.map(({ barcode, starred }) => ({ ...nothing, barcode, star: starred ? MARK : "" })),
+  );
 }
 
 export async function csvFile(

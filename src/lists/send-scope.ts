@@ -1,12 +1,12 @@
 import type { ListContents } from "@/lists/lines";
-import type { Entry } from "@/lists/work-list";
+import type { Entry, Stray } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 
 /** What leaves a list. */
 export interface Outgoing {
   entries: readonly Entry[];
   /** Barcodes that the library does not know. Only a CSV file can hold them. */
-  unknown: readonly string[];
+  unknown: readonly Pick<Stray, "barcode" | "starred">[];
 }
 
 export interface Scope extends Outgoing {
@@ -20,7 +20,7 @@ export function scopeOf(contents: ListContents, entries: readonly Entry[]): Scop
   const isWhole = entries.length === contents.entries.size;
   return {
     entries,
-    unknown: isWhole ? unknown.map(({ barcode }) => barcode) : [],
+    unknown: isWhole ? unknown : [],
     unsettled: {
       waiting: contents.waiting.length,
       unknown: unknown.length,

@@ -1,20 +1,21 @@
 import type { Item } from "@/catalog/item";
-import { importItems, type Imported } from "@/lists/import";
+import { importWhatIsLeft, type Imported, type Skipped } from "@/lists/import";
 import type { ListStore } from "@/lists/list-store";
 import type { PageRow } from "@/paging/page";
 
-/** One copy for each request that is still open, in walking order. */
-export async function importPagingList(
+/** One copy for each request that is still open, in walking order. A failed pick has filled none. */
+export function importPagingList(
   store: ListStore,
   name: string,
   rows: PageRow[],
 ): Promise<Imported> {
-  const open = rows.filter(({ state }) => state.kind === "open");
   const items = new Map<string, Item>();
-  for (const { copies } of open) {
+  const skipped: Skipped[] = [];
+  for (const { page, copies, state } of rows) {
+    if (state.kind !== "open" && state.kind !== "failed") continue;
     const copy = copies.find(({ id }) => !items.has(id));
     if (copy) items.set(copy.id, copy);
+    else skipped.push({ why: "noCopy", title: page.title });
   }
-  const listId = await importItems(store, { name, source: "paging" }, [...items.values()]);
-  return { listId, skipped: open.length - items.size };
+  return importWhatIsLeft(store, { name, source: "paging" }, [...items.values()], skipped);
 }

@@ -1,36 +1,56 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Card, Row } from "@/components/ui/card";
-import { EmptyLine, Failure } from "@/components/ui/notice";
+import { useCarrel } from "@/carrel/use-carrel";
+import { BranchChoice } from "@/components/branch-choice";
+import { FileImportSheet, useFileImport } from "@/components/file-import";
+import { Failure } from "@/components/ui/notice";
 import { ProgressLine } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
+import { Sheet } from "@/components/ui/sheet";
 import { Tabs } from "@/components/ui/tabs";
-import { Text } from "@/components/ui/text";
-import { useServerRead } from "@/components/use-server-read";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import type { Watch } from "@/library/library-api";
-import { importReviewFile, type Imported } from "@/lists/import";
-import { importPagingList } from "@/paging/import";
-import { barrierText } from "@/components/barrier-text";
-import { WithBranch } from "@/components/branch-choice";
+import { importFile } from "@/lists/import";
+import { useAwake } from "@/scanning/use-awake";
+import { SkippedSheet } from "@/screens/import/skipped-sheet";
+import { FileSource, PagingList, ReviewFiles, type Importer } from "@/screens/import/sources";
 import { layout } from "@/styles/layout";
-import { useSignedIn, useCarrel } from "@/carrel/use-carrel";
 
-type Importer = (watch: Watch) => Promise<Imported>;
+function openList(listId: string): void {
+  router.replace(`/lists/${listId}`);
+}
 
 export function ImportScreen(): ReactNode {
   const { t } = useWords();
-  const [tab, setTab] = useState<"files" | "paging">("files");
+  const { lists } = useCarrel();
+  const [tab, setTab] = useState<"reviewFiles" | "paging" | "file">("reviewFiles");
+  const [choosingBranch, setChoosingBranch] = useState(false);
+  const file = useFileImport((matched) => importFile(lists, matched), openList);
   const task = useTask(
     (importer: Importer, watch) => importer(watch),
-    ({ listId, skipped }) =>
-      router.replace(skipped ? `/lists/${listId}?skipped=${skipped}` : `/lists/${listId}`),
+    ({ listId, skipped }) => listId !== null && skipped.length === 0 && openList(listId),
   );
-  const Source = tab === "files" ? ReviewFiles : PagingList;
+  useAwake(task.running);
 
+  function sheet(): ReactNode {
+    if (file.isOpen) return <FileImportSheet file={file} />;
+    if (choosingBranch) {
+      return (
+        <Sheet title={t("paging.changeBranch")} onClose={() => setChoosingBranch(false)}>
+          <BranchChoice onChosen={() => setChoosingBranch(false)} />
+        </Sheet>
+      );
+    }
+    const imported = task.result;
+    if (!imported?.skipped.length) return null;
+    const { listId } = imported;
+    const goOn = listId === null ? task.cancel : () => openList(listId);
+    return <SkippedSheet imported={imported} onClose={goOn} />;
+  }
+
+  // An import that has made its list stays busy until the list is on the screen.
+  const source = { busy: task.running || task.result !== undefined, onImport: task.run };
   const footer = (task.running || task.problem) && (
     <View style={layout.fill}>
       {task.running && <ProgressLine progress={task.progress} onCancel={task.cancel} />}
@@ -38,78 +58,23 @@ export function ImportScreen(): ReactNode {
     </View>
   );
   return (
-    <Screen scroll title={t("importing.title")} footer={footer}>
+    <Screen scroll title={t("importing.title")} footer={footer} sheet={sheet()}>
       <View style={layout.row}>
         <Tabs
           options={[
-            { value: "files", label: t("importing.reviewFiles") },
+            { value: "reviewFiles", label: t("importing.reviewFiles") },
             { value: "paging", label: t("home.paging") },
+            { value: "file", label: t("file.tab") },
           ]}
           value={tab}
           onChange={setTab}
         />
       </View>
-      <Source busy={task.running} onImport={task.run} />
+      {tab === "reviewFiles" && <ReviewFiles {...source} />}
+      {tab === "paging" && (
+        <PagingList {...source} onChangeBranch={() => setChoosingBranch(true)} />
+      )}
+      {tab === "file" && <FileSource file={file} busy={source.busy} />}
     </Screen>
-  );
-}
-
-interface SourceProps {
-  busy: boolean;
-  onImport: (importer: Importer) => void;
-}
-
-function ReviewFiles({ busy, onImport }: SourceProps): ReactNode {
-  const { t } = useWords();
-  const { library, lists } = useCarrel();
-  const { result: files, state } = useServerRead(["review files"], () => library.listReviewFiles());
-  if (!files) return state;
-  if (files.length === 0) return <EmptyLine>{t("importing.none")}</EmptyLine>;
-  return (
-    <Card>
-      {files.map((file) => (
-        <Row
-          key={file.id}
-          testID="review-file-row"
-          label={file.name}
-          detail={file.size === null ? undefined : t("common.items", { count: file.size })}
-          disabled={busy}
-          onPress={() => onImport((watch) => importReviewFile(lists, library, file, watch))}
-        />
-      ))}
-    </Card>
-  );
-}
-
-function PagingList({ busy, onImport }: SourceProps): ReactNode {
-  const words = useWords();
-  const { t } = words;
-  const { profile, carrel } = useSignedIn();
-  const { paging, lists } = carrel;
-  if (profile.barriers.paging)
-    return <EmptyLine>{barrierText(profile.barriers.paging, words)}</EmptyLine>;
-  return (
-    <WithBranch>
-      {(branch) => {
-        const name = `${t("home.paging")} ${words.date(new Date().toISOString())}`;
-        return (
-          <View style={layout.stack}>
-            <Text size="large">{branch.name}</Text>
-            <Text muted>{t("importing.pagingHelp")}</Text>
-            <Button
-              testID="import-paging"
-              look="accent"
-              label={t("importing.importPaging")}
-              disabled={busy}
-              onPress={() =>
-                onImport(async (watch) =>
-                  importPagingList(lists, name, await paging.reload(branch.id, watch)),
-                )
-              }
-            />
-          </View>
-        );
-      }}
-    </WithBranch>
   );
 }
