@@ -51,10 +51,11 @@ async function showConnect(server: Server | null, reason: Problem | null): Promi
   become({ phase: "signedOut", server, hasCredentials, reason });
 }
 
-async function enter({ signedInTo, server: known }: Connection): Promise<void> {
+/** Null when the server's credentials are not on this device. */
+async function open({ signedInTo, server: known }: Connection): Promise<SignedIn | null> {
   const server = signedInTo === "server" ? known : null;
   const credentials = server && (await credentialsFor(server.baseUrl));
-  if (signedInTo !== "demo" && !credentials) return showConnect(known, null);
+  if (signedInTo !== "demo" && !credentials) return null;
 
   const life = new AbortController();
   const library =
@@ -72,7 +73,7 @@ async function enter({ signedInTo, server: known }: Connection): Promise<void> {
     stopWatching();
     return carrel.close();
   }
-  become({ phase: "signedIn", carrel, server, profile, end });
+  return { phase: "signedIn", carrel, server, profile, end };
 }
 
 function breakDown(error: unknown): void {
@@ -84,7 +85,10 @@ export async function resume(): Promise<void> {
   become({ phase: "starting" });
   try {
     const [connection] = await Promise.all([readConnection(), loadPreferences()]);
-    await enter(connection);
+    if (await wasSigningOut(connection)) return await erase(connection);
+    const session = await open(connection);
+    if (!session) return await showConnect(connection.server, null);
+    become(session);
     void refreshProfile();
   } catch (error) {
     breakDown(error);
@@ -108,21 +112,26 @@ export async function refreshProfile(): Promise<void> {
   if (server) await saveConnection({ signedInTo: "server", server }).catch(() => {});
 }
 
+/** The database is made first, since a connection without one is taken for a sign-out. */
 async function connect(connection: Connection): Promise<void> {
-  await saveConnection(connection);
-  await enter(connection);
+  const session = await open(connection);
+  if (!session) throw new ProblemError("saveFailed");
+  try {
+    await saveConnection(connection);
+  } catch (error) {
+    await session.end();
+    throw error;
+  }
+  become(session);
 }
 
 export async function enterDemo(): Promise<void> {
   await connect({ ...(await readConnection()), signedInTo: "demo" });
 }
 
+/** What is stored for another server stays until this one has said yes. */
 export async function signIn({ baseUrl, staffLogin, password, ...typed }: SignIn): Promise<void> {
   const stored = await credentialsFor(baseUrl);
-  if (!stored) {
-    await saveCredentials(null);
-    await showConnect((await readConnection()).server, null);
-  }
   const key = typed.key || stored?.key;
   const secret = typed.secret || stored?.secret;
   if (!key || !secret) throw new ProblemError("wrongKey");
@@ -150,13 +159,35 @@ export function leave(reason: Problem | null = null): Promise<void> {
   });
 }
 
-/** Deletes this person's data, and the server's set-up and credentials. */
+function prefixOf({ signedInTo, server }: Connection): string {
+  return storagePrefix(signedInTo === "server" ? server : null);
+}
+
+/** Signing out begins by removing the database, which needs no free space, and ends with the connection. */
+async function wasSigningOut(connection: Connection): Promise<boolean> {
+  if (connection.signedInTo === null) return false;
+  const [head] = await deviceStorage.getMany([`${prefixOf(connection)}head`]);
+  return head === null;
+}
+
+/** Safe to repeat, from wherever it was cut short. */
+async function erase(connection: Connection): Promise<void> {
+  await eraseDatabase(deviceStorage, prefixOf(connection));
+  clearSharedFiles();
+  const server = connection.signedInTo === "demo" ? connection.server : null;
+  if (!server) await saveCredentials(null);
+  // If the disk is still full, the next start comes here again.
+  await saveConnection({ signedInTo: null, server }).catch(() => {});
+  await showConnect(server, null);
+}
+
+/** Deletes this person's data. On a server, its set-up and credentials go too; the demo leaves them. */
 export function signOut({ server }: SignedIn): Promise<void> {
-  return endSession(async () => {
-    await eraseDatabase(deviceStorage, storagePrefix(server));
-    await saveCredentials(null);
-    await saveConnection({ signedInTo: null, server: null });
-    clearSharedFiles();
-    await showConnect(null, null);
-  });
+  return endSession(async () =>
+    erase(
+      server
+        ? { signedInTo: "server", server }
+        : { ...(await readConnection()), signedInTo: "demo" },
+    ),
+  );
 }

@@ -15,41 +15,47 @@ interface Props {
   jobId: string;
   problem: Problem | null;
   pendingLabel?: string;
+  /** Offers removal under this name while the job is still pending. */
+  removeLabel?: string;
   /** Called before the job goes, for a screen that would take its absence for success. */
   onRemove?: () => void;
 }
 
 /** A queued job: pending, or failed with its reason and the choice to retry or remove it. */
-export function JobState({ lane, jobId, problem, pendingLabel, onRemove }: Props): ReactNode {
+export function JobState(props: Props): ReactNode {
+  const { lane, jobId, problem, pendingLabel, removeLabel, onRemove } = props;
   const words = useWords();
   const { t } = words;
   const saves = useSaves();
-  if (!problem) {
-    return (
-      <View style={layout.facts}>
-        <Pill tone="info" label={pendingLabel ?? t("sync.pending")} />
-      </View>
-    );
+
+  function remove(): void {
+    if (!lane.underWay.getState().ids.has(jobId)) onRemove?.();
+    saves.save(lane.remove(jobId));
   }
+
   return (
     <View style={layout.tight}>
-      <View style={layout.facts}>
-        <Pill tone="bad" label={t("sync.failed")} />
-        <Text tone="bad">{words.problem(problem)}</Text>
-      </View>
-      <View style={layout.wrap}>
-        <Button
-          label={t("common.retry")}
-          onPress={() => saves.save(lane.retry(({ id }) => id === jobId))}
-        />
-        <Button
-          label={t("common.remove")}
-          onPress={() => {
-            onRemove?.();
-            saves.save(lane.remove(jobId));
-          }}
-        />
-      </View>
+      {problem ? (
+        <>
+          <View style={layout.facts}>
+            <Pill tone="bad" label={t("sync.failed")} />
+            <Text tone="bad">{words.problem(problem)}</Text>
+          </View>
+          <View style={layout.wrap}>
+            <Button
+              guard
+              label={t("common.retry")}
+              onPress={() => saves.save(lane.retry(new Set([jobId])))}
+            />
+            <Button guard label={t("common.remove")} onPress={remove} />
+          </View>
+        </>
+      ) : (
+        <View style={layout.facts}>
+          <Pill tone="info" label={pendingLabel ?? t("sync.pending")} />
+          {removeLabel && <Button guard label={removeLabel} onPress={remove} />}
+        </View>
+      )}
       <Failure problem={saves.problem} onDismiss={saves.dismiss} />
     </View>
   );

@@ -1,4 +1,6 @@
+import Languages from "lucide-react-native/icons/languages";
 import type { ReactNode } from "react";
+import { RowIcon } from "@/components/row-icon";
 import { ChoiceCard, Row } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
 import { LANGUAGE_NAMES, languageSchema } from "@/preferences/languages";
@@ -12,6 +14,7 @@ export function LanguageRow({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Row
       testID="language"
+      leading={<RowIcon icon={Languages} />}
       label={t("settings.language")}
       detail={LANGUAGE_NAMES[language]}
       mark="opens"

@@ -1,44 +1,57 @@
+import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 import { mainSpelling } from "@/catalog/barcode";
+import type { Use } from "@/circulation/use";
 import { useWords } from "@/i18n/use-words";
-import type { Problem } from "@/problems/problem";
 import type { Job, Lane } from "@/sync/lane";
 import type { AnyLane } from "@/sync/queue";
-import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 
-interface UnfinishedJob {
-  id: string;
-  subject: string;
-  problem: Problem | null;
+/** What a job is about, as far as that is known. */
+interface Subject {
+  title?: string;
+  barcode?: string;
+  listId?: string;
+  /** A use may have a question for staff. */
+  use?: Job<Use>;
 }
 
 export interface UnfinishedKind {
   label: string;
   lane: AnyLane;
-  jobs: UnfinishedJob[];
+  jobs: readonly Job<unknown>[];
+  /** Worked out only for the rows in view. */
+  subjectAt: (index: number) => Subject;
 }
 
 function useKind<Work>(
   label: string,
   lane: Lane<Work>,
-  subjectOf: (work: Work) => string,
+  subjectOf: (job: Job<Work>) => Subject,
 ): UnfinishedKind {
-  const jobs = useAllRows(lane.table).map(({ id, work, problem }: Job<Work>) => ({
-    id,
-    subject: subjectOf(work),
-    problem,
-  }));
-  return { label, lane, jobs };
+  const jobs = useAllRows(lane.table);
+  return { label, lane, jobs, subjectAt: (index) => (jobs[index] ? subjectOf(jobs[index]) : {}) };
 }
 
-/** The queue in staff's words: each kind of work that has jobs left. */
+/** The queue in staff's words: each kind of work that has jobs left. Those that run to thousands come last. */
 export function useUnfinished(): UnfinishedKind[] {
   const { t } = useWords();
   const { lists, paging, counter, inventories, outbox } = useCarrel();
   return [
-    useKind(t("sync.lookUps"), lists.waiting, ({ spellings }) => mainSpelling(spellings)),
-    useKind(t("home.paging"), paging.lane, ({ item }) => item.title || item.barcode),
-    useKind(t("home.countUse"), counter.lane, ({ spellings }) => mainSpelling(spellings)),
-    useKind(t("home.inventory"), inventories.lane, ({ title, itemId }) => title || itemId),
-    useKind(t("email.title"), outbox.lane, ({ subject }) => subject),
+    useKind(t("home.paging"), paging.lane, ({ work }) => work.item),
+    useKind(t("home.countUse"), counter.lane, (use) => {
+      const [item, another] = use.work.candidates;
+      return { title: another ? "" : item?.title, barcode: mainSpelling(use.work.spellings), use };
+    }),
+    useKind(t("email.title"), outbox.lane, ({ work }) => ({
+      title: work.subject,
+      listId: work.listId,
+    })),
+    useKind(t("sync.lookUps"), lists.waiting, ({ work }) => ({
+      barcode: mainSpelling(work.spellings),
+      listId: work.listId,
+    })),
+    useKind(t("home.inventory"), inventories.lane, ({ work }) => ({
+      title: work.title || work.itemId,
+      listId: work.listId,
+    })),
   ].filter(({ jobs }) => jobs.length > 0);
 }

@@ -1,5 +1,5 @@
 import { originOf, parseAddress } from "@/library/sierra/address";
-import { problemOf, type Problem } from "@/problems/problem";
+import { problemOf, type Problem, type ProblemCode } from "@/problems/problem";
 
 export type ConnectForm = Record<"address" | "username" | "password" | "key" | "secret", string>;
 
@@ -54,4 +54,16 @@ export function checkConnectForm(form: ConnectForm, savedFor: string | null): Ch
     secret: secret.trim(),
   };
   return { problems, signIn };
+}
+
+const MENDED_IN_SET_UP: ReadonlySet<ProblemCode> = new Set([
+  "signedOut",
+  "wrongKey",
+  "keyLacksRole",
+  "notLibrarySystem",
+]);
+
+/** Whether the address, the key or the secret may be what is wrong. */
+export function isAboutSetUp(problem: Problem | null): boolean {
+  return problem !== null && MENDED_IN_SET_UP.has(problem.code);
 }

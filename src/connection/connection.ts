@@ -43,6 +43,8 @@ export async function readConnection(): Promise<Connection> {
 }
 
 export function saveConnection(connection: Connection): Promise<void> {
+  // Removing works on a full disk too.
+  if (!connection.signedInTo && !connection.server) return saving(deviceStorage.removeMany([KEY]));
   return saving(deviceStorage.setMany([[KEY, JSON.stringify(connection)]]));
 }
 

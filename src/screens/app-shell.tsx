@@ -1,4 +1,3 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
@@ -17,13 +16,6 @@ import { FONT_FILES } from "@/styles/fonts";
 import { paperTheme } from "@/styles/paper-theme";
 import { useColors } from "@/styles/theme";
 import { leave, resume, startApp, useSession } from "@/carrel/session";
-
-// Nothing is kept once its screen has gone, since the next person may use another library. The
-// library itself decides what is offline and what may be tried again.
-const ONCE = { gcTime: 0, retry: false, networkMode: "always" } as const;
-const queryClient = new QueryClient({
-  defaultOptions: { queries: { ...ONCE, refetchOnWindowFocus: false } },
-});
 
 void preventAutoHideAsync();
 
@@ -46,13 +38,11 @@ export function AppShell(): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <ThemeProvider theme={theme}>
-            <StatusBar />
-            {ready && <Routes />}
-            <TapShield />
-          </ThemeProvider>
-        </QueryClientProvider>
+        <ThemeProvider theme={theme}>
+          <StatusBar />
+          {ready && <Routes />}
+          <TapShield />
+        </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

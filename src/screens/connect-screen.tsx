@@ -1,18 +1,29 @@
+import Server from "lucide-react-native/icons/server";
 import { useState, type ReactNode } from "react";
-import { View, type TextInputProps } from "react-native";
+import { Image, View, type TextInputProps } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { LanguageRow, LanguageSheet } from "@/components/language-choice";
+import { RowIcon } from "@/components/row-icon";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
+import { Card, Row } from "@/components/ui/card";
 import { Field, VERBATIM } from "@/components/ui/field";
 import { Failure } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useTask } from "@/components/use-task";
-import { checkConnectForm, keepsCredentials, type ConnectForm } from "@/connection/connect-form";
+import {
+  checkConnectForm,
+  isAboutSetUp,
+  keepsCredentials,
+  type ConnectForm,
+} from "@/connection/connect-form";
 import { useWords } from "@/i18n/use-words";
 import { layout } from "@/styles/layout";
+import { radius, space, themed } from "@/styles/theme";
 import { enterDemo, signIn, useSession, type SignedOut } from "@/carrel/session";
+import mark from "../../assets/images/icon.png";
+
+const MARK_SIZE = 56;
 
 export function ConnectScreen(): ReactNode {
   const session = useSession();
@@ -20,6 +31,7 @@ export function ConnectScreen(): ReactNode {
 }
 
 function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
+  const styles = useStyles();
   const words = useWords();
   const { t } = words;
   const [form, setForm] = useState<ConnectForm>({
@@ -36,13 +48,15 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
 
   const savedFor = hasCredentials && server ? server.baseUrl : null;
   const checked = checkConnectForm(form, savedFor);
+  const [settingUp, setSettingUp] = useState(savedFor === null || isAboutSetUp(reason));
+  if (!settingUp && isAboutSetUp(connecting.problem)) setSettingUp(true);
 
   function submit(): void {
     setSubmitted(true);
     if (checked.signIn && !demo.running) connecting.run(checked.signIn);
   }
 
-  function field(name: keyof ConnectForm, props: TextInputProps & { help?: string }): ReactNode {
+  function field(name: keyof ConnectForm, props: TextInputProps): ReactNode {
     const problem = submitted && checked.problems[name];
     return (
       <Field
@@ -66,19 +80,43 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
   const sheet = choosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />;
   return (
     <Screen scroll title={t("connect.title")} onBack={null} sheet={sheet}>
-      <View style={layout.stack}>
-        <View style={layout.lines}>
+      <View style={styles.masthead}>
+        <Image aria-hidden source={mark} style={styles.mark} />
+        <View style={[layout.fill, layout.lines]}>
           <Text size="large" face="medium">
             {t("common.appName")}
           </Text>
           <Text muted>{t("connect.intro")}</Text>
         </View>
-        <Failure problem={submitted ? null : reason} />
-        {field("address", { inputMode: "url", placeholder: "catalog.example.org" })}
-        {field("username", { autoComplete: "username" })}
-        {field("password", { secureTextEntry: true, autoComplete: "current-password" })}
-        {field("key", { autoComplete: "off" })}
-        {field("secret", { secureTextEntry: true, autoComplete: "off", help: keyHelp })}
+      </View>
+      <Failure problem={submitted ? null : reason} />
+      {settingUp ? (
+        <Card label={t("settings.server")} help={keyHelp}>
+          <View style={styles.fields}>
+            {field("address", { inputMode: "url", placeholder: "catalog.example.org" })}
+            {field("key", { autoComplete: "off" })}
+            {field("secret", { secureTextEntry: true, autoComplete: "off" })}
+          </View>
+        </Card>
+      ) : (
+        <Card label={t("settings.server")}>
+          <Row
+            testID="connect-change-server"
+            leading={<RowIcon icon={Server} />}
+            label={new URL(form.address).host}
+            detail={t("connect.changeServer")}
+            mark="opens"
+            onPress={() => setSettingUp(true)}
+          />
+        </Card>
+      )}
+      <Card label={t("connect.signIn")}>
+        <View style={styles.fields}>
+          {field("username", { autoComplete: "username" })}
+          {field("password", { secureTextEntry: true, autoComplete: "current-password" })}
+        </View>
+      </Card>
+      <View style={layout.stack}>
         <Failure
           problem={connecting.problem ?? demo.problem}
           onRetry={connecting.problem?.code === "unreachable" ? submit : undefined}
@@ -104,3 +142,9 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = themed(() => ({
+  masthead: { flexDirection: "row", alignItems: "center", gap: space.lg },
+  mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: radius.surface },
+  fields: { padding: space.md, gap: space.md },
+}));

@@ -1,57 +1,141 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { HoldUpNotice } from "@/components/hold-up-notice";
-import { JobState } from "@/components/job-state";
-import { Button } from "@/components/ui/button";
+import { useStore } from "zustand";
+import { useCarrel, useSaved } from "@/carrel/use-carrel";
+import { questionOf } from "@/circulation/use";
+import { holdUpText } from "@/components/hold-up-notice";
+import { Button, IconButton } from "@/components/ui/button";
 import { GroupLabel } from "@/components/ui/card";
 import { LongList } from "@/components/ui/long-list";
-import { Failure } from "@/components/ui/notice";
+import { Failure, Notice } from "@/components/ui/notice";
+import { Pill } from "@/components/ui/pill";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useTask } from "@/components/use-task";
+import { UseJobActions } from "@/components/use-job-actions";
+import { useSaves, useTask } from "@/components/use-task";
+import { useUnfinished, type UnfinishedKind } from "@/components/use-unfinished";
 import { useWords } from "@/i18n/use-words";
-import { useUnfinished } from "@/components/use-unfinished";
 import { layout } from "@/styles/layout";
+import { space, themed } from "@/styles/theme";
+import type { Job } from "@/sync/lane";
+
+interface JobLine {
+  kind: UnfinishedKind;
+  job: Job<unknown>;
+  index: number;
+}
 
 export function WaitingScreen(): ReactNode {
-  const { t, number } = useWords();
+  const words = useWords();
+  const { t } = words;
+  const { queue, counter } = useCarrel();
   const kinds = useUnfinished();
-  const retrying = useTask(() => Promise.all(kinds.map(({ lane }) => lane.retry())));
-  const rows = kinds.flatMap((kind) =>
-    kind.jobs.map((job, index) => ({ kind, job, isFirst: index === 0 })),
+  const holdUp = useStore(queue.state, (state) => state.holdUp);
+  const saves = useSaves();
+  const retrying = useTask(() =>
+    Promise.all(
+      kinds.map(({ lane }) =>
+        lane === counter.lane ? counter.lane.retry((use) => !questionOf(use)) : lane.retry(),
+      ),
+    ),
   );
-  const footer = rows.length > 0 && (
-    <View style={[layout.fill, layout.stack]}>
-      <Failure problem={retrying.problem} />
-      <Button
-        look="accent"
-        label={t("common.retry")}
-        busy={retrying.running}
-        onPress={() => retrying.run()}
-      />
-    </View>
+  const lines = kinds.flatMap((kind) => kind.jobs.map((job, index) => ({ kind, job, index })));
+
+  const notices = (
+    <>
+      {holdUp && <Notice tone="info" text={holdUpText(holdUp, words)} />}
+      <Failure problem={saves.problem} onDismiss={saves.dismiss} />
+      <Failure problem={retrying.problem} onDismiss={retrying.cancel} />
+    </>
+  );
+  const footer = lines.length > 0 && (
+    <Button
+      grow
+      look="accent"
+      label={t("common.retry")}
+      busy={retrying.running}
+      onPress={() => retrying.run()}
+    />
   );
   return (
-    <Screen title={t("sync.title")} footer={footer}>
+    <Screen title={t("sync.title")} notices={notices} footer={footer}>
       <LongList
-        data={rows}
+        data={lines}
         empty={t("sync.empty")}
         keyExtractor={({ job }) => job.id}
-        renderItem={({ item: { kind, job, isFirst } }) => (
-          <>
-            {isFirst && (
-              <View style={layout.toolbar}>
-                <GroupLabel>{`${kind.label} · ${number(kind.jobs.length)}`}</GroupLabel>
-                <HoldUpNotice lane={kind.lane} />
-              </View>
-            )}
-            <View testID="job-row" style={[layout.listRow, layout.tight]}>
-              <Text size="large">{job.subject}</Text>
-              <JobState lane={kind.lane} jobId={job.id} problem={job.problem} />
-            </View>
-          </>
-        )}
+        renderItem={({ item }) => <JobRow {...item} save={saves.save} />}
       />
     </Screen>
   );
 }
+
+function JobRow(props: JobLine & { save: (saving: Promise<unknown>) => void }): ReactNode {
+  const { kind, job, index, save } = props;
+  const styles = useStyles();
+  const words = useWords();
+  const { t } = words;
+  const { lists } = useCarrel();
+  const { title, barcode, listId, use } = kind.subjectAt(index);
+  const listName = useSaved(() => lists.lists.saved?.find(({ id }) => id === listId)?.name);
+  const question = use ? questionOf(use) : null;
+  const { id, problem } = job;
+
+  return (
+    <>
+      {index === 0 && (
+        <View style={layout.toolbar}>
+          <GroupLabel>{`${kind.label} · ${words.number(kind.jobs.length)}`}</GroupLabel>
+        </View>
+      )}
+      <View testID="job-row" style={styles.job}>
+        <View style={styles.line}>
+          <View style={[layout.fill, layout.lines]}>
+            <Text size="large" face={title ? "regular" : "mono"}>
+              {title || barcode}
+            </Text>
+            <View style={layout.facts}>
+              {problem && !question && <Pill tone="bad" label={t("sync.failed")} />}
+              {!problem && <Text muted>{t("sync.pending")}</Text>}
+              {title && barcode ? (
+                <Text face="mono" muted>
+                  {barcode}
+                </Text>
+              ) : null}
+              {listName && <Text muted>{listName}</Text>}
+            </View>
+          </View>
+          {problem && !question && (
+            <IconButton
+              guard
+              icon={RotateCw}
+              label={t("common.retry")}
+              onPress={() => save(kind.lane.retry(new Set([id])))}
+            />
+          )}
+          <IconButton
+            guard={problem?.code ?? true}
+            icon={Trash}
+            label={t("common.remove")}
+            onPress={() => save(kind.lane.remove(id))}
+          />
+        </View>
+        {problem && (
+          <View style={styles.outcome}>
+            <Text tone={question ? "warning" : "bad"}>
+              {question === "whichItem" ? t("list.sharedBarcode") : words.problem(problem)}
+            </Text>
+            {use && <UseJobActions job={use} />}
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themed(() => ({
+  job: { paddingLeft: space.lg, paddingVertical: space.sm, gap: space.xs },
+  line: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+  outcome: { paddingRight: space.lg, gap: space.sm },
+}));

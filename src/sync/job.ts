@@ -28,6 +28,8 @@ export interface LaneRules<Work> {
   readsOnly?: boolean;
   /** Runs again after an outage or a kill, so it must be safe to repeat. */
   send: (jobs: Batch<Work>) => Promise<Settle<Work>>;
+  /** Clears away what a job kept elsewhere, when staff remove it. */
+  onRemove?: (transaction: Transaction, jobs: Job<Work>[]) => Promise<void> | void;
 }
 
 /** A problem that another version of the app stored, under a code that this one does not know. */

@@ -90,7 +90,8 @@ export class Lane<Work> {
       if (this.unanswered.has(id)) {
         await this.fail(transaction, id, { code: "mayBeSent", values: {} });
       } else {
-        await this.take(transaction, new Set([id]));
+        const removed = await this.take(transaction, new Set([id]));
+        await this.rules.onRemove?.(transaction, removed);
       }
     });
   }

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import type { Problem } from "@/problems/problem";
 import type { Database } from "@/storage/database";
 import type { Probe } from "@/sync/courier";
 import type { LaneRules } from "@/sync/job";
@@ -9,13 +10,19 @@ export type AnyLane = Pick<
   "table" | "status" | "backlog" | "underWay" | "retry" | "remove" | "wake" | "stop"
 >;
 
+interface QueueState {
+  /** Whether a backlog is on its way to the server. */
+  draining: boolean;
+  /** Why the first lane that is held up is. */
+  holdUp: Problem | null;
+}
+
 /**
  * All work that waits on the network. Each kind has a lane of its own, so that ten thousand
  * inventory dates never hold up the title of the book in hand.
  */
 export class Queue {
-  /** Whether a backlog is on its way to the server. */
-  readonly state = createStore(() => ({ draining: false }));
+  readonly state = createStore<QueueState>(() => ({ draining: false, holdUp: null }));
   private readonly lanes: AnyLane[] = [];
 
   constructor(
@@ -26,11 +33,8 @@ export class Queue {
   addLane<Work>(rules: LaneRules<Work>): Lane<Work> {
     const lane = new Lane(this.database, rules, this.probe);
     this.lanes.push(lane);
-    lane.backlog.subscribe(() =>
-      this.state.setState({
-        draining: this.lanes.some(({ backlog }) => backlog.getState().draining),
-      }),
-    );
+    lane.backlog.subscribe(this.sumUp);
+    lane.status.subscribe(this.sumUp);
     return lane;
   }
 
@@ -51,4 +55,11 @@ export class Queue {
   stop(): void {
     for (const lane of this.lanes) lane.stop();
   }
+
+  private readonly sumUp = (): void => {
+    this.state.setState({
+      draining: this.lanes.some(({ backlog }) => backlog.getState().draining),
+      holdUp: this.lanes.map(({ status }) => status.getState().holdUp).find(Boolean) ?? null,
+    });
+  };
 }
