@@ -27,12 +27,16 @@ export function useSaved<Value>(read: () => Value): Value {
   return useSyncExternalStore(useIsFocused() ? database.subscribe : neverChanges, read);
 }
 
-/** Null until the table has been read. A failed read goes to the error screen, which can retry. */
+/**
+ * Null until the table has been read; it then stays loaded while the screen is mounted.
+ * A failed read goes to the error screen, which can retry.
+ */
 export function useRows<Row>(table: Table<Row>): Rows<Row> | null {
   const { database } = useCarrel();
   const [failure, setFailure] = useState<unknown>(null);
   useEffect(() => {
     database.load(table).catch(setFailure);
+    return database.follow(table);
   }, [database, table]);
   const rows = useSaved(() => table.saved);
   if (failure) throw failure;

@@ -1,208 +1,140 @@
-import { z } from "zod";
-import { ProblemError } from "@/problems/problem";
+import { breathe } from "@/pacing/slices";
+import { emptyHead, parseHead } from "@/storage/head";
+import type { FoundHead, Head, Listing } from "@/storage/head";
 import { newId } from "@/storage/id";
-import { parseJson } from "@/storage/json";
 import type { KeyValue } from "@/storage/key-value";
-import { countRows, type Chunk, type Chunks } from "@/storage/chunks";
+import { Reserve } from "@/storage/reserve";
+import { get, put, Slots } from "@/storage/slots";
 
-const FORMAT = 1;
+/** A long commit is written this many characters at a time, and breathes between. */
+const BATCH_LENGTH = 400_000;
 
-const formatSchema = z.object({ format: z.number() });
-const headSchema = z.object({ format: z.literal(FORMAT), series: z.string(), root: z.number() });
-const indexSchema = z.array(z.number());
-const rootSchema = z.object({
-  tables: z.record(z.string(), z.object({ index: z.number(), count: z.number() })),
-  /** Values that this root replaced, and that may not have been removed yet. */
-  garbage: z.array(z.number()),
-  /** Keys that could not be read. They are never written or removed. */
-  setAside: z.array(z.string()),
-  damageUnseen: z.boolean(),
-});
+/** Stores a text under a key that nothing leads to yet, and gives its slot. */
+export type Write = (text: string) => Promise<number>;
 
-type Root = z.infer<typeof rootSchema>;
-
-const EMPTY: Root = { tables: {}, garbage: [], setAside: [], damageUnseen: false };
-
-async function get(storage: KeyValue, keys: string[]): Promise<(string | null)[]> {
-  if (keys.length === 0) return [];
-  return storage.getMany(keys).catch(() => Promise.reject(new ProblemError("readFailed")));
-}
-
-function saveFailed(): never {
-  throw new ProblemError("saveFailed");
-}
-
-async function put(storage: KeyValue, pairs: [string, string][]): Promise<void> {
-  return storage.setMany(pairs).catch(saveFailed);
+/** One table's share of a commit, with all its values written. */
+export interface Revision {
+  name: string;
+  /** Null when it has no rows left. */
+  listing: Listing | null;
+  replaced: number[];
+  /** Called the moment that the commit has happened, before the replaced slots are cleared. */
+  adopt: () => void;
 }
 
 /**
- * Tables on a key-value store that can stop between any two keys: head -> root -> index -> chunks.
- * Nothing that the head leads to is ever overwritten. A commit writes new numbered values and then
- * replaces the head, so it happens whole or not at all. Callers take turns.
+ * Tables on a key-value store that can stop between any two keys: head -> pages -> chunks.
+ * Nothing that the head leads to is ever overwritten. A commit writes its values to free slots and
+ * then replaces the head, so it happens whole or not at all. Those who commit take turns.
  */
 export class ChunkStore {
-  private readonly storedChunks = new Map<string, Map<Chunk<unknown>, number>>();
-  private readonly garbage: Set<number>;
-  private lastNumber: number;
-  private leftoversListed = false;
+  readonly slots: Slots;
+  readonly reserve: Reserve;
+  /** The clearing up after the last commit. It never fails. */
+  tidying: Promise<void>;
+  private head: Head;
+  /** Slots that the stored head may or may not lead to. They fall free with the next commit. */
+  private doubtful: number[];
 
   private constructor(
     private readonly storage: KeyValue,
     private readonly prefix: string,
-    private readonly series: string,
-    private rootNumber: number,
-    private root: Root,
+    { head, oldRoot }: FoundHead,
   ) {
-    this.lastNumber = rootNumber;
-    this.garbage = new Set(root.garbage);
-    this.sweep();
+    this.head = head;
+    this.doubtful = oldRoot ? [oldRoot] : [];
+    this.slots = new Slots(storage, `${prefix}${head.series}/`, head.next);
+    this.reserve = new Reserve(storage, `${prefix}reserve`);
+    this.tidying = this.slots.recycle(head.garbage);
   }
 
   static async open(storage: KeyValue, prefix: string): Promise<ChunkStore> {
-    const [headText = null] = await get(storage, [`${prefix}head`]);
-    if (headText === null) {
-      // The series is named before it has values, so that a first commit cut short can be cleared.
-      const empty = new ChunkStore(storage, prefix, newId(), 0, EMPTY);
-      await empty.writeHead(0);
-      return empty;
-    }
-    if ((parseJson(formatSchema, headText)?.format ?? FORMAT) > FORMAT) {
-      throw new ProblemError("newerFormat");
-    }
+    const [text = null] = await get(storage, [`${prefix}head`]);
+    const found = text === null ? null : await parseHead(storage, prefix, text);
+    if (found) return new ChunkStore(storage, prefix, found);
 
-    const head = parseJson(headSchema, headText);
-    const [rootText] = head ? await get(storage, [`${prefix}${head.series}/${head.root}`]) : [];
-    const root = head?.root === 0 ? EMPTY : parseJson(rootSchema, rootText);
-    if (head && root) return new ChunkStore(storage, prefix, head.series, head.root, root);
+    // A new series of keys leaves every value of an unreadable one as it is.
+    const head = emptyHead(newId());
+    if (text !== null) {
+      const copyKey = `${prefix}set-aside/${head.series}`;
+      await put(storage, [[copyKey, text]]);
+      Object.assign(head, { setAside: [copyKey], damageUnseen: true });
+    }
+    // The series is named before it has values, so that a first commit cut short can be cleared.
+    await put(storage, [[`${prefix}head`, JSON.stringify(head)]]);
+    return new ChunkStore(storage, prefix, { head });
+  }
 
-    // A new series of keys leaves every value of the unreadable one as it is.
-    const fresh = new ChunkStore(storage, prefix, newId(), 0, EMPTY);
-    const copyKey = `${prefix}set-aside/${fresh.series}`;
-    await put(storage, [[copyKey, headText]]);
-    await fresh.commit(new Map(), { setAside: [copyKey], damageUnseen: true });
-    return fresh;
+  get listings(): Readonly<Head["tables"]> {
+    return this.head.tables;
   }
 
   get damageUnseen(): boolean {
-    return this.root.damageUnseen;
+    return this.head.damageUnseen;
   }
 
-  tableNames(): string[] {
-    return Object.keys(this.root.tables);
-  }
-
-  count(name: string): number {
-    return this.root.tables[name]?.count ?? 0;
-  }
-
-  /** Gives the rows that can be read, and sets the rest aside. */
-  async read<Row>(name: string, rowSchema: z.ZodType<Row>): Promise<Chunks<Row>> {
-    const numbers = await this.readIndex(name);
-    const texts = await get(this.storage, (numbers ?? []).map(this.keyOf));
-    const chunkSchema = z.array(rowSchema);
-    const readable = new Map<Chunk<Row>, number>();
-    const damaged: number[] = [];
-    numbers?.forEach((number, at) => {
-      const chunk = parseJson(chunkSchema, texts[at]);
-      if (chunk) readable.set(chunk, number);
-      else damaged.push(number);
-    });
-    this.storedChunks.set(name, readable);
-
-    const rows = [...readable.keys()];
-    const table = this.root.tables[name];
-    if (table && (numbers === null || damaged.length > 0)) {
-      const setAside = [...this.root.setAside, ...[table.index, ...damaged].map(this.keyOf)];
-      await this.commit(new Map([[name, rows]]), { setAside, damageUnseen: true });
-    }
-    return rows;
+  /** Keeps a slot that cannot be read from ever being cleared. The next commit records it. */
+  setAside(slot: number): void {
+    const setAside = [...this.head.setAside, this.slots.keyOf(slot)];
+    this.head = { ...this.head, setAside, damageUnseen: true };
   }
 
   async commit(
-    changes: ReadonlyMap<string, Chunks<unknown>>,
-    notes: Partial<Pick<Root, "setAside" | "damageUnseen">> = {},
+    revise: (write: Write) => Promise<Revision[]>,
+    notes: Partial<Pick<Head, "damageUnseen">> = {},
   ): Promise<void> {
-    if (!this.leftoversListed) await this.listLeftovers();
-    const root = { ...this.root, ...notes, tables: { ...this.root.tables } };
-    const values = new Map<number, unknown>();
-    const add = (value: unknown): number => {
-      this.lastNumber += 1;
-      values.set(this.lastNumber, value);
-      return this.lastNumber;
-    };
-    const replaced = [this.rootNumber];
-    const nowStored = new Map<string, Map<Chunk<unknown>, number>>();
+    await this.tidying;
+    await this.slots.clearLeftovers();
+    const { revisions, written } = await this.writeValues(revise);
 
-    for (const [name, rows] of changes) {
-      const before = this.storedChunks.get(name);
-      const after = new Map(rows.map((chunk) => [chunk, before?.get(chunk) ?? add(chunk)]));
-      if (before) before.forEach((number, chunk) => after.has(chunk) || replaced.push(number));
-      else replaced.push(...((await this.readIndex(name)) ?? []));
-
-      const table = root.tables[name];
-      if (table && !root.setAside.includes(this.keyOf(table.index))) replaced.push(table.index);
-      if (rows.length === 0) delete root.tables[name];
-      else root.tables[name] = { index: add([...after.values()]), count: countRows(rows) };
-      nowStored.set(name, after);
+    const tables = { ...this.head.tables };
+    for (const { name, listing } of revisions) {
+      if (listing) tables[name] = listing;
+      else delete tables[name];
     }
-    root.garbage = [...this.garbage, ...replaced];
-    const rootNumber = add(root);
-
+    const setAside = new Set(this.head.setAside);
+    const freed = this.doubtful
+      .concat(...revisions.map(({ replaced }) => replaced))
+      .filter((slot) => !setAside.has(this.slots.keyOf(slot)));
+    const garbage = [...this.slots.free, ...freed];
+    const changes = { ...notes, tables, garbage, next: this.slots.next };
     try {
-      await put(
-        this.storage,
-        [...values].map(([number, value]) => [this.keyOf(number), JSON.stringify(value)]),
-      );
-      await this.writeHead(rootNumber);
+      await put(this.storage, [
+        [`${this.prefix}head`, JSON.stringify({ ...this.head, ...changes })],
+      ]);
     } catch (error) {
-      // The head may lead to these after all, so they stay until a later commit has replaced it.
-      for (const number of values.keys()) this.garbage.add(number);
+      this.doubtful = this.doubtful.concat(written);
       throw error;
     }
 
-    this.root = root;
-    this.rootNumber = rootNumber;
-    for (const [name, chunks] of nowStored) this.storedChunks.set(name, chunks);
-    for (const number of replaced) this.garbage.add(number);
-    this.sweep();
+    this.head = { ...this.head, ...changes };
+    this.doubtful = [];
+    for (const { adopt } of revisions) adopt();
+    this.tidying = this.slots.recycle(freed).then(() => this.reserve.fill());
   }
 
-  private readonly keyOf = (number: number): string => `${this.prefix}${this.series}/${number}`;
-
-  private writeHead(root: number): Promise<void> {
-    const head = { format: FORMAT, series: this.series, root };
-    return put(this.storage, [[`${this.prefix}head`, JSON.stringify(head)]]);
-  }
-
-  /** The root is a commit's last value, so higher numbers are left from one that never happened. */
-  private async listLeftovers(): Promise<void> {
-    const start = `${this.prefix}${this.series}/`;
-    const keys = await this.storage.keys().catch(saveFailed);
-    for (const key of keys) {
-      const number = key.startsWith(start) ? Number(key.slice(start.length)) : 0;
-      if (number > this.rootNumber) {
-        this.garbage.add(number);
-        this.lastNumber = Math.max(this.lastNumber, number);
-      }
+  private async writeValues(revise: (write: Write) => Promise<Revision[]>) {
+    const written: number[] = [];
+    const batch: [number, string][] = [];
+    let length = 0;
+    try {
+      const revisions = await revise(async (text) => {
+        const slot = this.slots.take();
+        written.push(slot);
+        batch.push([slot, text]);
+        length += text.length;
+        if (length > BATCH_LENGTH) {
+          length = 0;
+          await Promise.all([this.slots.write(batch.splice(0)), breathe()]);
+        }
+        return slot;
+      });
+      await this.slots.write(batch);
+      return { revisions, written };
+    } catch (error) {
+      // What did fit must not keep a full storage full.
+      await this.slots.discard(written);
+      throw error;
     }
-    this.leftoversListed = true;
-  }
-
-  private async readIndex(name: string): Promise<number[] | null> {
-    const table = this.root.tables[name];
-    if (!table) return [];
-    const [text] = await get(this.storage, [this.keyOf(table.index)]);
-    return parseJson(indexSchema, text);
-  }
-
-  private sweep(): void {
-    const numbers = [...this.garbage];
-    if (numbers.length === 0) return;
-    this.storage.removeMany(numbers.map(this.keyOf)).then(
-      () => numbers.forEach((number) => this.garbage.delete(number)),
-      // They stay listed, so the next commit tries again.
-      () => {},
-    );
   }
 }

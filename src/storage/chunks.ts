@@ -1,5 +1,10 @@
+import { breathe } from "@/pacing/slices";
+
 /** Bounds what one changed row costs to store. */
 const CHUNK_SIZE = 40;
+
+/** An edit breathes each time that it has changed this many chunks. */
+const CHANGES_PER_SLICE = 150;
 
 export type Chunk<Row> = readonly Row[];
 
@@ -37,18 +42,33 @@ export function insertRow<Row>(
   return [...rows.slice(0, at), ...parts, ...rows.slice(at + 1)];
 }
 
-/** `edit` returns the row itself to keep it, another to replace it, or null to remove it. */
-export function editRows<Row>(rows: Chunks<Row>, edit: (row: Row) => Row | null): Chunks<Row> {
+/** The chunk itself, unless `edit` replaces a row or removes one by returning null. */
+export function editChunk<Row>(chunk: Chunk<Row>, edit: (row: Row) => Row | null): Chunk<Row> {
+  let edited: Row[] | undefined;
+  let at = 0;
+  for (const row of chunk) {
+    const result = edit(row);
+    if (result !== row) edited ??= chunk.slice(0, at);
+    if (result !== null) edited?.push(result);
+    at += 1;
+  }
+  return edited ?? chunk;
+}
+
+export async function editRows<Row>(
+  rows: Chunks<Row>,
+  edit: (row: Row) => Row | null,
+): Promise<Chunks<Row>> {
   const chunks: Chunk<Row>[] = [];
-  let changed = false;
+  let changes = 0;
   for (const chunk of rows) {
-    const edited = chunk.map(edit);
-    if (edited.every((row, index) => row === chunk[index])) {
+    const kept = editChunk(chunk, edit);
+    if (kept === chunk) {
       chunks.push(chunk);
       continue;
     }
-    changed = true;
-    const kept = edited.filter((row) => row !== null);
+    changes += 1;
+    if (changes % CHANGES_PER_SLICE === 0) await breathe();
     const before = chunks.at(-1);
     if (kept.length === 0) continue;
     if (before && before.length + kept.length <= CHUNK_SIZE) {
@@ -57,5 +77,5 @@ export function editRows<Row>(rows: Chunks<Row>, edit: (row: Row) => Row | null)
       chunks.push(kept);
     }
   }
-  return changed ? chunks : rows;
+  return changes > 0 ? chunks : rows;
 }

@@ -92,27 +92,27 @@ it("says that a save failed, and drops a transaction that throws", async () => {
 
 it.each([
   ["head", []],
-  ["root", []],
-  ["index", []],
+  ["page", []],
   ["chunk", ROWS.slice(40)],
 ] as const)(
   "sets an unreadable %s aside, reports it and never overwrites it",
   async (part, left) => {
     const { disk } = await filled();
-    const { head, root, tables } = storedLayout(disk, "p/");
-    const { index, chunks } = tables.shelf;
-    disk.values.set({ head, root, index, chunk: chunks[0] }[part], '{"torn');
+    const { head, tables } = storedLayout(disk, "p/");
+    const { pages, chunks } = tables.shelf;
+    disk.values.set({ head, page: pages[0], chunk: chunks[0] }[part], '{"torn');
     const lost = part === "chunk" ? chunks.slice(0, 1) : chunks;
     const lostTexts = await disk.getMany(lost);
 
     expect(await (await open(disk)).read()).toEqual([left, []]);
+    await rest();
     const app = await open(disk);
     expect(app.database.damageUnseen).toBe(true);
     await app.database.acknowledgeDamage();
     for (let round = 0; round < 5; round += 1) await app.fill();
     await app.database.transact(async (transaction) => transaction.drop("shelf"));
     await rest();
-    expect([...disk.values.values()]).toContain('{"torn');
+    expect([...disk.values.values()]).toContainEqual(expect.stringContaining('{"torn'));
     expect(await disk.getMany(lost)).toEqual(lostTexts);
     expect((await open(disk)).database.damageUnseen).toBe(false);
   },
@@ -129,7 +129,7 @@ it("does not take a failed read for damage", async () => {
 });
 
 it("refuses a newer format and leaves it alone", async () => {
-  const stored: [string, string][] = [["p/head", '{"format":2}']];
+  const stored: [string, string][] = [["p/head", '{"format":3}']];
   const disk = new Disk(stored);
   await expect(open(disk)).rejects.toThrow("newerFormat");
   expect([...disk.values]).toEqual(stored);

@@ -1,166 +1,148 @@
 import pLimit from "p-limit";
-import type { z } from "zod";
+import { z } from "zod";
 import { ProblemError } from "@/problems/problem";
 import { ChunkStore } from "@/storage/chunk-store";
+import { editChunk } from "@/storage/chunks";
 import type { KeyValue } from "@/storage/key-value";
-import { appendRows, editRows, insertRow, type Chunks } from "@/storage/chunks";
-import { Rows } from "@/storage/rows";
+import type { Digest } from "@/storage/pages";
+import type { Rows } from "@/storage/rows";
+import { cutShortDrops, save } from "@/storage/save";
+import { Table } from "@/storage/table";
+import { onlyKeys, Transaction, type Edit } from "@/storage/transaction";
+import { Unloader } from "@/storage/unloader";
 
-/** What can be known of a table's rows without reading them all. */
-export interface Digest<Row> {
-  /** Names a row for `holds` and `editByKey`. */
-  keyOf?(row: Row): string;
-  /** The names of the tallies that a row counts in, for `count`. */
-  talliesOf?(row: Row): readonly string[];
-}
-
-export interface Table<Row> extends Digest<Row> {
-  readonly name: string;
-  readonly schema: z.ZodType<Row>;
-  /** What is safely stored. Null until the table has been read. */
-  saved: Rows<Row> | null;
-  /** What the running transaction has made of it. */
-  draft: Rows<Row> | null;
-}
-
-/** Changes to any tables that are saved together or not at all. */
-export class Transaction {
-  readonly changes = new Map<string, Rows<unknown>>();
-  readonly whenSaved: (() => void)[] = [];
-
-  constructor(private readonly chunks: ChunkStore) {}
-
-  async read<Row>(table: Table<Row>): Promise<Rows<Row>> {
-    table.saved ??= new Rows(await this.chunks.read(table.name, table.schema));
-    return table.draft ?? table.saved;
-  }
-
-  private async change<Row>(
-    table: Table<Row>,
-    change: (rows: Chunks<Row>) => Chunks<Row>,
-  ): Promise<void> {
-    const before = (await this.read(table)).chunks;
-    const after = change(before);
-    if (after === before) return;
-    table.draft = new Rows(after);
-    this.changes.set(table.name, table.draft);
-  }
-
-  /** Puts a row into a sorted table, after the last one that `isEarlier`. */
-  insert<Row>(table: Table<Row>, added: Row, isEarlier: (row: Row) => boolean): Promise<void> {
-    return this.change(table, (rows) => insertRow(rows, added, isEarlier));
-  }
-
-  /** Edits only the rows with these keys. */
-  editByKey<Row>(
-    table: Table<Row>,
-    keys: ReadonlySet<string>,
-    edit: (row: Row) => Row | null,
-  ): Promise<void> {
-    return this.edit(table, (row) => (keys.has(table.keyOf?.(row) ?? "") ? edit(row) : row));
-  }
-
-  append<Row>(table: Table<Row>, added: readonly Row[]): Promise<void> {
-    return this.change(table, (rows) => appendRows(rows, added));
-  }
-
-  edit<Row>(table: Table<Row>, edit: (row: Row) => Row | null): Promise<void> {
-    return this.change(table, (rows) => editRows(rows, edit));
-  }
-
-  replace<Row>(table: Table<Row>, rows: readonly Row[]): Promise<void> {
-    return this.change(table, () => appendRows([], rows));
-  }
-
-  /** Empties every table whose name starts with `prefix`, without reading them. */
-  drop(prefix: string): void {
-    for (const name of this.chunks.tableNames()) {
-      if (name.startsWith(prefix)) this.changes.set(name, new Rows([]));
-    }
-  }
-}
+export type { Table, Transaction };
 
 /** One person's tables. Screens see only saved rows, so whatever they show survives a kill. */
 export class Database {
   private readonly inTurn = pLimit(1);
+  private readonly oneUpgrade = pLimit(1);
   private readonly tables = new Map<string, Table<unknown>>();
+  /** Tables that hold something which has yet to be written. Each commit takes them along. */
+  private readonly ahead = new Set<Table<unknown>>();
+  private readonly unloader = new Unloader();
   private readonly listeners = new Set<() => void>();
   private closed = false;
   /** Rises with every change that screens can see. */
   revision = 0;
 
-  private constructor(private readonly chunks: ChunkStore) {}
+  private constructor(
+    private readonly store: ChunkStore,
+    private readonly halfDropped: string[],
+  ) {}
 
   static async open(storage: KeyValue, prefix: string): Promise<Database> {
-    return new Database(await ChunkStore.open(storage, prefix));
+    const store = await ChunkStore.open(storage, prefix);
+    return new Database(store, await cutShortDrops(store));
   }
 
-  table<Row>(name: string, schema: z.ZodType<Row>, digest: Digest<Row> = {}): Table<Row> {
-    const table: Table<Row> = { ...digest, name, schema, saved: null, draft: null };
-    this.tables.set(name, table);
+  /** Once read, it stays loaded. */
+  table<Row>(name: string, schema: z.ZodType<Row>, digest?: Digest<Row>): Table<Row> {
+    const table = this.addTable(name, schema, digest);
+    table.users += 1;
     return table;
   }
 
-  /** Tables of one kind, such as each list's entries. */
+  /** Tables of one kind, such as each list's entries. A big one that nobody follows may be unloaded. */
   tablesOf<Row>(
     nameOf: (id: string) => string,
     schema: z.ZodType<Row>,
-    digest: Digest<Row> = {},
+    digest?: Digest<Row>,
   ): (id: string) => Table<Row> {
     const made = new Map<string, Table<Row>>();
     return (id) => {
-      const table = made.get(id) ?? this.table(nameOf(id), schema, digest);
+      const table = made.get(id) ?? this.addTable(nameOf(id), schema, digest);
       made.set(id, table);
       return table;
     };
   }
 
-  /** All rows, or those in one tally. */
+  /** All rows, or those in one tally. It reads nothing. */
   count(table: Table<unknown>, tally?: string): number {
-    if (tally === undefined) return table.saved?.size ?? this.chunks.count(table.name);
-    return table.saved?.all.filter((row) => table.talliesOf?.(row).includes(tally)).length ?? 0;
+    return table.count(tally);
   }
 
+  /** It reads no rows, and neither waits for a transaction nor holds one up. */
   async holds<Row>(table: Table<Row>, key: string): Promise<boolean> {
-    return (await this.load(table)).find((row) => table.keyOf?.(row) === key) !== undefined;
+    this.requireOpen();
+    return table.holds(key);
   }
 
+  /**
+   * As the transaction's `editByKey`, but it tries `edit` beforehand and takes a turn only if a row
+   * would change. So `edit` must do nothing but return its row.
+   */
+  async editByKey<Row>(
+    table: Table<Row>,
+    keys: ReadonlySet<string>,
+    edit: Edit<Row>,
+  ): Promise<void> {
+    this.requireOpen();
+    const parts = await table.holders(keys);
+    const keyed = onlyKeys(table, keys, edit);
+    if (parts.some(({ rows = [] }) => editChunk(rows, keyed) !== rows)) {
+      await this.transact((transaction) => transaction.editByKey(table, keys, edit));
+    } else if (parts.length > 0) {
+      this.unloader.touch(table);
+      this.unloadSoon();
+    }
+  }
+
+  /** Transactions on other tables go on while it reads. */
   async load<Row>(table: Table<Row>): Promise<Rows<Row>> {
-    return table.saved ?? this.transact((transaction) => transaction.read(table));
+    this.unloader.touch(table);
+    if (!table.saved) this.requireOpen();
+    return table.load();
+  }
+
+  /** Keeps a table from being unloaded, until the function that it returns is called. */
+  follow(table: Table<unknown>): () => void {
+    table.users += 1;
+    return () => {
+      table.users -= 1;
+      this.unloader.touch(table);
+      this.unloadSoon();
+    };
   }
 
   transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    if (this.closed) return Promise.reject(new ProblemError("signedOut"));
-    return this.inTurn(async () => {
-      const transaction = new Transaction(this.chunks);
-      const { changes, whenSaved } = transaction;
+    return this.turn(async () => {
+      const transaction = new Transaction(
+        (prefix) => this.tablesUnder(prefix),
+        (table) => this.unloader.touch(table),
+      );
+      const { changed, whenSaved } = transaction;
+      let saved = false;
       try {
         const result = await work(transaction);
-        if (changes.size > 0) {
-          await this.chunks.commit(
-            new Map([...changes].map(([name, rows]) => [name, rows.chunks])),
-          );
-        }
-        for (const [name, rows] of changes) {
-          const table = this.tables.get(name);
-          if (table) table.saved = rows;
+        if (changed.size > 0) {
+          await save(this.store, this.ahead, transaction);
+          saved = true;
         }
         for (const effect of whenSaved) effect();
         return result;
       } finally {
-        for (const table of this.tables.values()) table.draft = null;
-        this.announce();
+        for (const table of changed) table.draft = null;
+        if (this.unloader.trim() || saved) this.announce();
       }
     });
   }
 
+  /** Whether a `drop` of this prefix began with storage full and was never recorded. Do it again. */
+  wasHalfDropped(prefix: string): boolean {
+    return this.halfDropped.some((name) => name.startsWith(prefix));
+  }
+
   /** Whether unreadable data was set aside that staff have not been told of. */
   get damageUnseen(): boolean {
-    return this.chunks.damageUnseen;
+    return this.store.damageUnseen;
   }
 
   acknowledgeDamage(): Promise<void> {
-    return this.transact(() => this.chunks.commit(new Map(), { damageUnseen: false }));
+    return this.turn(async () => {
+      await save(this.store, this.ahead, null, { damageUnseen: false });
+      this.announce();
+    });
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -171,7 +153,48 @@ export class Database {
   /** Lets the transactions that were asked for finish, and refuses later ones. */
   close(): Promise<void> {
     this.closed = true;
-    return this.inTurn(() => {});
+    return this.inTurn(() => this.store.tidying);
+  }
+
+  private requireOpen(): void {
+    if (this.closed) throw new ProblemError("signedOut");
+  }
+
+  private async turn<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.requireOpen();
+    return this.inTurn(work);
+  }
+
+  private addTable<Row>(name: string, schema: z.ZodType<Row>, digest?: Digest<Row>): Table<Row> {
+    const table: Table<Row> = new Table(this.store, name, schema, digest, () => this.loaded(table));
+    this.tables.set(name, table);
+    // Format 1 kept no tallies or keys. If this read fails, the next one works them out.
+    if (table.needsWholeRead) this.oneUpgrade(() => this.load(table)).catch(() => {});
+    return table;
+  }
+
+  private tablesUnder(prefix: string): Table<unknown>[] {
+    const names = new Set([...Object.keys(this.store.listings), ...this.tables.keys()]);
+    return [...names]
+      .filter((name) => name.startsWith(prefix))
+      .map((name) => this.tables.get(name) ?? this.addTable(name, z.unknown()))
+      .filter((table) => table.count() > 0 || table.draft);
+  }
+
+  private loaded(table: Table<unknown>): void {
+    if (table.isAhead) {
+      this.ahead.add(table);
+      // If it cannot be written now, it goes with the next commit.
+      this.turn(() => save(this.store, this.ahead, null)).catch(() => {});
+    }
+    this.unloader.touch(table);
+    this.unloadSoon();
+    this.announce();
+  }
+
+  /** A running transaction may count on what it has read. */
+  private unloadSoon(): void {
+    void this.inTurn(() => this.unloader.trim() && this.announce());
   }
 
   private announce(): void {
@@ -180,7 +203,7 @@ export class Database {
   }
 }
 
-/** The head goes first, so that a kill halfway leaves no half list. */
+/** The head goes first, so that a kill halfway leaves no half list. Calling it again finishes the job. */
 export async function eraseDatabase(storage: KeyValue, prefix: string): Promise<void> {
   try {
     await storage.removeMany([`${prefix}head`]);

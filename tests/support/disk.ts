@@ -4,6 +4,8 @@ import type { KeyValue } from "@/storage/key-value";
 export class Disk implements KeyValue {
   readonly values: Map<string, string>;
   bytesWritten = 0;
+  /** The characters that fit. A write beyond them fails, and a removal always works. */
+  capacity = Infinity;
   dead = false;
   private trouble: { kind: "fail" | "kill"; keysLeft: number } | null = null;
 
@@ -26,6 +28,10 @@ export class Disk implements KeyValue {
     this.trouble = null;
   }
 
+  get size(): number {
+    return [...this.values].reduce((size, [key, value]) => size + key.length + value.length, 0);
+  }
+
   text(): string {
     return JSON.stringify([...this.values]);
   }
@@ -42,6 +48,10 @@ export class Disk implements KeyValue {
 
   async setMany(pairs: [string, string][]): Promise<void> {
     for (const [key, value] of pairs) {
+      // As on iOS, a new value needs its room before the old one goes.
+      if (this.capacity < Infinity && this.size + key.length + value.length > this.capacity) {
+        throw new Error("The storage is full.");
+      }
       this.change(() => {
         this.values.set(key, value);
         this.bytesWritten += Buffer.byteLength(key + value);
@@ -73,22 +83,26 @@ export class Disk implements KeyValue {
   }
 }
 
-/** Follows head, root and indexes as format 1 lays them out, apart from the code that wrote them. */
+/** Follows the head and its pages as formats 1 and 2 lay them out, apart from the code that wrote them. */
 export function storedLayout({ values }: Disk, prefix: string) {
   function read(key: string) {
     return JSON.parse(values.get(key) ?? "null");
   }
   const head = `${prefix}head`;
-  const { series, root: rootNumber } = read(head);
-  function keyOf(number: number): string {
-    return `${prefix}${series}/${number}`;
+  const { format, series, root, tables: listed } = read(head);
+  function keyOf(slot: number): string {
+    return `${prefix}${series}/${slot}`;
   }
-  const root = keyOf(rootNumber);
-  const tables: Record<string, { index: string; chunks: string[] }> = {};
-  for (const [name, { index }] of Object.entries<{ index: number }>(read(root)?.tables ?? {})) {
-    tables[name] = { index: keyOf(index), chunks: read(keyOf(index)).map(keyOf) };
+  const listings: Record<string, { index: number; pages?: number[] }> =
+    listed ?? read(keyOf(root))?.tables ?? {};
+  const tables: Record<string, { pages: string[]; chunks: string[] }> = {};
+  for (const [name, listing] of Object.entries(listings)) {
+    const pages = (listing.pages ?? [listing.index]).map(keyOf);
+    tables[name] = { pages, chunks: pages.flatMap(read).map((part) => keyOf(part.slot ?? part)) };
   }
-  const parts = Object.values(tables).flatMap(({ index, chunks }) => [index, ...chunks]);
-  const used = new Set([head, root, ...parts]);
-  return { head, root, tables, leftovers: [...values.keys()].filter((key) => !used.has(key)) };
+  const parts = Object.values(tables).flatMap(({ pages, chunks }) => [...pages, ...chunks]);
+  const used = new Set([head, keyOf(root), `${prefix}reserve`, ...parts]);
+  const unused = [...values.keys()].filter((key) => !used.has(key));
+  const spares = unused.filter((key) => values.get(key)?.trim() === "").slice(0, 8);
+  return { format, head, tables, leftovers: unused.filter((key) => !spares.includes(key)) };
 }

@@ -1,0 +1,39 @@
+import type { KeyValue } from "@/storage/key-value";
+import { get, put, saveFailed } from "@/storage/slots";
+
+const LENGTH = 48_000;
+
+let ballast = "";
+
+/** Room that is kept taken, so that it can be given up when a deletion needs some to be saved. */
+export class Reserve {
+  private held: boolean | undefined;
+
+  constructor(
+    private readonly storage: KeyValue,
+    private readonly key: string,
+  ) {}
+
+  async isHeld(): Promise<boolean> {
+    this.held ??= (await get(this.storage, [this.key]))[0] !== null;
+    return this.held;
+  }
+
+  /** Where there is no room for it yet, the next commit tries again. */
+  async fill(): Promise<void> {
+    try {
+      if (await this.isHeld()) return;
+      // A browser compresses what it stores, so blanks would hold no room.
+      while (ballast.length < LENGTH) ballast += Math.random().toString(36);
+      await put(this.storage, [[this.key, JSON.stringify(ballast)]]);
+      this.held = true;
+    } catch {
+      this.held = undefined;
+    }
+  }
+
+  async spend(): Promise<void> {
+    this.held = undefined;
+    await this.storage.removeMany([this.key]).catch(saveFailed);
+  }
+}
