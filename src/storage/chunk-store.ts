@@ -30,6 +30,7 @@ export interface Revision {
 export class ChunkStore {
   readonly slots: Slots;
   readonly reserve: Reserve;
+  readonly openedAsFormat1: boolean;
   /** The clearing up after the last commit. It never fails. */
   tidying: Promise<void>;
   private head: Head;
@@ -42,6 +43,7 @@ export class ChunkStore {
     { head, oldRoot }: FoundHead,
   ) {
     this.head = head;
+    this.openedAsFormat1 = oldRoot !== undefined;
     this.doubtful = oldRoot ? [oldRoot] : [];
     this.slots = new Slots(storage, `${prefix}${head.series}/`, head.next);
     this.reserve = new Reserve(storage, `${prefix}reserve`);

@@ -30,6 +30,8 @@ export interface Part<Row> {
   slot: number | null;
   summary?: Summary;
   rows?: Chunk<Row>;
+  /** Its stored value holds something that `rows` lacks. */
+  damaged?: boolean;
 }
 
 /** A run of a table's chunks, listed in one stored value. */

@@ -49,16 +49,18 @@ export async function save(
   }
 }
 
-/** The names of the tables that lost their first chunk to `save` while the reserve was spent. */
-export async function cutShortDrops({ listings, reserve, slots }: ChunkStore): Promise<string[]> {
-  const tables = Object.entries(listings);
-  if (tables.length === 0 || (await reserve.isHeld())) return [];
-  const existing = new Set(await slots.existing());
-  const firstPages = await slots.read(tables.map(([, { pages }]) => pages[0] ?? 0));
+/** The names of the tables that `save` began to remove: the reserve is spent, and their start is gone. */
+export async function cutShortDrops(store: ChunkStore): Promise<string[]> {
+  const tables = Object.entries(store.listings);
+  if (tables.length === 0 || (await store.reserve.isHeld())) return [];
+  const existing = new Set(await store.slots.existing());
+  const firstPages = await store.slots.read(tables.map(([, { pages }]) => pages[0] ?? 0));
   return tables
     .filter((_, at) => {
-      const firstChunk = parsePage(firstPages[at])?.[0]?.slot;
-      return firstPages[at] === null || (firstChunk && !existing.has(firstChunk));
+      if (firstPages[at] === null) return true;
+      // Format 1 never had a reserve, so there a lost chunk may be mere damage.
+      const firstChunk = !store.openedAsFormat1 && parsePage(firstPages[at])?.[0]?.slot;
+      return firstChunk && !existing.has(firstChunk);
     })
     .map(([name]) => name);
 }

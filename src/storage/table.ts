@@ -107,7 +107,7 @@ export class Table<Row> {
     for (const page of this.plan()) {
       pages.push(page.slot === null ? await this.writePage(page, write) : page);
     }
-    const { count, tallies } = totalsOf(pages);
+    const { count, tallies } = (!this.draft && this.unwritten) || totalsOf(pages);
     const stored = slotsOf(pages);
     const kept = new Set(stored);
     const listing = { pages: stored.slice(-pages.length), count, ...(this.digest && { tallies }) };
@@ -193,20 +193,26 @@ export class Table<Row> {
   private async readWhole(): Promise<Rows<Row>> {
     if (this.saved) return this.saved;
     await this.readChunks(() => partsOf(this.pages ?? []));
-    const pages = this.pages ?? [];
-    if (this.unsure) {
-      for (const page of pages) {
-        if (page.slot !== null && page.parts.length === 0) this.store.setAside(page.slot);
-        Object.assign(page, { slot: null, keys: undefined });
-      }
-      this.unwritten = totalsOf(pages);
-      this.unsure = false;
-    }
-    const chunks = partsOf(pages).map(({ rows }) => rows ?? []);
+    if (this.unsure) this.mend();
+    const chunks = partsOf(this.pages ?? []).map(({ rows }) => rows ?? []);
     const saved = new Rows(chunks.filter(({ length }) => length > 0));
     this.saved = saved;
     this.onLoaded();
     return saved;
+  }
+
+  /** Lists what could be read in pages that are yet to be written, and sets the rest aside. */
+  private mend(): void {
+    const pages = this.pages ?? [];
+    const lostPages = pages.filter(({ parts }) => parts.length === 0);
+    const damaged = partsOf(pages).filter((part) => part.damaged);
+    for (const { slot } of [...lostPages, ...damaged]) if (slot !== null) this.store.setAside(slot);
+    const parts = partsOf(pages).map((part) =>
+      part.damaged ? { slot: null, rows: part.rows, summary: this.summaryOf(part) } : part,
+    );
+    this.pages = paginate(parts, []);
+    this.unwritten = totalsOf(this.pages);
+    this.unsure = false;
   }
 
   /** Transactions go on meanwhile, so what was read counts only if none has changed this table. */
@@ -222,7 +228,7 @@ export class Table<Row> {
     }
   }
 
-  /** Keeps the rows that can be read, and sets the stored value aside if any cannot. */
+  /** A row that cannot be read takes no other with it. */
   private parseChunk(part: Part<Row>, text: string | null | undefined): void {
     this.chunkSchema ??= z.compile(z.array(this.schema));
     part.rows = parseJson(this.chunkSchema, text) ?? undefined;
@@ -231,8 +237,7 @@ export class Table<Row> {
         this.schema.safeParse(row),
       );
       part.rows = parsed?.flatMap((row) => (row.success ? [row.data] : [])) ?? [];
-      if (part.slot !== null) this.store.setAside(part.slot);
-      Object.assign(part, { slot: null, summary: undefined });
+      part.damaged = true;
       this.unsure = true;
     }
     part.summary ??= this.summaryOf(part);
