@@ -91,8 +91,11 @@ export class Database {
   /** Transactions on other tables go on while it reads. */
   async load<Row>(table: Table<Row>): Promise<Rows<Row>> {
     this.unloader.touch(table);
-    if (!table.saved) this.requireOpen();
-    return table.load();
+    if (table.saved) return table.saved;
+    this.requireOpen();
+    const rows = await table.load();
+    this.unloadSoon();
+    return rows;
   }
 
   /** Keeps a table from being unloaded, until the function that it returns is called. */
@@ -188,7 +191,6 @@ export class Database {
       this.turn(() => save(this.store, this.ahead, null)).catch(() => {});
     }
     this.unloader.touch(table);
-    this.unloadSoon();
     this.announce();
   }
 
