@@ -16,13 +16,16 @@ const CANNED = {
 /** Only `loseReply` lets the server act on the request. `hang` never answers. */
 export type Fault = "drop" | "hang" | "loseReply" | keyof typeof CANNED | CannedReply;
 
-export function writeReply(response: ServerResponse, { status, body, headers }: CannedReply): void {
-  const isPage = typeof body === "string";
-  response.writeHead(status, {
-    "Content-Type": isPage ? "text/html" : "application/json;charset=UTF-8",
-    ...headers,
+export function textOf({ body }: CannedReply): string | undefined {
+  return typeof body === "string" ? body : JSON.stringify(body);
+}
+
+export function writeReply(response: ServerResponse, reply: CannedReply): void {
+  response.writeHead(reply.status, {
+    "Content-Type": typeof reply.body === "string" ? "text/html" : "application/json;charset=UTF-8",
+    ...reply.headers,
   });
-  response.end(isPage ? body : JSON.stringify(body));
+  response.end(textOf(reply));
 }
 
 export function playFault(fault: Fault, response: ServerResponse, act: () => void): void {

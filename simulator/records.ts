@@ -1,10 +1,17 @@
-import { branchName, shelfOf, type DemoRecord } from "@/library/demo/demo-record";
+import {
+  barcodesOf,
+  branchName,
+  dueDateOf,
+  shelfOf,
+  type DemoRecord,
+} from "@/library/demo/demo-record";
 import { DELETED_ITEM_ID } from "@/library/demo/demo-records";
 import type { Json, State } from "./state";
 
 export const USE_COUNT_LABEL = "INTL USE ";
 const CREATED = "2019-08-14T09:30:00Z";
-const STANDING_DUE_DATE = "2027-03-23T08:00:00Z";
+
+const BILL_NOTE = "Mon Oct 13 2025: Bill $28.00, lost by .p15003218";
 
 const STATUSES = {
   available: { code: "-", display: "AVAILABLE" },
@@ -12,6 +19,9 @@ const STATUSES = {
   inTransit: { code: "t", display: "IN TRANSIT" },
   onHoldShelf: { code: "!", display: "ON HOLDSHELF" },
   missing: { code: "m", display: "MISSING " },
+  billed: { code: "n", display: "BILLED" },
+  claimedReturned: { code: "z", display: "CLMS RETD" },
+  lostAndPaid: { code: "$", display: "LOST AND PAID" },
   libraryUseOnly: { code: "o", display: "LIB USE ONLY" },
 };
 
@@ -36,12 +46,9 @@ function itemJson({ settings }: State, record: DemoRecord): Json {
     createdDate: CREATED,
     deleted: false,
     suppressed: false,
-    bibIds: [record.bibId],
+    bibIds: [record.bibId, ...(record.moreBibIds ?? [])],
     location: { code: record.locationCode, name: `${shelf.name} ` },
-    status: {
-      ...STATUSES[status],
-      duedate: status === "onLoan" ? (record.dueDate ?? STANDING_DUE_DATE) : undefined,
-    },
+    status: { ...STATUSES[status], duedate: dueDateOf(record) },
     volumes: [],
     barcode: barcode || undefined,
     // Every third item leaves its call number to the bib.
@@ -51,13 +58,20 @@ function itemJson({ settings }: State, record: DemoRecord): Json {
     transitInfo:
       isMoving && settings.transitInfo === "given" ? { to, forHold: Boolean(holdAt) } : undefined,
     varFields: [
-      { fieldTag: "b", content: barcode },
+      ...barcodesOf(record).map((content) => ({ fieldTag: "b", content })),
       { fieldTag: "v", content: volume },
       { fieldTag: "m", content: isMoving ? note : undefined },
+      { fieldTag: "m", content: status === "billed" ? BILL_NOTE : record.message },
     ].filter(({ content }) => content),
     fixedFields: {
       66: { label: "PATRON#", value: status === "onLoan" ? "1500321" : "0" },
+      67: { label: "LPATRON", value: record.loans ? "1500322" : "0" },
       69: record.inventoryDate && { label: "INVDA", value: record.inventoryDate },
+      76: { label: "TOT CHKOUT", value: String(record.loans ?? 0) },
+      78: record.lastLoanYear && {
+        label: "LOUTDATE",
+        value: `${record.lastLoanYear}-06-15T14:20:00Z`,
+      },
       93: { label: USE_COUNT_LABEL, value: String(record.uses) },
     },
   };
@@ -74,5 +88,13 @@ export function bibById({ collection }: State, id: string): Json | undefined {
   if (!record) return undefined;
   const { title, callNumber } = record;
   const subfields = callNumber.split(" ").map((content, n) => ({ tag: n ? "b" : "a", content }));
-  return { id, title, callNumber, varFields: [{ fieldTag: "c", marcTag: "090", subfields }] };
+  // MARC closes a name with a comma where the author's dates follow.
+  const author = record.author ? `${record.author},` : undefined;
+  return {
+    id,
+    title,
+    author,
+    callNumber,
+    varFields: [{ fieldTag: "c", marcTag: "090", subfields }],
+  };
 }

@@ -9,6 +9,15 @@ export interface Request {
   body: string;
 }
 
+export interface LoggedRequest {
+  method: string;
+  /** Below the API's root and its version, such as `items/query`. */
+  path: string;
+  query: URLSearchParams;
+  authorization: string | undefined;
+  body: string;
+}
+
 export interface Route {
   /** Matched against, for example, `GET items/4100441`. */
   pattern: RegExp;
@@ -23,12 +32,14 @@ const ERRORS = {
   106: [400, "Parameter not recognized"],
   107: [404, "Record not found"],
   108: [400, "Invalid parameter"],
+  109: [500, "Internal server error"],
   113: [401, "Unauthorized"],
   115: [400, "Invalid JSON"],
   116: [403, "Forbidden"],
   123: [401, "Unauthorized"],
   132: [500, "XCirc error"],
   133: [409, "Internal server error"],
+  138: [429, "Rate exceeded for endpoint"],
 } as const;
 
 export class SierraError extends Error {

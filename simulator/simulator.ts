@@ -4,10 +4,10 @@ import { text } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
 import { stateOf } from "@/library/demo/demo-collection";
 import type { DemoRecord, ItemState } from "@/library/demo/demo-record";
-import { about, answerCall, API_PATH, type LoggedRequest } from "./api";
-import { playFault, writeReply, type CannedReply, type Fault } from "./faults";
-import { SierraError } from "./route";
-import { createState, type Json, type Settings, type State } from "./state";
+import { API_PATH, callPath, respond } from "./api";
+import { playFault, writeReply, type Fault } from "./faults";
+import type { LoggedRequest } from "./route";
+import { createState, type Json, type Settings } from "./state";
 
 export interface Simulator {
   /** What staff type on Connect. */
@@ -33,23 +33,12 @@ const CORS_HEADERS = {
   "Access-Control-Allow-Origin": "*",
   "Access-Control-Allow-Methods": "GET, POST, PUT, DELETE",
   "Access-Control-Allow-Headers": "Authorization, Content-Type",
+  "Access-Control-Expose-Headers": "Retry-After",
   "Access-Control-Max-Age": "600",
 };
 
 function matches(match: RegExp, { method, path }: LoggedRequest): boolean {
   return match.test(`${method} ${path}`);
-}
-
-function replyTo(state: State, pathname: string, request: LoggedRequest): CannedReply {
-  if (pathname === `${API_PATH}/about`) return { status: 200, body: about(state) };
-  if (!pathname.startsWith(`${API_PATH}/v6/`)) return { status: 404, body: "<h1>Not found</h1>" };
-  try {
-    const body = answerCall(state, request);
-    return { status: body === undefined ? 204 : 200, body };
-  } catch (error) {
-    if (error instanceof SierraError) return { status: error.body.httpStatus, body: error.body };
-    throw error;
-  }
 }
 
 /** A stand-in for Sierra on loopback that serves the demo library's records. */
@@ -65,9 +54,10 @@ export async function startSimulator(
     for (const [name, value] of Object.entries(CORS_HEADERS)) response.setHeader(name, value);
     if (message.method === "OPTIONS") return writeReply(response, { status: 204 });
     const { pathname, searchParams } = new URL(message.url ?? "/", state.baseUrl);
+    const path = callPath(pathname);
     const request: LoggedRequest = {
       method: message.method ?? "GET",
-      path: pathname.replace(new RegExp(`^${API_PATH}/(v6/)?`), ""),
+      path: path ?? pathname,
       query: searchParams,
       authorization: message.headers.authorization,
       body: await text(message),
@@ -76,8 +66,12 @@ export async function startSimulator(
     const planned = faults.find(({ match, times }) => times > 0 && matches(match, request));
     if (planned) planned.times -= 1;
     if (state.settings.delayMs > 0) await sleep(state.settings.delayMs);
-    if (planned) playFault(planned.fault, response, () => replyTo(state, pathname, request));
-    else writeReply(response, replyTo(state, pathname, request));
+    if (planned) return playFault(planned.fault, response, () => respond(state, request));
+    if (path === null) return writeReply(response, { status: 404, body: "<h1>Not found</h1>" });
+    const reply = respond(state, request);
+    const workMs = reply.delayMs - state.settings.delayMs;
+    if (workMs > 0) await sleep(workMs, undefined, { ref: false });
+    writeReply(response, reply);
   }
 
   function item(barcode: string): DemoRecord {

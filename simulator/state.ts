@@ -30,7 +30,27 @@ export interface Settings {
   delayMs: number;
   tokenLifetimeS: number;
 
+  // Servers that are having a bad day.
+  /** A write to one of these items gives 500 with code 109. */
+  faultyItemIds: string[];
+  /** A firewall answers any request that names one of these with its 403 page. */
+  blockedBarcodes: string[];
+  /** Every read gives 500 with code 109. */
+  readsFail: boolean;
+  /** Added to `delayMs` for each item record in a reply. */
+  msPerItem: number;
+  /** Further writes in a window get a 429. */
+  writeLimit: { writes: number; windowMs: number } | null;
+  /** One request in this many gets a 429, or none for 0. */
+  rateLimitEvery: number;
+  /** What a 429 gives as `Retry-After`. */
+  retryAfterS: number | null;
+
   // Switches for what the reference leaves open. No position is known to be Sierra's.
+  about: "release" | "noRelease" | "absent";
+  /** Of an item's optional fields, such as `holdCount`. */
+  rejectedFields: string[];
+  itemsByBib: boolean;
   tokenInfo: boolean;
   wrongPasswordStatus: 400 | 401 | 403;
   pageCeiling: number;
@@ -55,6 +75,16 @@ const DEFAULTS: Settings = {
   refuseKey: false,
   delayMs: 0,
   tokenLifetimeS: 3600,
+  faultyItemIds: [],
+  blockedBarcodes: [],
+  readsFail: false,
+  msPerItem: 0,
+  writeLimit: null,
+  rateLimitEvery: 0,
+  retryAfterS: null,
+  about: "release",
+  rejectedFields: [],
+  itemsByBib: true,
   tokenInfo: true,
   wrongPasswordStatus: 400,
   pageCeiling: 2000,
@@ -83,14 +113,17 @@ export interface State {
   tokens: Map<string, number>;
   /** Item records that are served as given, with the barcodes that find them. */
   extraItems: Map<string, { barcodes: string[]; json: Json }>;
+  /** What the rate limits go by. */
+  traffic: { calls: number; writes: number; windowEndsAt: number };
 }
 
 export function createState(settings: Partial<Settings>): State {
   return {
-    settings: { ...DEFAULTS, ...settings },
+    settings: { ...structuredClone(DEFAULTS), ...settings },
     baseUrl: "",
     collection: new DemoCollection(),
     tokens: new Map(),
     extraItems: new Map(),
+    traffic: { calls: 0, writes: 0, windowEndsAt: 0 },
   };
 }

@@ -47,6 +47,8 @@ export const routingSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("transit"), place: z.string().nullable(), forHold: z.boolean() }),
   z.object({ kind: z.literal("holdShelf") }),
   z.object({ kind: z.literal("stillOnLoan") }),
+  /** The server confirmed the check-in, but the record could not be read afterwards. */
+  z.object({ kind: z.literal("unread") }),
 ]);
 
 export type Item = z.infer<typeof itemSchema>;

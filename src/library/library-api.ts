@@ -8,7 +8,10 @@ export interface Progress {
   total: number | null;
 }
 
-/** Lets staff watch and cancel a long read. A cancelled call throws `cancelled`. */
+/**
+ * Lets staff watch and cancel a long read. A cancelled call throws `cancelled`. A read that is long or
+ * watched waits out a rate limit or a passing fault, and goes on where it was.
+ */
 export interface Watch {
   signal?: AbortSignal;
   /** Nobody holds a book and waits for this, so it leaves scans their share of the requests. */
@@ -57,6 +60,8 @@ export interface PagedTitle {
   title: string;
   /** The copies that are on the shelf now. Any one of them fills the request. */
   copies: Item[];
+  /** Its further copies, mostly away or missing. One that turns up fills the request too. */
+  otherCopies: Item[];
 }
 
 export interface Mail {
@@ -77,7 +82,8 @@ type ReviewFileRoute =
  * One library system, as one signed-in member of staff.
  *
  * Calls throw `ProblemError`:
- * - `unreachable` when nothing was changed. Its `cause` is `timeout` or `rateLimit` where that is why.
+ * - `unreachable` when nothing was changed. Its `cause` is `timeout`, `certificate` or `rateLimit` where
+ *   that is why, the last with `retryAfterMs` where the server says.
  * - `outcomeUnknown` when a write got no answer, and may have been carried out.
  * - `serverFault`, with `words`, when the server or its firewall answered with an error that may pass
  *   or may be about this very request. A write may have been carried out.
@@ -93,14 +99,22 @@ export interface LibraryApi {
   readItems(itemIds: string[], watch?: Watch): Promise<Item[]>;
   listBranches(): Promise<Branch[]>;
   listItemsAt(locationCode: string, watch?: Watch): Promise<Item[]>;
+  /** Always background work. */
   stampInventory(itemId: string, at: string): Promise<void>;
 
-  /** Goes by the item's barcode, so the caller first makes sure that no other item shares it. */
-  checkIn(item: Item): Promise<Whereabouts>;
+  /**
+   * Goes by a barcode, the item's first unless one is named, so the caller makes sure that no other
+   * item shares it. Gives the record as read afterwards, or else the routing `unread`.
+   */
+  checkIn(item: Item, barcode?: string): Promise<Whereabouts>;
   locate(itemId: string): Promise<Whereabouts>;
   findPatron(barcode: string): Promise<Patron | null>;
   /** The due date is null when the loan was made but its date could not be read. */
-  checkOut(patronBarcode: string, item: Item): Promise<{ dueDate: string | null }>;
+  checkOut(
+    patronBarcode: string,
+    item: Item,
+    barcode?: string,
+  ): Promise<{ dueDate: string | null }>;
 
   readUseCount(itemId: string): Promise<number>;
   /** Only reading the count back shows that this worked. */

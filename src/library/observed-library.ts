@@ -1,4 +1,5 @@
 import type { Item } from "@/catalog/item";
+import { asLent } from "@/library/item-changes";
 import type { LibraryApi } from "@/library/library-api";
 
 /** The same library, which also tells `learn` of the items that the server has just described. */
@@ -18,6 +19,12 @@ export function observedLibrary(library: LibraryApi, learn: (items: Item[]) => v
     readItems: (itemIds, watch) => told(library.readItems(itemIds, watch), (items) => items),
     listItemsAt: (code, watch) => told(library.listItemsAt(code, watch), (items) => items),
     locate: (itemId) => told(library.locate(itemId), ({ item }) => [item]),
-    checkIn: (sent) => told(library.checkIn(sent), ({ item }) => [item]),
+    checkIn: (sent, barcode) => told(library.checkIn(sent, barcode), ({ item }) => [item]),
+    checkOut: (card, item, barcode) =>
+      told(library.checkOut(card, item, barcode), ({ dueDate }) => [asLent(item, dueDate)]),
+    readPagingList: (branchId, watch) =>
+      told(library.readPagingList(branchId, watch), (titles) =>
+        titles.flatMap(({ copies, otherCopies }) => [...copies, ...otherCopies]),
+      ),
   };
 }

@@ -10,7 +10,7 @@ const barrierSchema = z.discriminatedUnion("kind", [
 
 /** What a server offers. It is stored, so that Home opens with no connection. */
 export const serverProfileSchema = z.object({
-  /** `major.minor` */
+  /** `major.minor`, or empty when the server names none. Then no feature is barred by it. */
   version: z.string(),
   /** Why a feature cannot be used. Features that can be used are left out. */
   barriers: z.partialRecord(featureSchema, barrierSchema),
@@ -32,7 +32,7 @@ export function versionBarriers(
   const barriers: ServerProfile["barriers"] = {};
   for (const feature of featureSchema.options) {
     const minimum = minimums[feature];
-    if (minimum && !isAtLeast(version, minimum)) {
+    if (minimum && version !== "" && !isAtLeast(version, minimum)) {
       barriers[feature] = { kind: "version", version: minimum };
     }
   }

@@ -1,14 +1,31 @@
 // Everything this client takes for granted that Sierra's public reference does not confirm.
 // docs/sierra.md lists the same points for administrators.
 import { z } from "zod";
-import type { Routing } from "@/catalog/item";
-import { FAULT, listOf, optional, textSchema, type SierraFault } from "@/library/sierra/shapes";
+import type { ItemStatus, Routing } from "@/catalog/item";
 import type { Feature } from "@/library/server-profile";
+import {
+  FAULT,
+  listOf,
+  optional,
+  textOf,
+  textSchema,
+  type SierraFault,
+} from "@/library/sierra/shapes";
+import type { Reply } from "@/library/sierra/transport";
 
-/** Ids in one URL, and barcodes in one query. No ceiling is published; 251 ids are known to work. */
+/** Ids in one URL. No ceiling is published; 251 are known to work. */
 export const BATCH_SIZE = 200;
+/** Barcodes in one query: the most that is known to work. Its search is taken to ignore case. */
+export const QUERY_SIZE = 100;
 /** Rows asked for at a time. A lower ceiling loses nothing: long lists are read until they end. */
 export const PAGE_SIZE = 2000;
+/** The same for whole item records, which are slow to serve and to parse. */
+export const ITEM_PAGE_SIZE = 500;
+/**
+ * Items, bibs and queries are taken to share one page ceiling, no lower than Sierra's default page.
+ * So a page that is smaller than this, or than an earlier one, is whole.
+ */
+export const LEAST_PAGE_CEILING = 50;
 /** Taken to exist on every supported release. */
 export const API_VERSION = "v6";
 
@@ -36,32 +53,46 @@ export const FEATURE_ROLES: [Feature, Role[]][] = [
   ["inventory", ["Items_Read", "Bibs_Read", "Branches_Read", "Items_Write"]],
 ];
 
+/** `about` is taken to name the installed release, if it names any. */
 export function releaseIn(sierraVersion: string): string | undefined {
   const match = /(\d+)\.(\d+)/.exec(sierraVersion);
   return match ? `${Number(match[1])}.${Number(match[2])}` : undefined;
 }
 
-export function isMissingRole(fault: SierraFault | undefined): boolean {
-  return fault?.code === 116;
+/** How Sierra, and nothing else, is taken to answer a call that has no token. */
+export function isSierrasChallenge({ status, fault }: Reply): boolean {
+  return status === 401 && fault?.code === FAULT.noAuthorization;
 }
 
-export function isRateLimit(status: number, fault: SierraFault | undefined): boolean {
+export function isMissingRole({ fault }: Reply): boolean {
+  return fault?.code === FAULT.missingRole;
+}
+
+/** Nothing is taken to have been done behind it. */
+export function isRateLimit({ status, fault }: Reply): boolean {
   return status === 429 || /rate exceeded/i.test(`${fault?.name} ${fault?.description}`);
 }
 
+/** A firewall or the web server itself objected, perhaps to this very request. */
+export function isRequestBlocked({ status, fault }: Reply): boolean {
+  return !fault && [400, 403, 406, 413, 414, 500].includes(status);
+}
+
 /** A wrong, expired or disabled key. A firewall's web page is no such answer. */
-export function isKeyRefusal(status: number, isPage: boolean, fault?: SierraFault): boolean {
-  if (isRateLimit(status, fault)) return false;
-  return status === 401 ? !isPage : fault !== undefined && (status === 400 || status === 403);
+export function isKeyRefusal(reply: Reply): boolean {
+  const { status, page, fault } = reply;
+  if (isRateLimit(reply)) return false;
+  return status === 401 ? !page : fault !== undefined && (status === 400 || status === 403);
 }
 
 /** Only a 204 is known to mean a right password. Whatever else Sierra itself says means no. */
-export function isLoginRefusal(status: number, isPage: boolean, fault?: SierraFault): boolean {
-  if (isRateLimit(status, fault) || status > 500 || fault?.code === FAULT.internal) return false;
-  return fault !== undefined || (!isPage && status >= 400 && status < 500);
+export function isLoginRefusal(reply: Reply): boolean {
+  const { status, page, fault } = reply;
+  if (isRateLimit(reply) || status > 500 || fault?.code === FAULT.internal) return false;
+  return fault !== undefined || (!page && status >= 400 && status < 500);
 }
 
-export function lacksReviewFiles(status: number, fault: SierraFault | undefined): boolean {
+export function lacksReviewFiles({ status, fault }: Reply): boolean {
   return status === 404 || (fault !== undefined && (status === 403 || status === 501));
 }
 
@@ -70,15 +101,22 @@ export function refusalWords({ code, name, description }: SierraFault): string {
   return (description ?? name ?? String(code)).replace(/^XCirc error\s*:\s*/, "");
 }
 
-/** Sierra's barcode search is taken to ignore case; spaces in a stored barcode may not count. */
-export function barcodeKey(barcode: string): string {
-  return barcode.replace(/\s/g, "").toLowerCase();
+/**
+ * Sierra is taken to begin its own messages with a time. Those that hold a patron's record or card
+ * number are dropped with them, whoever wrote them.
+ */
+export function isSystemNote(message: string): boolean {
+  return /^\w{3} \w{3} +\d\d? \d{4}\b|IN TRANSIT from |\bp\d{6}|\b2\d{13}\b/i.test(message);
 }
 
 /** A record id that came as a number, behind its type letter, or at the end of a link. */
-export const recordIdSchema = textSchema.transform((text) =>
-  text.replace(/^.*\//, "").replace(/^\.?[a-z](?=\d)/i, ""),
-);
+export function recordIdOf(value: unknown): string | undefined {
+  const text = textOf(value);
+  if (text === undefined || Number(text) > 0) return text;
+  return text.slice(text.lastIndexOf("/") + 1).replace(/^\.?[a-z](?=\d)/i, "");
+}
+
+export const recordIdSchema = z.preprocess(recordIdOf, z.string());
 
 /** The type letter for items and the name of the size field are guesses. */
 export const itemReviewFileSchema = z
@@ -95,6 +133,16 @@ export const itemReviewFileSchema = z
     size: count ?? total ?? null,
   }));
 
+/** A report's `locationgroup` is taken to be a branch's id. */
+export function pagingReportQuery(branchId: string): Record<string, string> {
+  return { locationgroup: branchId, deleted: "false" };
+}
+
+/** The item list's filters are taken to accept lists, and to combine. */
+export function holdingsFilter(bibIds: string[], locationCodes: string[]): Record<string, string> {
+  return { bibIds: bibIds.join(","), locations: locationCodes.join(",") };
+}
+
 /** The patron's id is not in this shape, so parsing drops it. */
 export const pagingEntrySchema = z.object({
   id: z.object({
@@ -106,32 +154,33 @@ export const pagingEntrySchema = z.object({
   availableItems: listOf(recordIdSchema),
 });
 
+/** Taken to be writable like field 71, and to be absent only when it is 0. */
 export const USE_COUNT_FIELD = "93";
 
 export function bodyForUseCount(label: string | undefined, count: number): object {
   return { fixedFields: { [USE_COUNT_FIELD]: { label, value: String(count) } } };
 }
 
-/** The staff login is taken to decide where a check-in or check-out happens. */
+/**
+ * The staff login is taken to decide where a check-in or check-out happens, and a check-out to need
+ * no PIN. A check-in is taken to work from 5.0, also without a loan, and to fill holds as the desk does.
+ */
 export function circulationDesk(staffLogin: string): { username: string } {
   return { username: staffLogin };
 }
 
 interface RoutingFacts {
-  statusCode: string | undefined;
-  dueDate: string | undefined;
+  status: ItemStatus["kind"];
   location: string;
-  transit: { place: string | undefined; forHold: boolean } | undefined;
+  transit: { place: string | undefined; forHold: boolean };
   messages: string[];
 }
 
 /** Sierra does not say where an item goes next; this reads it from the record. */
-export function routingFrom(facts: RoutingFacts): Routing {
-  const { statusCode, dueDate, location, transit, messages } = facts;
-  if (dueDate) return { kind: "stillOnLoan" };
-  if (statusCode === "!") return { kind: "holdShelf" };
-  if (statusCode !== "t") return { kind: "shelve", place: location };
+export function routingFrom({ status, location, transit, messages }: RoutingFacts): Routing {
+  if (status === "onLoan") return { kind: "stillOnLoan" };
+  if (status === "onHoldShelf") return { kind: "holdShelf" };
+  if (status !== "inTransit") return { kind: "shelve", place: location };
   const noted = messages.flatMap((note) => /IN TRANSIT from .+ to (.+)$/i.exec(note)?.[1] ?? []);
-  const place = transit?.place ?? noted.pop() ?? null;
-  return { kind: "transit", place, forHold: transit?.forHold ?? false };
+  return { kind: "transit", place: transit.place ?? noted.pop() ?? null, forHold: transit.forHold };
 }

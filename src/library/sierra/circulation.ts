@@ -1,11 +1,13 @@
 import { z } from "zod";
-import type { Item } from "@/catalog/item";
+import { asReturned } from "@/library/item-changes";
 import type { LibraryApi, Patron, PatronBlock } from "@/library/library-api";
 import { hasExpired } from "@/library/patron-expiry";
 import { circulationDesk } from "@/library/sierra/assumptions";
-import type { Catalog } from "@/library/sierra/catalog";
-import { routingOf, standingOf, toItem } from "@/library/sierra/records";
-import { accepted, type Session } from "@/library/sierra/session";
+import { Reading } from "@/library/sierra/reading";
+import type { RecordReads } from "@/library/sierra/record-reads";
+import { routingOf, toItem, type ItemRecord } from "@/library/sierra/records";
+import { accepted } from "@/library/sierra/replies";
+import type { Session } from "@/library/sierra/session";
 import { FAULT, listOf, optional, textSchema } from "@/library/sierra/shapes";
 import { ProblemError } from "@/problems/problem";
 
@@ -38,7 +40,7 @@ function toPatron(record: z.infer<typeof patronSchema>): Patron {
   return { name: names[0] ?? "", blocks, moneyOwed: moneyOwed ?? 0 };
 }
 
-function barcodeOf({ barcode }: Item): string {
+function usable(barcode: string): string {
   // Dots alone would be read as a step up the URL's path.
   if (/^\.{0,2}$/.test(barcode)) throw new ProblemError("barcodeAbsent");
   return barcode;
@@ -46,41 +48,46 @@ function barcodeOf({ barcode }: Item): string {
 
 export function circulationCalls(
   session: Session,
-  catalog: Catalog,
+  reads: RecordReads,
   staffLogin: string,
 ): Pick<LibraryApi, "checkIn" | "locate" | "findPatron" | "checkOut"> {
   const desk = circulationDesk(staffLogin);
+
+  /** The write has been confirmed, and no failure here may take that back. */
+  function readBack(id: string): Promise<ItemRecord | undefined> {
+    return reads.withRouting(new Reading(session), id).catch(() => undefined);
+  }
+
   return {
-    async checkIn(item) {
-      const path = `items/checkouts/${encodeURIComponent(barcodeOf(item))}`;
+    async checkIn(item, barcode = item.barcode) {
+      const path = `items/checkouts/${encodeURIComponent(usable(barcode))}`;
       accepted(await session.write({ method: "DELETE", path, query: desk }));
-      const record = await catalog.readRecord(item.id).catch(() => {
-        throw new ProblemError("outcomeUnknown");
-      });
-      return { item: { ...item, ...standingOf(record) }, routing: routingOf(record) };
+      const record = await readBack(item.id);
+      if (!record) return { item: asReturned(item), routing: { kind: "unread" } };
+      return { item: toItem(record, item), routing: routingOf(record) };
     },
     async locate(itemId) {
-      const record = await catalog.readRecord(itemId);
-      const [bib] = (await catalog.readBibs(record.bibIds.slice(0, 1))).values();
+      const reading = new Reading(session);
+      const record = await reads.withRouting(reading, itemId);
+      if (!record) throw new ProblemError("itemNotFound");
+      const [bib] = await reads.bibs(reading, record.bibIds.slice(0, 1));
       return { item: toItem(record, bib), routing: routingOf(record) };
     },
     async findPatron(barcode) {
       const query = { varFieldTag: "b", varFieldContent: barcode, fields: PATRON_FIELDS };
-      const reply = await session.read({ path: "patrons/find", query });
+      const reply = await session.read({ path: "patrons/find", query, patronBarcode: barcode });
       if (reply.fault?.code === FAULT.notFound) return null;
       const record = patronSchema.safeParse(accepted(reply)).data;
       if (!record) throw new ProblemError("unreachable");
       return toPatron(record);
     },
-    async checkOut(patronBarcode, item) {
-      const body = { patronBarcode, itemBarcode: barcodeOf(item), ...desk };
+    async checkOut(patronBarcode, item, barcode = item.barcode) {
+      const body = { patronBarcode, itemBarcode: usable(barcode), ...desk };
       const loan = accepted(
-        await session.write({ method: "POST", path: "patrons/checkout", body }),
+        await session.write({ method: "POST", path: "patrons/checkout", body, patronBarcode }),
       );
       const dueDate = loanSchema.safeParse(loan).data?.dueDate;
-      if (dueDate) return { dueDate };
-      const record = await catalog.readRecord(item.id).catch(() => null);
-      return { dueDate: dateSchema.parse(record?.status?.duedate) ?? null };
+      return { dueDate: dueDate ?? (await readBack(item.id))?.dueDate ?? null };
     },
   };
 }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 import type { LibraryApi } from "@/library/library-api";
 import { bodyForUseCount, USE_COUNT_FIELD } from "@/library/sierra/assumptions";
-import { isRecordId } from "@/library/sierra/catalog";
-import { accepted, type Call, type Session } from "@/library/sierra/session";
+import { isRecordId } from "@/library/sierra/record-reads";
+import { accepted } from "@/library/sierra/replies";
+import type { Call, Session } from "@/library/sierra/session";
 import { FAULT, optional, textSchema } from "@/library/sierra/shapes";
 import type { Reply } from "@/library/sierra/transport";
 import { ProblemError } from "@/problems/problem";
@@ -39,8 +40,8 @@ export function itemUpdateCalls(
   /** A write must quote the field's label, which each site words for itself. */
   let label: string | undefined;
 
-  async function update(id: string, body: object): Promise<void> {
-    existing(await session.write({ method: "PUT", path: itemPath(id), body }));
+  async function update(id: string, body: object, background = false): Promise<void> {
+    existing(await session.write({ method: "PUT", path: itemPath(id), body, background }));
   }
 
   async function readUseCount(id: string): Promise<number> {
@@ -60,6 +61,6 @@ export function itemUpdateCalls(
       await update(id, bodyForUseCount(label, count));
     },
     // Sierra's documented timestamps have whole seconds.
-    stampInventory: (id, at) => update(id, { inventoryDate: at.replace(/\.\d+/, "") }),
+    stampInventory: (id, at) => update(id, { inventoryDate: at.replace(/\.\d+/, "") }, true),
   };
 }

@@ -1,19 +1,20 @@
-import pLimit from "p-limit";
-import type { Watch } from "@/library/library-api";
 import { BATCH_SIZE, PAGE_SIZE } from "@/library/sierra/assumptions";
-import { accepted, type Call, type Session } from "@/library/sierra/session";
-import { entriesSchema, FAULT } from "@/library/sierra/shapes";
+import type { Reading } from "@/library/sierra/reading";
+import { accepted } from "@/library/sierra/replies";
+import type { Call } from "@/library/sierra/session";
+import { FAULT, fieldsOf } from "@/library/sierra/shapes";
 import type { Reply } from "@/library/sierra/transport";
 import { ProblemError } from "@/problems/problem";
 
-/** Half of a session's requests, so that a long read leaves room for scanning. */
-const BATCHES_AT_ONCE = 3;
-
+/** The rows of any list. Other JSON is not an empty list: it is not Sierra's answer. */
 export function entriesOf(reply: Reply): unknown[] {
   if (reply.fault?.code === FAULT.notFound) return [];
-  const entries = entriesSchema.safeParse(accepted(reply)).data;
-  if (!entries) throw new ProblemError("unreachable");
-  return entries;
+  const json = accepted(reply);
+  if (Array.isArray(json)) return json;
+  const { entries, total } = fieldsOf(json);
+  if (Array.isArray(entries)) return entries;
+  if (total === 0) return [];
+  throw new ProblemError("unreachable");
 }
 
 export function chunks<T>(values: T[], size = BATCH_SIZE): T[][] {
@@ -22,57 +23,44 @@ export function chunks<T>(values: T[], size = BATCH_SIZE): T[][] {
   );
 }
 
-/** Results keep the batches' order. The first failure stops the batches that have not begun. */
-export async function readBatches<K, T>(
-  batches: K[][],
-  read: (batch: K[]) => Promise<T[]>,
-  watch?: Watch,
-): Promise<T[]> {
-  const limit = pLimit(BATCHES_AT_ONCE);
-  const total = batches.reduce((sum, batch) => sum + batch.length, 0);
-  let done = 0;
-  let hasFailed = false;
-  async function run(batch: K[]): Promise<T[]> {
-    if (hasFailed) return [];
-    const results = await read(batch).catch((error: unknown) => {
-      hasFailed = true;
-      throw error;
-    });
-    done += batch.length;
-    if (!hasFailed) watch?.onProgress?.({ done, total });
-    return results;
-  }
-  return (await Promise.all(batches.map((batch) => limit(run, batch)))).flat();
-}
-
-interface Paging {
-  watch?: Watch;
+interface Paging<Row> {
+  /** Takes each page as it comes, so that a long list is never parsed in one go. */
+  parse: (entries: unknown[]) => Row[];
   limit?: number;
-  /** A page of fewer rows is the last. By default only an empty one is, whatever the ceiling. */
-  endsBelow?: number;
+  send?: (call: Call) => Promise<Reply>;
+  /** By default only an empty page is the last, whatever the server's ceiling. */
+  isLast?: (rows: number, asked: number) => boolean;
 }
 
 /** A whole list, whether the server pages it, ignores the paging parameters or rejects them. */
-export async function readPages(
-  session: Session,
+export async function readPages<Row>(
+  reading: Reading,
   call: Call,
-  { watch, limit = PAGE_SIZE, endsBelow = 1 }: Paging = {},
-): Promise<unknown[]> {
-  const signal = call.signal ?? watch?.signal;
-  let entries: unknown[] = [];
+  paging: Paging<Row>,
+): Promise<Row[]> {
+  const { parse, limit = PAGE_SIZE, send = (asked) => reading.send(asked), isLast } = paging;
+  const pages: Row[][] = [];
+  let offset = 0;
   let previous = "";
-  for (;;) {
-    const query = { ...call.query, limit, offset: entries.length };
-    const reply = await session.read({ ...call, query, signal });
-    if (reply.fault?.code === FAULT.unknownParameter && entries.length === 0) {
-      return entriesOf(await session.read({ ...call, signal }));
+
+  async function readPage(rows: number): Promise<{ entries: unknown[]; hasSequel: boolean }> {
+    const reply = await send({ ...call, query: { ...call.query, limit: rows, offset } });
+    if (reply.fault?.code === FAULT.unknownParameter && offset === 0) {
+      return { entries: entriesOf(await send(call)), hasSequel: false };
     }
-    const page = entriesOf(reply);
-    const text = JSON.stringify(page);
-    if (text === previous) return entries;
-    previous = text;
-    entries = entries.concat(page);
-    watch?.onProgress?.({ done: entries.length, total: null });
-    if (page.length < endsBelow || page.length > limit) return entries;
+    const entries = entriesOf(reply);
+    const { length } = entries;
+    return { entries, hasSequel: length > 0 && length <= rows && !isLast?.(length, rows) };
+  }
+
+  for (;;) {
+    const { entries, hasSequel } = await reading.step(call.path, limit, readPage);
+    const outline = JSON.stringify([entries.length, entries[0], entries.at(-1)]);
+    if (outline === previous) return pages.flat();
+    previous = outline;
+    pages.push(parse(entries));
+    offset += entries.length;
+    reading.report({ done: offset, total: null });
+    if (!hasSequel) return pages.flat();
   }
 }

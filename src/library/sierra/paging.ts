@@ -1,48 +1,128 @@
 import { z } from "zod";
-import { isAway } from "@/catalog/item";
+import type { Item } from "@/catalog/item";
 import type { PagedTitle, Watch } from "@/library/library-api";
-import { pagingEntrySchema, recordIdSchema } from "@/library/sierra/assumptions";
-import type { Catalog } from "@/library/sierra/catalog";
-import { readPages } from "@/library/sierra/lists";
-import { titleOf } from "@/library/sierra/records";
+import {
+  holdingsFilter,
+  pagingEntrySchema,
+  pagingReportQuery,
+  recordIdSchema,
+} from "@/library/sierra/assumptions";
+import { readBranches } from "@/library/sierra/branches";
+import { chunks, readPages } from "@/library/sierra/lists";
+import { LONG, Reading } from "@/library/sierra/reading";
+import { isRecordId, type RecordReads } from "@/library/sierra/record-reads";
+import { toItem, type ItemRecord } from "@/library/sierra/records";
 import type { Session } from "@/library/sierra/session";
 import { optional, readable, textSchema } from "@/library/sierra/shapes";
+import { problemOf } from "@/problems/problem";
 
 const reportSchema = z.object({
   id: recordIdSchema,
   createdDate: optional(textSchema).transform((date) => Date.parse(date ?? "") || 0),
 });
 
+type PagingEntry = z.infer<typeof pagingEntrySchema>;
+
+async function readNewestReport(reading: Reading, branchId: string): Promise<PagingEntry[]> {
+  const reports = await readPages(
+    reading,
+    { path: "titlepaging/reports" },
+    { parse: (entries) => readable(reportSchema, entries) },
+  );
+  const [newest] = reports.sort((a, b) => b.createdDate - a.createdDate);
+  if (!newest) return [];
+  const path = `titlepaging/reports/${encodeURIComponent(newest.id)}`;
+  return readPages(
+    reading,
+    { path, query: pagingReportQuery(branchId) },
+    { parse: (entries) => readable(pagingEntrySchema, entries) },
+  );
+}
+
+/** The branch's copies of these titles. A server that refuses to tell leaves the report's own. */
+async function readHoldings(
+  reads: RecordReads,
+  reading: Reading,
+  branchId: string,
+  bibIds: string[],
+): Promise<ItemRecord[]> {
+  try {
+    const branch = (await readBranches(reading)).find(({ id }) => id === branchId);
+    const locations = branch?.locations.map(({ code }) => code) ?? [];
+    if (locations.length === 0) return [];
+    return await reading.batches(chunks(bibIds), (batch) =>
+      reads.filtered(reading, holdingsFilter(batch, locations)),
+    );
+  } catch (error) {
+    if (problemOf(error).code === "refused") return [];
+    throw error;
+  }
+}
+
+function bibIdOf({ id }: PagingEntry): string {
+  return (id.recordType ?? "b") === "b" ? id.recordId : "";
+}
+
+/** Sierra listed it, so a status of the site's own does not keep it from filling the request. */
+function isStillThere({ status }: Item): boolean {
+  return status.kind === "available" || status.kind === "libraryUseOnly" || status.kind === "other";
+}
+
+/** A copy that the report left out may be one that holds cannot take, so it is the last resort. */
+function sortCopies(listed: Item[], unlisted: Item[]): Pick<PagedTitle, "copies" | "otherCopies"> {
+  const there = listed.filter(isStillThere);
+  const copies =
+    there.length > 0 ? there : unlisted.filter(({ status }) => status.kind === "available");
+  return { copies, otherCopies: [...listed, ...unlisted].filter((copy) => !copies.includes(copy)) };
+}
+
 export async function readPagingList(
   session: Session,
-  catalog: Catalog,
+  reads: RecordReads,
   branchId: string,
   watch?: Watch,
 ): Promise<PagedTitle[]> {
-  const signal = watch?.signal;
-  const reports = await readPages(session, { path: "titlepaging/reports", signal });
-  const [newest] = readable(reportSchema, reports).sort((a, b) => b.createdDate - a.createdDate);
-  if (!newest) return [];
+  const reading = new Reading(session, watch, LONG);
+  const entries = await readNewestReport(reading, branchId);
+  if (entries.length === 0) return [];
+  const pagedBibIds = [...new Set(entries.map(bibIdOf))].filter(isRecordId);
 
-  const path = `titlepaging/reports/${encodeURIComponent(newest.id)}`;
-  const query = { locationgroup: branchId, deleted: "false" };
-  const entries = readable(pagingEntrySchema, await readPages(session, { path, query }, { watch }));
-  const itemIds = [...new Set(entries.flatMap(({ availableItems }) => availableItems))];
-  const items = new Map((await catalog.readItems(itemIds, watch)).map((item) => [item.id, item]));
-  const rows = entries.map((entry) => ({
-    ...entry,
-    copies: entry.availableItems.flatMap((id) => items.get(id) ?? []),
-  }));
-  const bare = rows.filter(
-    ({ id, copies }) => copies.length === 0 && (id.recordType ?? "b") === "b",
+  // Refusable, so its failure must not end the reading of the rest.
+  const aside = new Reading(session, { signal: watch?.signal }, LONG);
+  const holdings = await readHoldings(reads, aside, branchId, pagedBibIds);
+  const records = new Map(holdings.map((record) => [record.id, record]));
+  const elsewhere = entries
+    .flatMap((entry) => entry.availableItems)
+    .filter((id) => !records.has(id));
+  const others = await reading.batches(chunks(elsewhere), (ids) => reads.items(reading, ids));
+  for (const record of others) records.set(record.id, record);
+
+  const bibIds = [
+    ...pagedBibIds,
+    ...[...records.values()].map(({ bibIds: [first = ""] }) => first),
+  ];
+  const found = await reading.batches(chunks([...new Set(bibIds)]), (ids) =>
+    reads.bibs(reading, ids),
   );
-  const bibIds = bare.map(({ id }) => id.recordId);
-  const bibs = await catalog.readBibs(bibIds, signal);
+  const bibs = new Map(found.map((bib) => [bib.id, bib]));
+  const heldByBib = new Map<string, string[]>();
+  for (const record of holdings) {
+    for (const id of record.bibIds) heldByBib.set(id, [...(heldByBib.get(id) ?? []), record.id]);
+  }
+  function itemsOf(ids: string[]): Item[] {
+    return ids
+      .flatMap((id) => records.get(id) ?? [])
+      .map((record) => toItem(record, bibs.get(record.bibIds[0] ?? "")));
+  }
 
-  return rows.map(({ id, pickup, copies }) => ({
-    key: [id.recordType, id.recordId, id.createdDate, pickup].join("/"),
-    title: copies[0]?.title ?? titleOf(bibs.get(id.recordId)),
-    // The report tells what was on the shelf when it was made.
-    copies: copies.filter((copy) => !isAway(copy) && copy.status.kind !== "missing"),
-  }));
+  return entries.map((entry) => {
+    const { id, pickup, availableItems } = entry;
+    const listed = itemsOf(availableItems);
+    const held = heldByBib.get(bibIdOf(entry)) ?? [];
+    return {
+      key: [id.recordType, id.recordId, id.createdDate, pickup].join("/"),
+      title: bibs.get(bibIdOf(entry))?.title ?? listed[0]?.title ?? "",
+      ...sortCopies(listed, itemsOf(held.filter((copy) => !availableItems.includes(copy)))),
+    };
+  });
 }

@@ -1,18 +1,21 @@
 import { z } from "zod";
 import { versionBarriers, type ServerProfile } from "@/library/server-profile";
 import {
+  API_VERSION,
   FEATURE_ROLES,
   isRateLimit,
+  isSierrasChallenge,
   releaseIn,
   ROLE_PERMISSIONS,
   type Role,
 } from "@/library/sierra/assumptions";
-import { verified, type Session } from "@/library/sierra/session";
+import { outage, verified } from "@/library/sierra/replies";
+import type { Session } from "@/library/sierra/session";
 import { listOf, optional, textSchema } from "@/library/sierra/shapes";
-import { send } from "@/library/sierra/transport";
+import { isGatewayError, send, type Reply } from "@/library/sierra/transport";
 import { ProblemError } from "@/problems/problem";
 
-export const CHECK_OUT_SINCE = "5.2";
+const CHECK_OUT_SINCE = "5.2";
 
 const aboutSchema = z.object({ sierraVersion: textSchema });
 
@@ -23,17 +26,31 @@ const tokenInfoSchema = z.object({
 /** The names of a key's roles and permissions. Null when the server will not tell them. */
 export type Rights = ReadonlySet<string | undefined> | null;
 
-/** Null when something other than Sierra answers. */
-export async function readRelease(baseUrl: string, timeoutMs?: number): Promise<string | null> {
-  const reply = await send({ url: `${baseUrl}/about`, method: "GET", isRead: true, timeoutMs });
-  if (!reply || reply.status >= 500 || isRateLimit(reply.status, reply.fault)) {
-    throw new ProblemError("unreachable");
+/** A browser hides where a redirect leads. */
+function whyNotSierra(url: string, reply: Reply): ProblemError {
+  const { status, headers } = reply;
+  if (status === 0) return new ProblemError("redirectedUnseen");
+  if (status >= 500 || isRateLimit(reply)) return outage(reply);
+  const location = status >= 300 && status < 400 ? headers.get("Location") : null;
+  const host = /^(?:https?:)?\/\/([\w.:-]+)(?:[/?#]|$)/i.exec(location ?? "")?.[1]?.toLowerCase();
+  const isElsewhere = host !== undefined && host !== new URL(url).host;
+  return isElsewhere
+    ? new ProblemError("redirected", { host })
+    : new ProblemError("notLibrarySystem");
+}
+
+/** Empty for a Sierra that names no release. Sends no secret, and throws for anything but Sierra. */
+export async function readRelease(baseUrl: string, timeoutMs?: number): Promise<string> {
+  function ask(path: string): Promise<Reply> {
+    return send({ url: `${baseUrl}/${path}`, method: "GET", isRead: true, timeoutMs });
   }
-  const about = aboutSchema.safeParse(reply.json).data;
-  if (!about) return null;
-  const release = releaseIn(about.sierraVersion);
-  if (!release) throw new ProblemError("versionUnsupported", { version: about.sierraVersion });
-  return release;
+  const about = await ask("about");
+  if (isGatewayError(about.status) || isRateLimit(about)) throw outage(about);
+  const release = releaseIn(aboutSchema.safeParse(about.json).data?.sierraVersion ?? "");
+  if (release) return release;
+  const api = await ask(`${API_VERSION}/info/token`);
+  if (isSierrasChallenge(api)) return "";
+  throw whyNotSierra(baseUrl, about.status >= 300 && about.status < 400 ? about : api);
 }
 
 export async function readRights(session: Session): Promise<Rights> {

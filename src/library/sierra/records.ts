@@ -1,119 +1,199 @@
-import { z } from "zod";
+// Read field by field, without zod: a phone parses ten thousand of these for one import.
 import type { Item, ItemStatus, Routing } from "@/catalog/item";
-import { recordIdSchema, routingFrom } from "@/library/sierra/assumptions";
-import { listOf, optional, placeSchema, textSchema } from "@/library/sierra/shapes";
+import { barcodeKey } from "@/catalog/same-barcode";
+import { isSystemNote, recordIdOf, routingFrom } from "@/library/sierra/assumptions";
+import { fieldsOf, rowsOf, textOf } from "@/library/sierra/shapes";
 
 const MAX_TEXT = 300;
-
-const varFieldsSchema = listOf(
-  z.object({
-    fieldTag: z.string(),
-    content: optional(textSchema),
-    subfields: listOf(z.object({ content: textSchema })),
-  }),
-);
-
-export const itemRecordSchema = z.object({
-  id: recordIdSchema,
-  deleted: optional(z.boolean()),
-  bibIds: listOf(recordIdSchema),
-  barcode: optional(textSchema),
-  callNumber: optional(textSchema),
-  location: optional(placeSchema),
-  status: optional(
-    z.object({
-      code: optional(textSchema),
-      display: optional(textSchema),
-      duedate: optional(textSchema),
-    }),
-  ),
-  transitInfo: optional(z.object({ to: optional(placeSchema), forHold: optional(z.boolean()) })),
-  varFields: varFieldsSchema,
-});
-
-export const bibRecordSchema = z.object({
-  id: recordIdSchema,
-  title: optional(textSchema),
-  callNumber: optional(textSchema),
-  varFields: varFieldsSchema,
-});
-
-export type ItemRecord = z.infer<typeof itemRecordSchema>;
-export type BibRecord = z.infer<typeof bibRecordSchema>;
+const TOTAL_LOANS = "76";
+const LAST_LOAN = "78";
 
 const STATUS_KINDS = new Map<string | undefined, ItemStatus["kind"]>([
   ["-", "available"],
   ["t", "inTransit"],
   ["!", "onHoldShelf"],
   ["m", "missing"],
+  ["n", "billed"],
+  ["z", "claimedReturned"],
+  ["$", "lostAndPaid"],
+  ["o", "libraryUseOnly"],
 ]);
 
-function fieldTexts(record: ItemRecord | BibRecord | undefined, tag: string): string[] {
-  return (record?.varFields ?? [])
-    .filter(({ fieldTag }) => fieldTag === tag)
-    .map(({ content, subfields }) => content ?? subfields.map((part) => part.content).join(" "))
-    .filter((text) => text !== "");
+/** All that is kept of an item record. Its other fixed fields and notes can name patrons. */
+export interface ItemRecord {
+  id: string;
+  bibIds: string[];
+  barcodes: string[];
+  callNumber: string;
+  volume: string;
+  location: string;
+  status: ItemStatus;
+  dueDate: string | undefined;
+  loans: number | undefined;
+  lastLoanYear: number | undefined;
+  holds: number | undefined;
+  messages: string[];
+  transitInfo: unknown;
+}
+
+export interface BibRecord {
+  id: string;
+  title: string;
+  author: string;
+  callNumber: string;
 }
 
 function tidy(text: string): string {
-  const capped = text.replace(/\s+/g, " ").trim().slice(0, MAX_TEXT);
+  const spaced = /\s\s|[^\S ]/.test(text) ? text.replace(/\s+/g, " ").trim() : text.trim();
+  if (spaced.length <= MAX_TEXT) return spaced;
   // The cut must not leave half of a two-unit character.
-  return capped.replace(/[\uD800-\uDBFF]$/, "");
+  return spaced.slice(0, MAX_TEXT).replace(/[\uD800-\uDBFF]$/, "");
 }
 
 function withoutMarks(text: string | undefined): string {
-  return tidy((text ?? "").replace(/\|.?/g, " "));
+  if (text === undefined) return "";
+  return tidy(text.includes("|") ? text.replace(/\s*\|.?/g, " ") : text);
 }
 
-function ownCallNumber(record: ItemRecord | BibRecord | undefined): string {
-  return withoutMarks(record?.callNumber) || withoutMarks(fieldTexts(record, "c")[0]);
+function fieldTexts(varFields: unknown, tag: string): string[] {
+  const texts: string[] = [];
+  for (const row of rowsOf(varFields)) {
+    const field = fieldsOf(row);
+    if (field.fieldTag !== tag) continue;
+    const text =
+      textOf(field.content) ??
+      rowsOf(field.subfields)
+        .flatMap((part) => textOf(fieldsOf(part).content) ?? [])
+        .join(" ");
+    if (text !== "") texts.push(text);
+  }
+  return texts;
 }
 
-function callNumberOf(record: ItemRecord, bib: BibRecord | undefined): string {
-  const base = ownCallNumber(record) || ownCallNumber(bib);
-  const volume = withoutMarks(fieldTexts(record, "v")[0]);
-  return base.endsWith(` ${volume}`) ? base : tidy(`${base} ${volume}`);
+function callNumberOf({ callNumber, varFields }: Record<string, unknown>): string {
+  return withoutMarks(textOf(callNumber)) || withoutMarks(fieldTexts(varFields, "c")[0]);
 }
 
-export function barcodesOf(record: ItemRecord): string[] {
-  return [...(record.barcode ? [record.barcode] : []), ...fieldTexts(record, "b")];
+function barcodesOf({ barcode, varFields }: Record<string, unknown>): string[] {
+  const first = textOf(barcode);
+  const others = fieldTexts(varFields, "b").filter((text) => text !== first);
+  const all = first === undefined ? others : [first, ...others];
+  if (all.length < 2) return all;
+  const keys = all.map(barcodeKey);
+  return all.filter((text, index) => keys.indexOf(barcodeKey(text)) === index);
 }
 
-export function titleOf(bib: BibRecord | undefined): string {
-  return tidy(bib?.title ?? "");
+function countOf(value: unknown): number | undefined {
+  const count = Number(textOf(value));
+  return Number.isInteger(count) && count >= 0 ? count : undefined;
 }
 
-/** The part of an item that circulation changes. */
-export function standingOf({ location, status }: ItemRecord): Pick<Item, "location" | "status"> {
+/** An item on loan keeps the code and the words of an available one. Any other code outranks the loan. */
+function statusOf(code: string | undefined, words: string | undefined, isDue: boolean): ItemStatus {
+  if (isDue && (code ?? "-") === "-") return { kind: "onLoan", words: null };
+  const kind = STATUS_KINDS.get(code);
+  return kind ? { kind, words: null } : { kind: "other", words: words ?? null };
+}
+
+function placeName(place: unknown): string | undefined {
+  const { name, code } = fieldsOf(place);
+  return textOf(name) ?? textOf(code);
+}
+
+function toItemRecord(id: string, fields: Record<string, unknown>): ItemRecord {
+  const status = fieldsOf(fields.status);
+  const fixed = fieldsOf(fields.fixedFields);
+  const due = textOf(status.duedate);
+  const lastLoan = textOf(fieldsOf(fixed[LAST_LOAN]).value);
   return {
-    location: location?.name ?? location?.code ?? "",
-    // An item on loan keeps the code and the words of an available one.
-    status: status?.duedate
-      ? { kind: "onLoan", words: null }
-      : { kind: STATUS_KINDS.get(status?.code) ?? "other", words: status?.display ?? null },
+    id,
+    bibIds: rowsOf(fields.bibIds)
+      .map(recordIdOf)
+      .filter((bibId) => bibId !== undefined),
+    barcodes: barcodesOf(fields),
+    callNumber: callNumberOf(fields),
+    volume: withoutMarks(fieldTexts(fields.varFields, "v")[0]),
+    location: placeName(fields.location) ?? "",
+    status: statusOf(textOf(status.code), textOf(status.display), due !== undefined),
+    dueDate: due !== undefined && isIsoDate(due) ? due : undefined,
+    loans: countOf(fieldsOf(fixed[TOTAL_LOANS]).value),
+    lastLoanYear: lastLoan && isIsoDate(lastLoan) ? Number(lastLoan.slice(0, 4)) : undefined,
+    holds: countOf(fields.holdCount),
+    messages: fieldTexts(fields.varFields, "m"),
+    transitInfo: fields.transitInfo,
   };
 }
 
-export function toItem(record: ItemRecord, bib: BibRecord | undefined): Item {
-  return {
-    id: record.id,
-    barcode: barcodesOf(record)[0] ?? "",
-    title: titleOf(bib),
-    callNumber: callNumberOf(record, bib),
-    ...standingOf(record),
-  };
+function isIsoDate(text: string): boolean {
+  return text[4] === "-" && !Number.isNaN(Date.parse(text));
 }
 
-export function routingOf(record: ItemRecord): Routing {
-  const { status, transitInfo } = record;
-  return routingFrom({
-    statusCode: status?.code,
-    dueDate: status?.duedate,
-    location: standingOf(record).location,
-    transit: transitInfo && {
-      place: transitInfo.to?.name ?? transitInfo.to?.code,
-      forHold: transitInfo.forHold ?? false,
-    },
-    messages: fieldTexts(record, "m"),
-  });
+/** MARC leaves a comma or a full stop at the end of a name. An initial keeps its own. */
+function authorOf(value: unknown): string {
+  const name = tidy(textOf(value) ?? "");
+  const isClosed = name.endsWith(",") || (name.endsWith(".") && !/[ .]/.test(name.at(-3) ?? " "));
+  return isClosed ? name.slice(0, -1) : name;
+}
+
+function toBibRecord(id: string, fields: Record<string, unknown>): BibRecord {
+  const title = tidy(textOf(fields.title) ?? "");
+  return { id, title, author: authorOf(fields.author), callNumber: callNumberOf(fields) };
+}
+
+function liveRecords<T>(
+  entries: unknown[],
+  read: (id: string, fields: Record<string, unknown>) => T,
+) {
+  const records: T[] = [];
+  for (const entry of entries) {
+    const fields = fieldsOf(entry);
+    const id = recordIdOf(fields.id);
+    if (id !== undefined && fields.deleted !== true) records.push(read(id, fields));
+  }
+  return records;
+}
+
+/** A field that is null, blank or of another type counts as absent, and spares its record. */
+export function itemsIn(entries: unknown[]): ItemRecord[] {
+  return liveRecords(entries, toItemRecord);
+}
+
+export function bibsIn(entries: unknown[]): BibRecord[] {
+  return liveRecords(entries, toBibRecord);
+}
+
+type TitleFacts = Pick<Item, "title" | "author" | "callNumber">;
+
+export function toItem(record: ItemRecord, bib: TitleFacts | undefined): Item {
+  const { id, barcodes, bibIds, volume, location, status, messages } = record;
+  const base = record.callNumber || (bib?.callNumber ?? "");
+  const hasVolume = volume === "" || base === volume || base.endsWith(` ${volume}`);
+  const item: Item = {
+    id,
+    barcode: barcodes[0] ?? "",
+    title: bib?.title ?? "",
+    callNumber: hasVolume ? base : tidy(`${base} ${volume}`),
+    location,
+    status,
+  };
+  const message = messages.length > 0 && tidy(messages.filter(isForStaff).join(" · "));
+  if (barcodes.length > 1) item.otherBarcodes = barcodes.slice(1);
+  if (bib?.author) item.author = bib.author;
+  if (record.dueDate) item.dueDate = record.dueDate;
+  if (record.loans !== undefined) item.loans = record.loans;
+  if (record.lastLoanYear) item.lastLoanYear = record.lastLoanYear;
+  if (record.holds) item.holds = record.holds;
+  if (message) item.message = message;
+  if (bibIds.length > 1) item.moreTitles = bibIds.length - 1;
+  return item;
+}
+
+function isForStaff(message: string): boolean {
+  return !isSystemNote(message);
+}
+
+export function routingOf({ status, location, transitInfo, messages }: ItemRecord): Routing {
+  const { to, forHold } = fieldsOf(transitInfo);
+  const transit = { place: placeName(to), forHold: forHold === true };
+  return routingFrom({ status: status.kind, location, transit, messages });
 }

@@ -1,17 +1,14 @@
 import pLimit from "p-limit";
-import { API_VERSION, isRateLimit, refusalWords } from "@/library/sierra/assumptions";
-import { FAULT } from "@/library/sierra/shapes";
+import { abortable } from "@/library/sierra/abortable";
+import { API_VERSION } from "@/library/sierra/assumptions";
+import { verified, without } from "@/library/sierra/replies";
 import { requestToken, type SierraToken } from "@/library/sierra/token";
-import {
-  isGatewayError,
-  jsonBody,
-  send,
-  type Exchange,
-  type Reply,
-} from "@/library/sierra/transport";
+import { jsonBody, send, TIMEOUT_MS, type Exchange, type Reply } from "@/library/sierra/transport";
 import { ProblemError } from "@/problems/problem";
 
 const MAX_IN_FLIGHT = 6;
+/** All background work together, so that a scan always finds a free slot. */
+export const BACKGROUND_IN_FLIGHT = 3;
 
 export interface SierraAccess {
   baseUrl: string;
@@ -31,36 +28,23 @@ export interface Call {
   query?: Record<string, string | number>;
   body?: unknown;
   signal?: AbortSignal;
+  background?: boolean;
+  /** Kept out of the server's words. */
+  patronBarcode?: string;
 }
 
-/** `read` and `write` return only what Sierra itself said: a success, or one of its own errors. */
+/** `read` and `write` return only what Sierra itself said: a success, or one of its refusals. */
 export interface Session {
+  timeoutMs: number;
   read(call: Call): Promise<Reply>;
   write(call: Call): Promise<Reply>;
   /** Any reply to a read of a route that may be shut, whose 403 or 404 need not be Sierra's. */
   probe(call: Call): Promise<Reply>;
 }
 
-/** The body of a success. One of Sierra's errors throws `refused`. */
-export function accepted({ fault, json }: Reply): unknown {
-  if (fault) throw new ProblemError("refused", { words: refusalWords(fault) });
-  return json;
-}
-
-export function verified(reply: Reply, isRead: boolean): Reply {
-  const { status, fault, isPage } = reply;
-  if (status >= 200 && status < 300 && !isPage) return reply;
-  const wasTurnedAway =
-    isRateLimit(status, fault) || fault?.code === FAULT.apiDisabled || (status === 401 && !fault);
-  if (wasTurnedAway) throw new ProblemError("unreachable");
-  // An internal error may have come halfway through a write.
-  const isClear = fault && !isGatewayError(status) && (isRead || fault.code !== FAULT.internal);
-  if (isClear) return reply;
-  throw new ProblemError(isRead ? "unreachable" : "outcomeUnknown");
-}
-
 export function openSession(access: SierraAccess): Session {
   const inFlight = pLimit(MAX_IN_FLIGHT);
+  const inBackground = pLimit(BACKGROUND_IN_FLIGHT);
   let { token } = access;
   let renewal: Promise<SierraToken> | null = null;
   let isSignedOut = false;
@@ -94,21 +78,11 @@ export function openSession(access: SierraAccess): Session {
     return renewal;
   }
 
-  /** A server's error text can quote the credentials that it was sent. */
-  function masked(reply: Reply, bearer: SierraToken): Reply {
-    if (!reply.fault) return reply;
-    const { code, name, description } = reply.fault;
-    function mask(text: string | undefined): string | undefined {
-      return text?.replaceAll(bearer.value, "…").replaceAll(access.secret, "…");
-    }
-    return { ...reply, fault: { code, name: mask(name), description: mask(description) } };
-  }
-
   function sendWith(bearer: SierraToken, call: Call, isRead: boolean): Promise<Reply> {
     const query = Object.entries(call.query ?? {})
       .map(([name, value]) => `${name}=${encodeURIComponent(value).replaceAll("%2C", ",")}`)
       .join("&");
-    return inFlight(async () => {
+    async function exchange(): Promise<Reply> {
       checkReady(call.signal);
       const reply = await send({
         url: `${access.baseUrl}/${API_VERSION}/${call.path}${query && `?${query}`}`,
@@ -119,10 +93,9 @@ export function openSession(access: SierraAccess): Session {
         timeoutMs: access.timeoutMs,
         signal: call.signal,
       });
-      if (call.signal?.aborted) throw new ProblemError("cancelled");
-      if (!reply) throw new ProblemError(isRead ? "unreachable" : "outcomeUnknown");
-      return masked(reply, bearer);
-    });
+      return without([bearer.value, access.secret, access.key, call.patronBarcode ?? ""], reply);
+    }
+    return call.background ? inBackground(() => inFlight(exchange)) : inFlight(exchange);
   }
 
   async function authorized(call: Call, isRead: boolean): Promise<Reply> {
@@ -133,13 +106,14 @@ export function openSession(access: SierraAccess): Session {
   }
 
   async function answered(call: Call, isRead: boolean): Promise<Reply> {
-    const reply = await authorized(call, isRead);
+    const reply = await abortable(authorized(call, isRead), call.signal);
     // Sierra turned the renewed token away too, so the renewal did not work.
     if (reply.status === 401 && reply.fault) signOut();
     return verified(reply, isRead);
   }
 
   return {
+    timeoutMs: access.timeoutMs ?? TIMEOUT_MS,
     read: (call) => answered(call, true),
     write: (call) => answered(call, false),
     probe: (call) => authorized(call, true),

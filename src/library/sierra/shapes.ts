@@ -1,10 +1,26 @@
 import { z } from "zod";
 
+const NO_FIELDS = {};
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null;
+}
+
+export function fieldsOf(value: unknown): Record<string, unknown> {
+  return isObject(value) ? value : NO_FIELDS;
+}
+
+export function rowsOf(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
 /** Sierra pads its text, and sends one field as a string here and a number there. */
-export const textSchema = z
-  .union([z.string(), z.number()])
-  .transform((value) => String(value).trim())
-  .refine((text) => text !== "");
+export function textOf(value: unknown): string | undefined {
+  if (typeof value === "string") return value.trim() || undefined;
+  return typeof value === "number" ? String(value) : undefined;
+}
+
+export const textSchema = z.preprocess(textOf, z.string());
 
 /** A field that is null, blank or of another type counts as absent, and spares its record. */
 export function optional<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
@@ -30,13 +46,11 @@ export const faultSchema = z.object({
 
 export type SierraFault = z.infer<typeof faultSchema>;
 
-export const FAULT = { unknownParameter: 106, notFound: 107, internal: 109, apiDisabled: 117 };
-
-/** The rows of any list. Other JSON is not an empty list: it is not Sierra's answer. */
-export const entriesSchema = z.union([
-  z.array(z.unknown()),
-  z.object({ entries: z.array(z.unknown()) }).transform(({ entries }) => entries),
-  z.object({ total: z.literal(0) }).transform((): unknown[] => []),
-]);
-
-export const placeSchema = z.object({ code: optional(textSchema), name: optional(textSchema) });
+export const FAULT = {
+  unknownParameter: 106,
+  notFound: 107,
+  internal: 109,
+  noAuthorization: 113,
+  missingRole: 116,
+  apiDisabled: 117,
+};

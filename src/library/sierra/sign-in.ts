@@ -23,10 +23,12 @@ export async function signInToSierra(
 ): Promise<{ profile: ServerProfile; token: SierraToken }> {
   const { baseUrl, staffLogin, password, key, secret } = signIn;
   // No secret is sent before the address has shown itself to be Sierra.
-  const version = await readRelease(baseUrl);
-  if (version === null) throw new ProblemError("notLibrarySystem");
-  if (!isAtLeast(version, OLDEST_RELEASE)) {
-    throw new ProblemError("versionUnsupported", { version });
+  const version = await readRelease(baseUrl).catch((error: unknown) => {
+    const isCertificate = problemOf(error).values.cause === "certificate";
+    throw isCertificate ? new ProblemError("certificateRefused") : error;
+  });
+  if (version !== "" && !isAtLeast(version, OLDEST_RELEASE)) {
+    throw new ProblemError("versionUnsupported", { version, needed: OLDEST_RELEASE });
   }
 
   const granted = await requestToken({ baseUrl, key, secret });
@@ -55,11 +57,12 @@ export async function signInToSierra(
     authorization: `Bearer ${token.value}`,
     body: jsonBody({ username: staffLogin, password }),
     isRead: false,
+  }).catch(() => {
+    throw new ProblemError("unreachable");
   });
-  if (reply?.status === 204) return { profile: toProfile(version, rights), token };
-  if (rights === null && isMissingRole(reply?.fault)) {
+  if (reply.status === 204) return { profile: toProfile(version, rights), token };
+  if (rights === null && isMissingRole(reply)) {
     throw new ProblemError("keyLacksRole", { role: LOGIN_ROLE });
   }
-  const isRefusal = reply !== null && isLoginRefusal(reply.status, reply.isPage, reply.fault);
-  throw new ProblemError(isRefusal ? "wrongLogin" : "unreachable");
+  throw new ProblemError(isLoginRefusal(reply) ? "wrongLogin" : "unreachable");
 }

@@ -1,8 +1,8 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { z } from "zod";
 import { API_VERSION, isKeyRefusal } from "@/library/sierra/assumptions";
+import { outage } from "@/library/sierra/replies";
 import { send } from "@/library/sierra/transport";
-import { ProblemError } from "@/problems/problem";
 
 export const sierraTokenSchema = z.object({ value: z.string(), expiresAt: z.string() });
 
@@ -33,9 +33,9 @@ export async function requestToken(holder: KeyHolder): Promise<SierraToken | nul
     isRead: true,
     timeoutMs,
   });
-  if (reply && isKeyRefusal(reply.status, reply.isPage, reply.fault)) return null;
-  const grant = grantSchema.safeParse(reply?.json).data;
-  if (!grant) throw new ProblemError("unreachable");
+  if (isKeyRefusal(reply)) return null;
+  const grant = grantSchema.safeParse(reply.json).data;
+  if (!grant) throw outage(reply);
   const expiresAt = new Date(Date.now() + grant.expires_in * 1000).toISOString();
   return { value: grant.access_token, expiresAt };
 }

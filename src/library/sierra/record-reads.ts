@@ -1,0 +1,149 @@
+import {
+  BATCH_SIZE,
+  ITEM_PAGE_SIZE,
+  LEAST_PAGE_CEILING,
+  PAGE_SIZE,
+  QUERY_SIZE,
+  recordIdOf,
+} from "@/library/sierra/assumptions";
+import { chunks, entriesOf, readPages } from "@/library/sierra/lists";
+import type { Reading } from "@/library/sierra/reading";
+import { bibsIn, itemsIn, type BibRecord, type ItemRecord } from "@/library/sierra/records";
+import type { Call } from "@/library/sierra/session";
+import { fieldsOf } from "@/library/sierra/shapes";
+import type { Reply } from "@/library/sierra/transport";
+
+interface Fields {
+  always: string;
+  /** Names that a server may reject, each with what to ask of it instead. */
+  wanted: [name: string, instead?: string][];
+}
+
+const ITEM: Fields = { always: "default,varFields", wanted: [["fixedFields"], ["holdCount"]] };
+const ROUTING: Fields = { ...ITEM, wanted: [...ITEM.wanted, ["transitInfo"]] };
+const BIB: Fields = { always: "title,author", wanted: [["callNumber", "varFields"]] };
+
+/** Anything else in an id list could be read as a range, or spoil the whole call. */
+export function isRecordId(id: string): boolean {
+  return /^\d+(@\w+)?$/.test(id);
+}
+
+export function barcodeQuery(barcodes: string[]): object {
+  return {
+    target: { record: { type: "item" }, field: { tag: "b" } },
+    expr: { op: "in", operands: barcodes },
+  };
+}
+
+/** Reads item and bib records, and learns which fields and how many rows this server gives. */
+export class RecordReads {
+  private readonly rejected = new Set<string>();
+  private largestPage = LEAST_PAGE_CEILING;
+
+  async items(reading: Reading, ids: string[]): Promise<ItemRecord[]> {
+    return itemsIn(await this.byIds(reading, "items", ids, ITEM));
+  }
+
+  async withRouting(reading: Reading, id: string): Promise<ItemRecord | undefined> {
+    const records = itemsIn(await this.byIds(reading, "items", [id], ROUTING));
+    return records.find((record) => record.id === id);
+  }
+
+  async bibs(reading: Reading, ids: string[]): Promise<BibRecord[]> {
+    return bibsIn(await this.byIds(reading, "bibs", ids, BIB));
+  }
+
+  async filtered(reading: Reading, filter: Call["query"]): Promise<ItemRecord[]> {
+    const call = { path: "items", query: { ...filter, deleted: "false" } };
+    const records = await readPages(reading, call, {
+      parse: itemsIn,
+      limit: ITEM_PAGE_SIZE,
+      send: (page) => this.send(reading, page, ITEM),
+      isLast: (rows, asked) => !this.mayBeCut(rows) && rows < asked,
+    });
+    // A record that is added meanwhile shifts the pages, which repeats another.
+    return [...new Map(records.map((record) => [record.id, record])).values()];
+  }
+
+  async byBarcodes(reading: Reading, barcodes: string[]): Promise<ItemRecord[]> {
+    const records: ItemRecord[][] = [];
+    const seen = new Set<string>();
+    let queries = [{ barcodes, offset: 0 }];
+    while (queries.length > 0) {
+      const pages = [];
+      for (const query of queries) pages.push(...(await this.query(reading, query)));
+      // A page of nothing new is from a server that ignores the offset.
+      const fresh = pages.filter(({ ids }) => ids.some((id) => !seen.has(id)));
+      const ids = fresh.flatMap((page) => page.ids).filter((id) => !seen.has(id));
+      for (const id of ids) seen.add(id);
+      // The records come first, since the size of their page often shows that no query was cut.
+      records.push(await this.items(reading, ids));
+      queries = fresh.filter((page) => this.mayBeCut(page.ids.length));
+    }
+    return records.flat();
+  }
+
+  /** One page of ids for each query that these barcodes need, with the offset of its sequel. */
+  private async query(reading: Reading, asked: { barcodes: string[]; offset: number }) {
+    const { offset } = asked;
+    const path = "items/query";
+    const pages = [];
+    for (const barcodes of chunks(asked.barcodes, QUERY_SIZE)) {
+      const query = { limit: PAGE_SIZE, offset };
+      const call: Call = { method: "POST", path, query, body: barcodeQuery(barcodes) };
+      const links = await reading.step(path, 1, async () => entriesOf(await reading.send(call)));
+      const ids = links.map((entry) => recordIdOf(fieldsOf(entry).link) ?? "");
+      pages.push({ barcodes, ids, offset: offset + ids.length });
+    }
+    return pages;
+  }
+
+  /** Sierra cuts a page at its ceiling and does not say so, and `total` counts only the page. */
+  private mayBeCut(rows: number): boolean {
+    this.largestPage = Math.max(this.largestPage, rows);
+    return rows === this.largestPage;
+  }
+
+  private async byIds(reading: Reading, path: string, ids: string[], fields: Fields) {
+    const pages: unknown[][] = [];
+    let left = [...new Set(ids)].filter(isRecordId);
+    while (left.length > 0) {
+      const waiting = left;
+      const most = Math.min(left.length, BATCH_SIZE);
+      const { asked, entries } = await reading.step(path, most, async (rows) => {
+        const query = { id: waiting.slice(0, rows).join(","), limit: rows };
+        const reply = await this.send(reading, { path, query }, fields);
+        return { asked: rows, entries: entriesOf(reply) };
+      });
+      pages.push(entries);
+      left = waiting.slice(asked);
+      if (this.mayBeCut(entries.length) && entries.length < asked) {
+        const given = new Set(entries.map((entry) => recordIdOf(fieldsOf(entry).id)));
+        const cut = waiting.slice(0, asked).filter((id) => !given.has(id));
+        if (cut.length < asked) left = [...cut, ...left];
+      }
+    }
+    return pages.flat();
+  }
+
+  /** A 400 does not say which name it is about, so each is then tried alone. */
+  private async send(reading: Reading, call: Call, { always, wanted }: Fields): Promise<Reply> {
+    function sendWith(names: string[]): Promise<Reply> {
+      const chosen = wanted.flatMap(([name, instead = []]) =>
+        names.includes(name) ? name : instead,
+      );
+      const fields = [always, ...chosen].join(",");
+      return reading.send({ ...call, query: { ...call.query, fields } });
+    }
+    const names = wanted.map(([name]) => name).filter((name) => !this.rejected.has(name));
+    const reply = await sendWith(names);
+    if (reply.status !== 400 || names.length === 0) return reply;
+    const bare = await sendWith([]);
+    if (bare.status === 400) return bare;
+    for (const name of names) {
+      if (names.length === 1 || (await sendWith([name])).status === 400) this.rejected.add(name);
+    }
+    const taken = names.filter((name) => !this.rejected.has(name));
+    return taken.length > 0 ? sendWith(taken) : bare;
+  }
+}
