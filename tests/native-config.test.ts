@@ -15,17 +15,29 @@ function generated(path) {
   return readFileSync(join(folder, path), "utf8");
 }
 
+function expo(command, ...args) {
+  return execFileSync(process.execPath, [`node_modules/expo/bin/${command}`, ...args], {
+    cwd: folder,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
+    encoding: "utf8",
+    stdio: "pipe",
+  });
+}
+
+/** What the generated Gradle settings and Podfile are told about expo-camera when they ask. */
+function linkedCamera(platform) {
+  const linked = JSON.parse(expo("autolinking", "resolve", "--platform", platform, "--json"));
+  const camera = linked.modules.find(({ packageName }) => packageName === "expo-camera");
+  return { ...camera, fromSource: linked.configuration.buildFromSource };
+}
+
 beforeAll(async () => {
   folder = mkdtempSync(join(tmpdir(), "worklist-prebuild-"));
   for (const path of ["app.json", "package.json", "assets", "plugins"]) {
     cpSync(path, join(folder, path), { recursive: true });
   }
   symlinkSync(resolve("node_modules"), join(folder, "node_modules"), "junction");
-  execFileSync(process.execPath, ["node_modules/expo/bin/cli", "prebuild", "--no-install"], {
-    cwd: folder,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
-    stdio: "pipe",
-  });
+  expo("cli", "prebuild", "--no-install");
   manifest = await XML.parseXMLAsync(generated("android/app/src/main/AndroidManifest.xml"));
 }, 180_000);
 
@@ -82,6 +94,25 @@ describe("Android", () => {
     );
   });
 
+  test("keeps its screen when a Bluetooth scanner wakes or sleeps", () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest);
+    expect(activity.$["android:configChanges"].split("|")).toEqual(
+      expect.arrayContaining(["keyboard", "keyboardHidden", "navigation", "orientation"]),
+    );
+  });
+
+  test("builds the camera from its patched source", { timeout: 60_000 }, () => {
+    const { projects, fromSource } = linkedCamera("android");
+    expect(fromSource).toEqual(projects.map(({ name }) => name));
+    const sources = join(projects[0].sourceDir, "src/main/java/expo/modules/camera");
+    const analyzer = readFileSync(join(sources, "analyzers/BarcodeAnalyzer.kt"), "utf8");
+    expect(analyzer).toContain("for (barcode in barcodes)");
+    expect(analyzer).toMatch(/} else {\s*imageProxy\.close\(\)/);
+    const view = readFileSync(join(sources, "ExpoCameraView.kt"), "utf8");
+    expect(view).toMatch(/fun cleanupCamera\(\) {[^}]*barcodeAnalyzers\.forEach { it\.close\(\)/);
+    expect(view).toContain("imageAnalysisUseCase?.targetRotation = previewView.display?.rotation");
+  });
+
   test("offers the app's languages", () => {
     const locales = generated("android/app/src/main/res/xml/locales_config.xml");
     expect(locales.match(/(?<=android:name=")[^"]+/g).sort()).toEqual(LANGUAGES);
@@ -94,6 +125,31 @@ describe("iOS", () => {
     expect(info.match(/\w+UsageDescription/g)).toEqual(["NSCameraUsageDescription"]);
     expect(info).not.toContain("UIBackgroundModes");
     expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  });
+
+  test("has a scene manifest, and a delegate that serves its scene", () => {
+    expect(generated(`${IOS}/Info.plist`)).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    );
+    expect(generated(`${IOS}/AppDelegate.swift`)).toContain("ExpoReactNativeFactoryProvider");
+  });
+
+  test("gives the URL cache no room before React Native starts", () => {
+    expect(generated(`${IOS}/AppDelegate.swift`)).toMatch(
+      /didFinishLaunchingWithOptions[^}]*URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)[^}]*ExpoReactNativeFactory\(/,
+    );
+  });
+
+  test("builds the camera from its patched source, with both readers", { timeout: 60_000 }, () => {
+    const { pods, fromSource } = linkedCamera("apple");
+    expect(fromSource).toEqual(["expo-camera"]);
+    const delegate = readFileSync(
+      join(pods[0].podspecDir, "Current/MetaDataDelegate.swift"),
+      "utf8",
+    );
+    expect(delegate).not.toContain("barcodeProviderTypes");
+    expect(delegate).toContain("barcodeProvider.scanBarcodes(from: image)");
+    expect(generated("ios/Podfile.properties.json")).not.toContain("barcode-scanner-enabled");
   });
 
   test("explains the camera in each of the app's languages", () => {
