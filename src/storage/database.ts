@@ -7,6 +7,7 @@ import type { KeyValue } from "@/storage/key-value";
 import type { Digest } from "@/storage/pages";
 import type { Rows } from "@/storage/rows";
 import { cutShortDrops, save } from "@/storage/save";
+import { get } from "@/storage/slots";
 import { Table } from "@/storage/table";
 import { onlyKeys, Transaction, type Edit } from "@/storage/transaction";
 import { Unloader } from "@/storage/unloader";
@@ -36,9 +37,9 @@ export class Database {
     return new Database(store, await cutShortDrops(store));
   }
 
-  /** Once read, it stays loaded. */
+  /** Once read, it stays loaded, so its keys alone are not worth storing. */
   table<Row>(name: string, schema: z.ZodType<Row>, digest?: Digest<Row>): Table<Row> {
-    const table = this.addTable(name, schema, digest);
+    const table = this.addTable(name, schema, digest, Boolean(digest?.talliesOf));
     table.users += 1;
     return table;
   }
@@ -51,7 +52,7 @@ export class Database {
   ): (id: string) => Table<Row> {
     const made = new Map<string, Table<Row>>();
     return (id) => {
-      const table = made.get(id) ?? this.addTable(nameOf(id), schema, digest);
+      const table = made.get(id) ?? this.addTable(nameOf(id), schema, digest, Boolean(digest));
       made.set(id, table);
       return table;
     };
@@ -168,8 +169,15 @@ export class Database {
     return this.inTurn(work);
   }
 
-  private addTable<Row>(name: string, schema: z.ZodType<Row>, digest?: Digest<Row>): Table<Row> {
-    const table: Table<Row> = new Table(this.store, name, schema, digest, () => this.loaded(table));
+  private addTable<Row>(
+    name: string,
+    schema: z.ZodType<Row>,
+    digest?: Digest<Row>,
+    summarised = false,
+  ): Table<Row> {
+    const table: Table<Row> = new Table(this.store, name, schema, digest, summarised, () =>
+      this.loaded(table),
+    );
     this.tables.set(name, table);
     // Format 1 kept no tallies or keys. If this read fails, the next one works them out.
     if (table.needsWholeRead) this.oneUpgrade(() => this.load(table)).catch(() => {});
@@ -203,6 +211,11 @@ export class Database {
     this.revision += 1;
     for (const listener of this.listeners) listener();
   }
+}
+
+/** False from the moment that `eraseDatabase` has begun. */
+export async function hasDatabase(storage: KeyValue, prefix: string): Promise<boolean> {
+  return (await get(storage, [`${prefix}head`]))[0] !== null;
 }
 
 /** The head goes first, so that a kill halfway leaves no half list. Calling it again finishes the job. */

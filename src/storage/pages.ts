@@ -65,8 +65,10 @@ export function parsePage<Row>(text: string | null | undefined): Part<Row>[] | n
   );
 }
 
-export function pageText(parts: readonly Part<unknown>[]): string {
-  return JSON.stringify(parts.map(({ slot, summary }) => (summary ? { slot, ...summary } : slot)));
+export function pageText(parts: readonly Part<unknown>[], summarised: boolean): string {
+  return JSON.stringify(
+    parts.map(({ slot, summary }) => (summarised ? { slot, ...summary } : slot)),
+  );
 }
 
 export function partsOf<Row>(pages: readonly Page<Row>[]): Part<Row>[] {

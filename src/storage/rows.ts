@@ -83,3 +83,18 @@ export function rowCount<Row>(test: (row: Row) => boolean): (rows: Rows<Row>) =>
   const countIn = perChunk((chunk: Chunk<Row>) => chunk.filter(test).length);
   return (rows) => rows.chunks.reduce((count, chunk) => count + countIn(chunk), 0);
 }
+
+/** Makes a search for the first rows that pass `test`. After a change, only the changed rows are tested again. */
+export function rowFilter<Row>(
+  test: (row: Row) => boolean,
+): (rows: Rows<Row>, limit: number, also?: (row: Row) => boolean) => Row[] {
+  const passing = perChunk((chunk: Chunk<Row>) => chunk.filter(test));
+  return (rows, limit, also = () => true) => {
+    const found: Row[] = [];
+    for (const chunk of rows.chunks) {
+      if (found.length >= limit) break;
+      for (const row of passing(chunk)) if (also(row)) found.push(row);
+    }
+    return found.slice(0, limit);
+  };
+}

@@ -36,10 +36,12 @@ export class Table<Row> {
     readonly name: string,
     private readonly schema: z.ZodType<Row>,
     readonly digest: Digest<Row> | undefined,
+    /** Whether its pages hold what the digest says of each chunk. */
+    private readonly summarised: boolean,
     private readonly onLoaded: () => void,
   ) {
     const listing = store.listings[name];
-    this.unsure = Boolean(digest && listing && !listing.tallies);
+    this.unsure = Boolean(summarised && listing && !listing.tallies);
   }
 
   get needsWholeRead(): boolean {
@@ -65,7 +67,7 @@ export class Table<Row> {
 
   async holds(key: string): Promise<boolean> {
     await this.readPages();
-    if (this.unsure) await this.load();
+    if (this.unsure || !this.summarised) await this.load();
     return holdersOf(this.pages ?? [], new Set([key])).length > 0;
   }
 
@@ -74,7 +76,7 @@ export class Table<Row> {
     return this.reading(async () => {
       const wanted = () => holdersOf(this.pages ?? [], keys);
       const parts = await this.readChunks(wanted);
-      if (!this.unsure) return parts;
+      if (!this.unsure && (this.summarised || this.saved)) return parts;
       await this.readWhole();
       return wanted();
     });
@@ -110,7 +112,11 @@ export class Table<Row> {
     const { count, tallies } = (!this.draft && this.unwritten) || totalsOf(pages);
     const stored = slotsOf(pages);
     const kept = new Set(stored);
-    const listing = { pages: stored.slice(-pages.length), count, ...(this.digest && { tallies }) };
+    const listing = {
+      pages: stored.slice(-pages.length),
+      count,
+      ...(this.summarised && { tallies }),
+    };
     return {
       name: this.name,
       listing: pages.length > 0 ? listing : null,
@@ -165,7 +171,7 @@ export class Table<Row> {
       const slot = await write(JSON.stringify(part.rows));
       parts[at] = { slot, rows: part.rows, summary: this.summaryOf(part) };
     }
-    return { slot: await write(pageText(parts)), parts };
+    return { slot: await write(pageText(parts, this.summarised)), parts };
   }
 
   private async reading<Result>(read: () => Promise<Result>): Promise<Result> {
