@@ -38,6 +38,19 @@ const SOUNDS: Record<Cue, Note[]> = {
     rest(70),
     { hertz: 659, ms: 70, harmonics: SOFT },
   ],
+  /** A rising fanfare. */
+  found: [
+    AFTER_TICK,
+    ...[1047, 1319, 1568].map((hertz) => ({ hertz, ms: 60 })),
+    { hertz: 2093, ms: 180 },
+  ],
+  /** One short, low knock. */
+  miss: [AFTER_TICK, { hertz: 440, ms: 90, harmonics: SOFT }],
+  /** Two slow steps down. */
+  misplaced: [
+    AFTER_TICK,
+    ...[1568, 1175, 784].map((hertz) => ({ hertz, ms: 140, harmonics: SOFT })),
+  ],
   /** A long, falling buzz. */
   failed: [
     AFTER_TICK,

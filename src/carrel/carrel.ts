@@ -3,10 +3,12 @@ import { CheckOutSession } from "@/circulation/check-out";
 import { UseCounter } from "@/circulation/count-use";
 import { Outbox } from "@/email/outbox";
 import { Inventories } from "@/inventory/inventories";
+import { stocktaking } from "@/inventory/stocktaking";
 import type { LibraryApi } from "@/library/library-api";
 import { observedLibrary } from "@/library/observed-library";
 import { learnItems } from "@/lists/learn";
-import { PatronCards } from "@/lists/patron-cards";
+import { adding } from "@/lists/purpose";
+import { Scanning } from "@/lists/scanning";
 import { openListStore, type ListStore } from "@/lists/list-store";
 import { Paging } from "@/paging/paging";
 import { Database } from "@/storage/database";
@@ -19,6 +21,7 @@ export interface Carrel {
   database: Database;
   queue: Queue;
   lists: ListStore;
+  scanning: Scanning;
   paging: Paging;
   checkIn: CheckInSession;
   checkOut: CheckOutSession;
@@ -35,14 +38,15 @@ export async function openCarrel(
   server: LibraryApi,
 ): Promise<Carrel> {
   const database = await Database.open(storage, prefix);
-  const queue = new Queue(database);
+  // Any read that works tells a fault of one job from a server that is down.
+  const queue = new Queue(database, () => server.findItems(["0"]));
   // What cannot be saved now is learnt again from the item's next read.
   const library = observedLibrary(
     server,
-    (items) => void Promise.allSettled([learnItems(lists, items), cards.learn(items)]),
+    (items) => void Promise.allSettled([learnItems(lists, items), lists.cards.learn(items)]),
   );
   const lists = openListStore(database, queue, library);
-  const cards = new PatronCards(database, library);
+  const inventories = new Inventories(lists, queue, library);
   const carrel = {
     library,
     database,
@@ -51,8 +55,11 @@ export async function openCarrel(
     paging: new Paging(database, queue, library),
     checkIn: new CheckInSession(library),
     checkOut: new CheckOutSession(library),
-    counter: new UseCounter(database, queue, library, cards),
-    inventories: new Inventories(lists, queue, library),
+    counter: new UseCounter(database, queue, library, lists.cards),
+    inventories,
+    scanning: new Scanning(lists, ({ id, source }) =>
+      source === "inventory" ? stocktaking(lists, inventories, id) : adding(lists, id),
+    ),
     outbox: new Outbox(lists, queue, library),
     close() {
       queue.stop();

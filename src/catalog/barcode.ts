@@ -54,6 +54,25 @@ export function exactSpelling(text: string): Spellings {
   return [barcode];
 }
 
+/** What a scanner's US key positions type on a French or Belgian keyboard. */
+const FROM_AZERTY = new Map(
+  Object.entries({ "à&é\"'(-è_ç§!": "012345678968", "aqwz,AQWZ?": "qazwmQAZWM" }).flatMap(
+    ([typed, meant]) => [...typed].map((key, at) => [key, meant.charAt(at)]),
+  ),
+);
+
+/** Null unless the text has no digit, and at least three of the keys that stand for digits. */
+function fromAzerty(text: string): string | null {
+  if (/\d/.test(text)) return null;
+  const meant = [...text].map((key) => FROM_AZERTY.get(key) ?? key).join("");
+  return /\d.*\d.*\d/.test(meant) ? meant : null;
+}
+
+/** A Code 39 value may really begin and end with A to D, so the letters go only around digits. */
+function withoutGuards(text: string): string {
+  return /^[A-D]\d+[A-D]$/i.test(text) ? withoutCodabarLetters(text) : text;
+}
+
 /** Text from a keyboard, a hardware scanner or a file: as typed first, then cleaned step by step. */
 export function typedSpellings(text: string): Spellings {
   const typed = text.trim();
@@ -62,10 +81,11 @@ export function typedSpellings(text: string): Spellings {
     .normalize("NFKC")
     .replace(/[\s\p{Cc}\p{Cf}]/gu, "")
     .replace(/^\*(.+)\*$/, "$1");
-  // A Code 39 value may really begin and end with A to D, so the letters go only around digits.
-  const isCodabar = typed.startsWith("]F") || /^[A-D]\d+[A-D]$/i.test(compact);
-  const [cleaned] = exactSpelling(isCodabar ? withoutCodabarLetters(compact) : compact);
-  const forms = [...new Set([typed, unprefixed, compact, cleaned])];
+  const [cleaned] = exactSpelling(
+    typed.startsWith("]F") ? withoutCodabarLetters(compact) : withoutGuards(compact),
+  );
+  const keyed = fromAzerty(cleaned) ?? cleaned;
+  const forms = [...new Set([typed, unprefixed, compact, cleaned, keyed, withoutGuards(keyed)])];
   const [best = cleaned, ...others] = forms.filter((form) => form.length <= MAX_LENGTH);
   return [best, ...others];
 }

@@ -1,5 +1,6 @@
 import type { LibraryApi } from "@/library/library-api";
-import { lookUpScans, type ScanResult } from "@/lists/look-up";
+import { LookUps } from "@/lists/look-up";
+import { PatronCards } from "@/lists/patron-cards";
 import { openListTables, type ListTables } from "@/lists/list-tables";
 import { waitingScanSchema, type Removed, type WaitingScan } from "@/lists/work-list";
 import type { Database, Transaction } from "@/storage/database";
@@ -18,20 +19,21 @@ type RemovalListener = (
 export interface ListStore extends ListTables {
   removalListeners: Set<RemovalListener>;
   waiting: Lane<WaitingScan>;
-  resultListeners: Set<(results: ScanResult[]) => void>;
+  lookUps: LookUps;
+  cards: PatronCards;
 }
 
 export function openListStore(database: Database, queue: Queue, library: LibraryApi): ListStore {
   const tables = openListTables(database);
-  const resultListeners: ListStore["resultListeners"] = new Set();
+  const cards = new PatronCards(database, library);
+  const lookUps = new LookUps(tables, library, cards);
   const waiting = queue.addLane({
     name: "look-ups",
     schema: waitingScanSchema,
     batchSize: SCANS_PER_LOOK_UP,
-    send: (jobs) =>
-      lookUpScans(tables, library, jobs, (results) =>
-        resultListeners.forEach((listener) => listener(results)),
-      ),
+    newestFirst: true,
+    readsOnly: true,
+    send: (jobs) => lookUps.send(jobs),
   });
-  return { ...tables, waiting, resultListeners, removalListeners: new Set() };
+  return { ...tables, waiting, lookUps, cards, removalListeners: new Set() };
 }

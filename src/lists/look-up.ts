@@ -1,91 +1,127 @@
-import { mainSpelling, whyUnknown } from "@/catalog/barcode";
+import { typedSpellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
-import { matchScans } from "@/catalog/match-scans";
+import { matchScans, type Match } from "@/catalog/match-scans";
+import { barcodeKey, bestMatch, scanKey } from "@/catalog/same-barcode";
 import type { LibraryApi } from "@/library/library-api";
-import { entriesOfItem, insertEntry, type ListTables } from "@/lists/list-tables";
-import { byPosition, markOf, newEntry, type Entry, type WaitingScan } from "@/lists/work-list";
+import { entriesOfItem, entriesWithBarcode, insertEntry, readList } from "@/lists/list-tables";
+import type { ListTables } from "@/lists/list-tables";
+import type { PatronCards } from "@/lists/patron-cards";
+import { straysWithBarcode } from "@/lists/scan-index";
+import { withSpot } from "@/lists/shelf-check";
+import { byPosition, markOf, newEntry } from "@/lists/work-list";
+import type { Entry, Stray, WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
-import type { Rows } from "@/storage/rows";
 import type { Job, Settle } from "@/sync/lane";
 
-export type ScanOutcome =
-  | { kind: "added"; item: Item }
-  | { kind: "duplicate"; item: Item | null }
-  | { kind: "shared" }
-  | { kind: "unknown"; why: ReturnType<typeof whyUnknown> };
+/** Hears that a waiting scan was of a listed book. The entry is null where it may be either of two. */
+type DuplicateListener = (scanId: string, entryId: string | null) => void;
 
-export interface ScanResult {
-  scan: WaitingScan;
-  outcome: ScanOutcome;
+/** Enough for "Scanned after" to name a book that was undone. */
+const BOOKS_REMEMBERED = 500;
+
+function after({ title, barcode, callNumber }: Item): Pick<Stray, "after" | "afterCallNumber"> {
+  return { after: title || barcode, afterCallNumber: callNumber || undefined };
 }
 
-function titleBefore(entries: Rows<Entry>, position: number): string | null {
-  function isEarlier(entry: Entry): boolean {
-    return entry.position < position;
-  }
-  const item = entries.findLast(isEarlier)?.item;
-  return item ? item.title || item.barcode : null;
-}
+/** Asks the library about waiting scans, and turns each into an entry or a stray. */
+export class LookUps {
+  readonly duplicateListeners = new Set<DuplicateListener>();
+  private readonly latestBooks = new Map<string, Item>();
 
-async function settleScan(
-  transaction: Transaction,
-  tables: ListTables,
-  scan: WaitingScan,
-  candidates: Item[],
-): Promise<ScanOutcome> {
-  const entryTable = tables.entries(scan.listId);
-  const strayTable = tables.strays(scan.listId);
-  const entries = await transaction.read(entryTable);
-  const barcode = mainSpelling(scan.spellings);
-  const [item] = candidates;
+  constructor(
+    private readonly tables: ListTables,
+    private readonly library: LibraryApi,
+    private readonly cards: PatronCards,
+  ) {}
 
-  if (item && candidates.every(({ id }) => entriesOfItem(entries, id).length > 0)) {
-    if (scan.starred && candidates.length === 1) {
-      await transaction.edit(entryTable, (entry) =>
-        entry.item.id === item.id ? { ...entry, starred: true } : entry,
-      );
+  async send(batch: Job<WaitingScan>[]): Promise<Settle<WaitingScan>> {
+    const found = await matchScans(
+      batch.map(({ work }) => work.spellings),
+      (barcodes) => this.library.findItems(barcodes),
+    );
+    const matches = new Map<string, Match>();
+    for (const [index, { work }] of batch.entries()) {
+      const { barcode = "", items = [] } = found[index] ?? {};
+      // Only an earlier release can have stored a card. Its stray says so, and holds no number.
+      const isCard = items.length === 0 && (await this.cards.mayBeCard(work.spellings));
+      matches.set(work.id, { barcode: isCard ? "" : barcode, items });
+      if (items[0] && items.length === 1) this.remember(scanKey(work.spellings), items[0]);
     }
-    return { kind: "duplicate", item: candidates.length === 1 ? item : null };
+    return async (transaction, jobs) => {
+      for (const scan of jobs.map(({ work }) => work).sort(byPosition)) {
+        const match = matches.get(scan.id);
+        if (match) await this.settle(transaction, scan, match);
+      }
+    };
   }
 
-  // An earlier "not found" for this barcode gives way to the newer answer, and hands on its star.
-  const mark = markOf(scan);
-  await transaction.edit(strayTable, (old) => {
-    if (old.barcode !== barcode || old.candidates.length > 0) return old;
-    mark.starred ||= old.starred;
-    return null;
-  });
-  if (item && candidates.length === 1) {
-    await insertEntry(transaction, entryTable, newEntry(mark, item, false));
-    return { kind: "added", item };
+  private remember(key: string, item: Item): void {
+    this.latestBooks.set(key, item);
+    const [oldest = ""] = this.latestBooks.keys();
+    if (this.latestBooks.size > BOOKS_REMEMBERED) this.latestBooks.delete(oldest);
   }
 
-  const why = whyUnknown(barcode);
-  if (item || why !== "patronCard") {
-    const after = titleBefore(entries, scan.position);
-    await transaction.append(strayTable, [{ ...mark, barcode, candidates, after }]);
-  }
-  return item ? { kind: "shared" } : { kind: "unknown", why };
-}
-
-/** Asks the library about a batch of waiting scans, and turns each into an entry or a stray. */
-export async function lookUpScans(
-  tables: ListTables,
-  library: LibraryApi,
-  batch: Job<WaitingScan>[],
-  onResults: (results: ScanResult[]) => void,
-): Promise<Settle<WaitingScan>> {
-  const matches = await matchScans(
-    batch.map((job) => job.work.spellings),
-    (barcodes) => library.findItems(barcodes),
-  );
-  const found = new Map(batch.map((job, index) => [job.work.id, matches[index]?.items]));
-  return async (transaction, jobs) => {
-    const results: ScanResult[] = [];
-    for (const scan of jobs.map((job) => job.work).sort(byPosition)) {
-      const outcome = await settleScan(transaction, tables, scan, found.get(scan.id) ?? []);
-      results.push({ scan, outcome });
+  private async settle(transaction: Transaction, scan: WaitingScan, match: Match): Promise<void> {
+    const { barcode, items } = match;
+    const entryTable = this.tables.entries(scan.listId);
+    const strayTable = this.tables.strays(scan.listId);
+    const entries = await transaction.read(entryTable);
+    const listed = items.flatMap(({ id }) => entriesOfItem(entries, id));
+    if (items.length > 0 && listed.length >= items.length) {
+      return this.settleDuplicate(transaction, scan, items.length === 1 ? listed[0] : undefined);
     }
-    transaction.whenSaved.push(() => onResults(results));
-  };
+
+    // An earlier stray with this barcode gives way to the newer answer, and hands on its star.
+    const strays = await transaction.read(strayTable);
+    const earlier = barcode === "" ? [] : straysWithBarcode(strays, barcodeKey(barcode));
+    const mark = { ...markOf(scan), starred: [scan, ...earlier].some(({ starred }) => starred) };
+    const [item] = items;
+    const isClear = item && items.length === 1;
+    const place = isClear ? null : await this.bookBefore(transaction, scan);
+    if (earlier.length > 0) {
+      await transaction.edit(strayTable, (row) => (earlier.includes(row) ? null : row));
+    }
+    if (isClear) return insertEntry(transaction, entryTable, newEntry(mark, item, false));
+    const repeats = item && scan.repeats;
+    await transaction.append(strayTable, [
+      { ...mark, barcode, candidates: items, repeats, after: null, ...place },
+    ]);
+  }
+
+  private async settleDuplicate(
+    transaction: Transaction,
+    scan: WaitingScan,
+    entry: Entry | undefined,
+  ): Promise<void> {
+    transaction.whenSaved.push(() =>
+      this.duplicateListeners.forEach((listener) => listener(scan.id, entry?.id ?? null)),
+    );
+    if (!entry) return;
+    await transaction.editByKey(this.tables.entries(scan.listId), new Set([entry.item.id]), (row) =>
+      withSpot(scan.starred ? { ...row, starred: true } : row, scan),
+    );
+  }
+
+  /** The book that staff scanned last before this scan, which tells where on the shelf to look. */
+  private async bookBefore(
+    transaction: Transaction,
+    { listId, follows, position }: WaitingScan,
+  ): Promise<Pick<Stray, "after" | "afterCallNumber"> | null> {
+    const entries = await transaction.read(this.tables.entries(listId));
+    if (follows === undefined) {
+      // Format 1 does not say what was scanned last. In a list made by scanning, its order does.
+      const { source } = await readList(transaction, this.tables, listId);
+      const wasScanned = source === "scanned" || source === "inventory";
+      const entry = wasScanned ? entries.findLast((one) => one.position < position) : undefined;
+      return entry ? after(entry.item) : null;
+    }
+    const key = barcodeKey(follows);
+    const holders = bestMatch(typedSpellings(follows), (one) => entriesWithBarcode(entries, one));
+    const item = this.latestBooks.get(key) ?? holders.at(-1)?.item;
+    if (item) return after(item);
+    const [stray] = straysWithBarcode(await transaction.read(this.tables.strays(listId)), key);
+    return stray
+      ? { after: stray.after, afterCallNumber: stray.afterCallNumber }
+      : { after: follows };
+  }
 }

@@ -10,10 +10,11 @@ function fieldOn(platform: Platform) {
   let text = "";
   return {
     keyed,
-    type(keys: Iterable<string>) {
+    type(keys: Iterable<string>, from = 0, msPerKey = 0) {
+      let now = from;
       for (const key of keys) {
         text += key;
-        keyed.changed(text);
+        keyed.changed(text, (now += msPerKey));
         keyed.cursorMoved(text.length);
       }
     },
@@ -73,4 +74,20 @@ it("takes what was typed since the last barcode when a button ends it", () => {
   field.type("77");
   expect(field.keyed.hasText).toBe(true);
   expect(field.keyed.take(undefined, 1000)).toBe("77");
+});
+
+it.each<Platform>(["ios", "android", "web"])("keeps old keys out of a burst on %s", (platform) => {
+  const field = fieldOn(platform);
+  field.type("451");
+  field.end(0, platform !== "ios");
+  field.type("39", 2000, 10);
+  field.type("39157000004419", 5000, 10);
+  expect(field.end(5150)).toBe("39157000004419");
+});
+
+it("keeps all of a barcode that is typed by hand, with a pause to read the label", () => {
+  const field = fieldOn("web");
+  field.type("39157000", 0, 200);
+  field.type("004419", 5000, 130);
+  expect(field.end(5900)).toBe("39157000004419");
 });

@@ -1,12 +1,20 @@
 /** Some scanners end a barcode with two keys, which must not read as a second, empty one. */
 const SECOND_ENDING_MS = 300;
 
+/** Keys that came this long before a burst are not part of it. */
+const LEFTOVER_MS = 1500;
+/** A scanner's pace, Enter included, which no hand keeps up for so many keys. */
+const BURST = { keys: 4, msPerKey: 80 };
+
 /** Cuts what is typed into a field into barcodes, even where clearing the field can be lost. */
 export class KeyedText {
   private text = "";
   /** Text that was taken and may still stand at the start of the field. */
   private taken = "";
   private takenAt = -Infinity;
+  private changedAt = -Infinity;
+  /** What stood in the field when typing last began again after a pause. */
+  private resumed = { after: "", at: -Infinity };
 
   constructor(private readonly clearingCanFail: boolean) {}
 
@@ -14,7 +22,9 @@ export class KeyedText {
     return this.text.length > this.taken.length;
   }
 
-  changed(text: string): void {
+  changed(text: string, now: number): void {
+    if (now - this.changedAt >= LEFTOVER_MS) this.resumed = { after: this.text, at: now };
+    this.changedAt = now;
     if (text === this.taken || !text.startsWith(this.taken)) this.taken = "";
     this.text = text;
   }
@@ -28,9 +38,17 @@ export class KeyedText {
   take(fieldText: string | undefined, now: number): string | null {
     const text = fieldText ?? this.text;
     const fresh = text.startsWith(this.taken) ? text.slice(this.taken.length) : text;
+    const burst = this.burstIn(text, now);
+    this.resumed = { after: "", at: -Infinity };
     this.text = this.taken = this.clearingCanFail ? text : "";
     if (fresh === "" && now - this.takenAt < SECOND_ENDING_MS) return null;
     this.takenAt = now;
-    return fresh;
+    return burst !== null && burst.length < fresh.length ? burst : fresh;
+  }
+
+  private burstIn(text: string, now: number): string | null {
+    const { after, at } = this.resumed;
+    const keys = text.startsWith(after) ? text.slice(after.length) : "";
+    return keys.length >= BURST.keys && now - at < keys.length * BURST.msPerKey ? keys : null;
   }
 }

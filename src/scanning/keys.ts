@@ -10,8 +10,15 @@ export function softKeyboardProps(shown: boolean): TextInputProps {
 /** Android runs a focus command before the props that were sent with it. */
 const PROPS_ARRIVE_MS = 100;
 
-/** Gives the field a hardware scanner's keys. On a phone, a tap elsewhere leaves them there. */
-export function keepKeys(field: TextInput): () => void {
+/** For keys that cannot reach the field by themselves. */
+export interface KeyRelay {
+  changed: (text: string) => void;
+  hasText: () => boolean;
+  end: () => void;
+}
+
+/** Gives the field a hardware scanner's keys. On a phone they stay there, also under a sheet. */
+export function keepKeys(field: TextInput, _relay: KeyRelay): () => void {
   const timer = setTimeout(() => field.focus(), PROPS_ARRIVE_MS);
   return () => clearTimeout(timer);
 }

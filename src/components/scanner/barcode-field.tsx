@@ -1,6 +1,6 @@
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Keyboard from "lucide-react-native/icons/keyboard";
-import { memo, useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { View, type TextInput } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Input, VERBATIM } from "@/components/ui/field";
@@ -15,27 +15,19 @@ const CLEARED_AFTER_MS = 250;
 interface Props {
   /** While true, the field holds the focus, so that a hardware scanner needs no tap. */
   listening: boolean;
+  /** Under a sheet it goes on listening, without the soft keyboard. */
+  covered: boolean;
   onText: (text: string) => void;
 }
 
 /** It is uncontrolled: a scanner types faster than React could hand the text back. */
-export const BarcodeField = memo(function BarcodeField({ listening, onText }: Props): ReactNode {
+export function BarcodeField({ listening, covered, onText }: Props): ReactNode {
   const { t } = useWords();
   const input = useRef<TextInput>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [keyed] = useState(() => new KeyedText(CLEARING_CAN_FAIL));
-  const [typing, setTyping] = useState(false);
-
-  useEffect(() => {
-    const field = input.current;
-    if (!listening || !field) return undefined;
-    // A phone decides about the soft keyboard only when a field takes the focus.
-    const release = keepKeys(field);
-    return () => {
-      release();
-      field.blur();
-    };
-  }, [listening, typing]);
+  const [wantsKeyboard, setTyping] = useState(false);
+  const typing = wantsKeyboard && !covered;
 
   /** A phone drops a clear that comes in the same batch as the last key. */
   function clearAgain(): void {
@@ -52,6 +44,28 @@ export const BarcodeField = memo(function BarcodeField({ listening, onText }: Pr
     if (CLEARING_CAN_FAIL) timer.current = setTimeout(clearAgain, CLEAR_AGAIN_MS);
     if (text !== null) onText(text);
   }
+
+  function changed(text: string): void {
+    keyed.changed(text, performance.now());
+  }
+
+  const listen = useEffectEvent((field: TextInput) =>
+    keepKeys(field, { changed, hasText: () => keyed.hasText, end: () => submit() }),
+  );
+  useEffect(() => {
+    const field = input.current;
+    if (!listening || !field) return undefined;
+    // A phone decides about the soft keyboard only when a field takes the focus.
+    const release = listen(field);
+    return () => {
+      release();
+      field.blur();
+    };
+  }, [listening, typing]);
+  useEffect(() => {
+    if (listening && !covered) input.current?.focus();
+    // oxlint-disable-next-line react/exhaustive-deps -- Only a sheet's closing calls for it.
+  }, [covered]);
 
   return (
     <View style={layout.row}>
@@ -70,7 +84,7 @@ export const BarcodeField = memo(function BarcodeField({ listening, onText }: Pr
         blurOnSubmit={false}
         style={layout.fill}
         onTouchEnd={() => setTyping(true)}
-        onChangeText={(text) => keyed.changed(text)}
+        onChangeText={changed}
         onSelectionChange={({ nativeEvent }) => keyed.cursorMoved(nativeEvent.selection.end)}
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
         onKeyPress={(event) => {
@@ -88,4 +102,4 @@ export const BarcodeField = memo(function BarcodeField({ listening, onText }: Pr
       <IconButton icon={CornerDownLeft} label={t("scanner.submit")} onPress={() => submit()} />
     </View>
   );
-});
+}

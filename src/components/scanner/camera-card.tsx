@@ -1,5 +1,6 @@
-import { memo, useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { LensControls } from "@/components/scanner/lens-controls";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
@@ -9,36 +10,35 @@ import type { CameraState } from "@/scanning/camera/camera-props";
 import { openSystemSettings } from "@/scanning/camera/system-settings";
 import { ReadGate } from "@/scanning/read-gate";
 import type { CameraRead, Symbology } from "@/scanning/symbology";
-import { radius, space, themed } from "@/styles/theme";
+import { radius, space, themed, TOUCH } from "@/styles/theme";
 
 const LIBRARY_SYMBOLOGIES: Symbology[] = ["codabar", "code39", "code128"];
 
+export function isWorking(state: CameraState): state is "starting" | "running" {
+  return state === "starting" || state === "running";
+}
+
 interface Props {
   inView: boolean;
-  /** The camera runs on, since starting it again is slow, but nothing is scanned. */
-  paused: boolean;
+  state: CameraState;
+  onState: (state: CameraState) => void;
   onLabel: (text: string) => void;
 }
 
-export const CameraCard = memo(function CameraCard({ inView, paused, onLabel }: Props): ReactNode {
+export function CameraCard({ inView, state, onState, onLabel }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const { cameraOn, torch, zoom, extraSymbologies } = usePreferences();
-  const symbologies = useMemo(
-    () => [...LIBRARY_SYMBOLOGIES, ...extraSymbologies],
-    [extraSymbologies],
-  );
+  const symbologies = [...LIBRARY_SYMBOLOGIES, ...extraSymbologies];
   const [gate] = useState(() => new ReadGate());
-  const [state, setState] = useState<CameraState>("starting");
   const [attempt, setAttempt] = useState(0);
 
   function handleRead(read: CameraRead): void {
-    if (paused) return void gate.watch(read, performance.now());
     const text = gate.admit(read, performance.now());
     if (text !== null) onLabel(text);
   }
 
-  const trouble = cameraOn && state !== "starting" && state !== "running" ? state : null;
+  const trouble = cameraOn && !isWorking(state) ? state : null;
   const showsPicture = cameraOn && !trouble;
   const remedy =
     trouble === "denied" && openSystemSettings
@@ -55,12 +55,13 @@ export const CameraCard = memo(function CameraCard({ inView, paused, onLabel }: 
             torch={torch}
             zoom={zoom}
             onRead={handleRead}
-            onState={setState}
+            onState={onState}
           >
             <AimFrame />
           </Camera>
         )}
       </View>
+      {showsPicture && <LensControls />}
       {!showsPicture && (
         <ScrollView
           tabIndex={0}
@@ -75,9 +76,9 @@ export const CameraCard = memo(function CameraCard({ inView, paused, onLabel }: 
       )}
     </View>
   );
-});
+}
 
-/** Only a hint at where to aim: phones decode the whole picture. */
+/** Only a hint at where to aim: all that shows is scanned. */
 function AimFrame(): ReactNode {
   const styles = useStyles();
   return (
@@ -94,22 +95,29 @@ function AimFrame(): ReactNode {
 const useStyles = themed((colors) => ({
   card: {
     marginHorizontal: space.lg,
-    marginTop: space.md,
+    marginTop: space.sm,
     borderRadius: radius.surface,
     overflow: "hidden",
   },
-  lit: { flex: 4, backgroundColor: colors.camera },
-  unlit: { maxHeight: "25%", backgroundColor: colors.raised },
+  // It gives way first, to a keyboard or to large text.
+  lit: {
+    flexGrow: 1,
+    flexShrink: 100,
+    flexBasis: 132,
+    maxHeight: 320,
+    backgroundColor: colors.camera,
+  },
+  unlit: { flexShrink: 100, maxHeight: "25%", backgroundColor: colors.raised },
   picture: { flex: 1 },
   noPicture: { height: 0, overflow: "hidden" },
-  message: { alignItems: "center", gap: space.sm, padding: space.md },
+  message: { alignItems: "center", gap: space.sm, padding: space.sm },
   centred: { textAlign: "center" },
   frame: {
     position: "absolute",
-    left: "7%",
-    right: "7%",
-    top: "30%",
-    bottom: "30%",
+    left: TOUCH + space.sm,
+    right: TOUCH + space.sm,
+    top: "16%",
+    bottom: "16%",
     justifyContent: "center",
   },
   corner: { position: "absolute", width: space.lg, height: space.lg, borderColor: colors.accent },

@@ -1,21 +1,29 @@
-import { useCallback, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import CameraIcon from "lucide-react-native/icons/camera";
+import CameraOff from "lucide-react-native/icons/camera-off";
+import { createContext, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSignedIn } from "@/carrel/use-carrel";
 import { exactSpelling, typedSpellings, type Spellings } from "@/catalog/barcode";
 import { BarcodeField } from "@/components/scanner/barcode-field";
-import { CameraCard } from "@/components/scanner/camera-card";
-import { CameraControls } from "@/components/scanner/camera-controls";
+import { CameraCard, isWorking } from "@/components/scanner/camera-card";
 import { DemoBarcodes } from "@/components/scanner/demo-barcodes";
 import { Screen, type ScreenProps } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
-import { useAnnouncement } from "@/components/ui/use-announcement";
+import { KeysStayBelow } from "@/components/ui/sheet";
 import { useWords } from "@/i18n/use-words";
+import { setPreferences, usePreferences } from "@/preferences/preferences";
 import { problemOf, type Problem } from "@/problems/problem";
+import type { CameraState } from "@/scanning/camera/camera-props";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
 import { useAwake } from "@/scanning/use-awake";
 import { useInView } from "@/scanning/use-in-view";
 import { layout } from "@/styles/layout";
-import { space, themed } from "@/styles/theme";
-import { useSignedIn } from "@/carrel/use-carrel";
+import { space } from "@/styles/theme";
+
+/** Whether a label can be held up to the camera. */
+export const HasCamera = createContext(false);
+
+/** As much of overlong text as helps to recognize it. */
+const REFUSED_SHOWN = 60;
 
 interface Props extends Omit<ScreenProps, "scroll"> {
   onScan: (spellings: Spellings) => void;
@@ -25,68 +33,71 @@ interface Props extends Omit<ScreenProps, "scroll"> {
   samples?: { barcode: string; label: string }[];
 }
 
-/** The one scanner. It turns camera reads and typed text into scans, and knows no target. */
-export function Scanner({ onScan, onRefuse, samples, children, ...screen }: Props): ReactNode {
-  const styles = useStyles();
-  const words = useWords();
+/** The one scanner. It turns camera reads and typed text into scans, under a sheet too, and knows no target. */
+export function Scanner(props: Props): ReactNode {
+  const { onScan, onRefuse, samples, children, actions = [], footer, ...screen } = props;
+  const { t } = useWords();
   const { server } = useSignedIn();
   const play = useFeedback();
   const inView = useInView();
-  const [problem, setProblem] = useState<Problem | null>(null);
-  const complaint = problem && words.problem(problem);
-  useAnnouncement(complaint);
+  const cameraOn = usePreferences((chosen) => chosen.cameraOn);
+  const [camera, setCamera] = useState<CameraState>("starting");
   useAwake(inView);
 
-  const take = useCallback(
-    (text: string, spell = exactSpelling) => {
-      let spellings: Spellings;
-      try {
-        spellings = spell(text);
-      } catch (error) {
-        play("failed");
-        return onRefuse
-          ? onRefuse({ barcode: text, problem: problemOf(error) })
-          : setProblem(problemOf(error));
-      }
-      play("read");
-      setProblem(null);
-      onScan(spellings);
-    },
-    [onScan, onRefuse, play],
+  function take(text: string, spell: (text: string) => Spellings): void {
+    let spellings: Spellings;
+    try {
+      spellings = spell(text);
+    } catch (error) {
+      play("failed");
+      return onRefuse?.({
+        barcode: text.trim().slice(0, REFUSED_SHOWN),
+        problem: problemOf(error),
+      });
+    }
+    play("read");
+    onScan(spellings);
+  }
+
+  function takeLabel(text: string): void {
+    take(text, exactSpelling);
+  }
+
+  const cameraSwitch = {
+    icon: cameraOn ? CameraIcon : CameraOff,
+    label: t("scanner.camera"),
+    on: cameraOn,
+    onPress: () => setPreferences({ cameraOn: !cameraOn }),
+  };
+  const controls = (
+    <View style={styles.controls}>
+      {!server && <DemoBarcodes samples={samples} onTap={takeLabel} />}
+      <BarcodeField
+        listening={inView}
+        covered={Boolean(screen.sheet)}
+        onText={(text) => take(text, typedSpellings)}
+      />
+      {footer && <View style={layout.wrap}>{footer}</View>}
+    </View>
   );
 
-  // Kept stable, so that a scan redraws its results and not the camera or the controls.
-  const takeTyped = useCallback((text: string) => take(text, typedSpellings), [take]);
-
   return (
-    <Screen {...screen}>
-      <CameraCard inView={inView} paused={Boolean(screen.sheet)} onLabel={take} />
-      <View style={styles.results}>{children}</View>
-      <View style={styles.controls}>
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            {!server && <DemoBarcodes samples={samples} onTap={take} />}
-          </View>
-          <CameraControls />
+    <KeysStayBelow value>
+      <Screen
+        {...screen}
+        actions={cameraOn && camera === "missing" ? actions : [cameraSwitch, ...actions]}
+        footer={controls}
+      >
+        <CameraCard inView={inView} state={camera} onState={setCamera} onLabel={takeLabel} />
+        <View style={styles.results}>
+          <HasCamera value={cameraOn && isWorking(camera)}>{children}</HasCamera>
         </View>
-        {complaint && (
-          <Text role="alert" tone="bad">
-            {complaint}
-          </Text>
-        )}
-        <BarcodeField listening={inView && !screen.sheet} onText={takeTyped} />
-      </View>
-    </Screen>
+      </Screen>
+    </KeysStayBelow>
   );
 }
 
-const useStyles = themed((colors) => ({
-  results: { flex: 5, overflow: "hidden" },
-  controls: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
-}));
+const styles = StyleSheet.create({
+  results: { flexGrow: 2, flexShrink: 1, flexBasis: 240, overflow: "hidden" },
+  controls: { flex: 1, minWidth: 0, gap: space.sm, marginVertical: -space.xs },
+});

@@ -7,10 +7,23 @@ import added from "../../../assets/sounds/added.wav";
 import attention from "../../../assets/sounds/attention.wav";
 import duplicate from "../../../assets/sounds/duplicate.wav";
 import failed from "../../../assets/sounds/failed.wav";
+import found from "../../../assets/sounds/found.wav";
+import misplaced from "../../../assets/sounds/misplaced.wav";
+import miss from "../../../assets/sounds/miss.wav";
 import read from "../../../assets/sounds/read.wav";
 import waiting from "../../../assets/sounds/waiting.wav";
 
-const SOUNDS: Record<Cue, number> = { read, added, attention, waiting, duplicate, failed };
+const SOUNDS: Record<Cue, number> = {
+  read,
+  added,
+  attention,
+  waiting,
+  duplicate,
+  failed,
+  found,
+  miss,
+  misplaced,
+};
 
 /** One player a sound for the life of the app, so that no scan waits for a file to load. */
 const players = new Map<number, ReturnType<typeof loadSound>>();
@@ -33,7 +46,7 @@ async function beep(cue: Cue): Promise<void> {
 async function buzz(cue: Cue): Promise<void> {
   if (cue === "read") await Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
   if (cue === "failed") await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
-  if (cue === "attention" || cue === "duplicate") {
+  if (["attention", "duplicate", "miss", "misplaced"].includes(cue)) {
     await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
   }
 }

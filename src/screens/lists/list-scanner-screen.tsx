@@ -1,90 +1,151 @@
-import { useEffect, useMemo, useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { useCarrel, useRows } from "@/carrel/use-carrel";
 import { mainSpelling } from "@/catalog/barcode";
-import { Scanner } from "@/components/scanner/scanner";
-import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
-import { useWords } from "@/i18n/use-words";
-import { latestLines } from "@/lists/lines";
-import { ResultBand } from "@/screens/lists/result-band";
-import { useListScanning } from "@/screens/lists/use-list-scanning";
-import { LineRow } from "@/screens/lists/line-row";
-import { useLineActions, type LineActions } from "@/screens/lists/use-line-actions";
-import { ScansHeldUp } from "@/components/lists/waiting-notices";
+import type { Item } from "@/catalog/item";
+import { holdUpText } from "@/components/hold-up-notice";
 import { WithList, type OpenList } from "@/components/lists/with-list";
-import { layout } from "@/styles/layout";
+import { Scanner } from "@/components/scanner/scanner";
+import { Failure, Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { useSaves } from "@/components/use-task";
+import { useWords } from "@/i18n/use-words";
+import { expectedSpan } from "@/inventory/progress";
+import { entriesOfItem } from "@/lists/list-tables";
+import { setShelfCheck } from "@/lists/scan";
+import type { ScanMode } from "@/lists/scanning";
+import { ScannerButtons } from "@/screens/lists/scanner-buttons";
+import { ScannerCard } from "@/screens/lists/scanner-card";
+import { OpenScansSheet } from "@/screens/lists/scanner-open-scans";
+import { ScannerRow } from "@/screens/lists/scanner-row";
+import { ScannerStatus } from "@/screens/lists/scanner-status";
+import { useOtherLists, useScanSession } from "@/screens/lists/use-scan-session";
 import { space } from "@/styles/theme";
 
-const LATEST_SHOWN = 10;
-
 export function ListScannerScreen(): ReactNode {
-  return <WithList screen={ListScanner} />;
+  return <WithList screen={Adding} />;
 }
 
-function ListScanner({ list, contents }: OpenList): ReactNode {
+export function FindItemsScreen(): ReactNode {
+  return <WithList screen={Finding} />;
+}
+
+function Adding(open: OpenList): ReactNode {
+  return <ListScanner {...open} mode="add" />;
+}
+
+function Finding(open: OpenList): ReactNode {
+  return <ListScanner {...open} mode="find" />;
+}
+
+function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { latest, unsaved, scan, retryUnsaved, dismissUnsaved, forget } = useListScanning(
-    list.id,
-    contents.waiting,
-  );
-  const rows = useLineActions(list.id);
-  const actions = useMemo(
-    (): LineActions => ({
-      ...rows.actions,
-      remove(mark) {
-        forget();
-        rows.actions.remove(mark);
-      },
-      choose(stray) {
-        forget();
-        rows.actions.choose(stray);
-      },
-    }),
-    [rows.actions, forget],
-  );
-  const lastUnsaved = unsaved.at(-1);
-  const scroller = useRef<ScrollView>(null);
+  const { lists, inventories, scanning } = useCarrel();
+  const { session, hand, latest, hunt } = useScanSession(list, mode);
+  const alsoIn = useOtherLists(list.id, hand?.item?.id);
+  const expected = useRows(inventories.expected(list.id));
+  const holdUp = useStore(lists.waiting.status, (status) => status.holdUp);
+  const unsaved = useStore(scanning.state).unsaved.filter(({ listId }) => listId === list.id);
+  const saves = useSaves();
+  const [showsOpenScans, setShowsOpenScans] = useState(false);
+  const rows = useRef<ScrollView>(null);
+  const newest = latest[0]?.id;
   useEffect(() => {
-    if (latest?.key) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [latest?.key]);
+    rows.current?.scrollTo({ y: 0, animated: false });
+  }, [newest]);
+
+  const failed = contents.waiting.filter(({ problem }) => problem !== null).length;
+  const waiting = contents.waiting.length - failed;
+  const span = expected && expectedSpan(expected);
+  const lastUnsaved = unsaved.at(-1);
+
+  function isListed(item: Item): boolean {
+    return mode === "add" && entriesOfItem(contents.entries, item.id).length > 0;
+  }
+
+  const notices = (
+    <>
+      <Failure problem={saves.problem} onDismiss={saves.dismiss} />
+      {lastUnsaved && (
+        <Notice
+          tone="bad"
+          text={t("scanner.notSaved", {
+            barcodes: unsaved.map(({ spellings }) => mainSpelling(spellings)).join(", "),
+          })}
+          action={{ label: t("common.retry"), onPress: () => void scanning.retryUnsaved(list.id) }}
+          onDismiss={() => scanning.dismissUnsaved(list.id)}
+        />
+      )}
+    </>
+  );
+  const sheet = showsOpenScans && (
+    <OpenScansSheet
+      list={list}
+      contents={contents}
+      onClose={() => setShowsOpenScans(false)}
+      onTake={(lineId) => {
+        session.recall(lineId);
+        setShowsOpenScans(false);
+      }}
+    />
+  );
 
   return (
-    <Scanner title={list.name} onScan={scan} sheet={rows.sheet}>
-      <View style={[layout.toolbar, styles.summary]}>
-        <ResultBand latest={latest} />
-        <View style={styles.count}>
-          <Text testID="scan-count" size="count" style={styles.figure}>
-            {String(contents.entries.size)}
-          </Text>
-          <Text size="small" muted>
-            {t("scanner.inList")}
-          </Text>
-          {contents.waiting.length > 0 && (
-            <Text testID="waiting-count" size="small" tone="info">
-              {t("common.waiting", { count: contents.waiting.length })}
-            </Text>
-          )}
-        </View>
-      </View>
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="always">
-        <View style={[layout.inset, layout.tight]}>
-          {lastUnsaved && (
-            <Notice
-              tone="bad"
-              text={t("scanner.notSaved", {
-                barcodes: unsaved.map(({ spellings }) => mainSpelling(spellings)).join(", "),
-              })}
-              detail={words.problem(lastUnsaved.problem)}
-              action={{ label: t("common.retry"), onPress: retryUnsaved }}
-              onDismiss={dismissUnsaved}
-            />
-          )}
-          {rows.failure}
-          <ScansHeldUp count={contents.waiting.length} />
-        </View>
-        {latestLines(contents, LATEST_SHOWN).map((line) => (
-          <LineRow key={line.scan.id} justScanned line={line} actions={actions} />
+    <Scanner
+      title={list.name}
+      aside={
+        <Text testID="scan-count" size="result" face="medium" style={styles.count}>
+          {String(contents.entries.size)}
+        </Text>
+      }
+      notices={notices}
+      sheet={sheet}
+      footer={
+        <ScannerButtons
+          card={hand}
+          onStar={({ id, starred }) => saves.save(session.setStar(id, !starred))}
+          onUndo={({ id }) => saves.save(session.undo(id))}
+        />
+      }
+      onScan={(spellings) => {
+        // The book in hand comes first: its verdict must not hide behind a sheet.
+        setShowsOpenScans(false);
+        void session.scan(spellings);
+      }}
+      onRefuse={({ barcode, problem }) => {
+        setShowsOpenScans(false);
+        session.refuse(barcode, problem);
+      }}
+    >
+      <ScannerCard
+        card={hand}
+        hunt={hunt}
+        opening={
+          span?.first
+            ? t("scanner.expectedSpan", { first: span.first, last: span.last })
+            : undefined
+        }
+        alsoIn={alsoIn}
+        waiting={waiting}
+        isListed={isListed}
+        onChoose={(item) => hand && saves.save(session.choose(hand.id, item))}
+        onRestore={() => hand && saves.save(session.restore(hand.id))}
+        onRetry={() => saves.save(lists.waiting.retry(({ work }) => work.listId === list.id))}
+      />
+      <ScannerStatus
+        attention={contents.strays.size + failed}
+        // A look-up under way is over before anyone could read of it.
+        waiting={holdUp || waiting > 1 ? waiting : 0}
+        holdUp={holdUp && waiting > 0 ? holdUpText(holdUp, words) : null}
+        shelfCheck={list.shelfPass !== undefined}
+        onOpen={() => setShowsOpenScans(true)}
+        onShelfCheck={(on) => saves.save(setShelfCheck(lists, list.id, on))}
+      />
+      <ScrollView ref={rows} tabIndex={0} keyboardShouldPersistTaps="always" style={styles.rows}>
+        {latest.map((card) => (
+          <ScannerRow key={card.id} card={card} inHand={card.id === hand?.id} session={session} />
         ))}
       </ScrollView>
     </Scanner>
@@ -92,7 +153,6 @@ function ListScanner({ list, contents }: OpenList): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", gap: space.md },
-  count: { alignItems: "center", minWidth: 72, maxWidth: "45%" },
-  figure: { fontVariant: ["tabular-nums"] },
+  count: { flexShrink: 0, paddingHorizontal: space.sm, fontVariant: ["tabular-nums"] },
+  rows: { flex: 1 },
 });

@@ -1,1 +1,1 @@
-export { ListScannerScreen as default } from "@/screens/lists/list-scanner-screen";
+export { FindItemsScreen as default } from "@/screens/lists/list-scanner-screen";

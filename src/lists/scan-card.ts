@@ -1,0 +1,73 @@
+import { looksLikePatronCard } from "@/catalog/barcode";
+import type { Item } from "@/catalog/item";
+
+import type { Outcome, Purpose, Undone } from "@/lists/purpose";
+import { barcodeOf, lineWithId, type ScanTables } from "@/lists/scan-index";
+import { misplacementOf, type Misplacement } from "@/lists/shelf-check";
+import type { Card, Signal } from "@/lists/verdict";
+import type { Problem } from "@/problems/problem";
+
+/** What a session knows of one scan beyond what is stored. */
+export interface Scan {
+  readonly id: string;
+  readonly barcode: string;
+  outcome:
+    | Outcome
+    | { kind: "saving" }
+    | { kind: "failed"; problem: Problem }
+    | ({ kind: "undone"; lineId: string; item: Item | null } & Undone);
+  /** A quick save goes straight to its verdict, without a flash of "Saving". */
+  isShown: boolean;
+  turn?: number;
+  sounded?: Signal;
+  /** Worked out once, when its item is first known. */
+  misplaced?: Misplacement | null;
+}
+
+export interface Scene extends ScanTables {
+  purpose: Purpose;
+  language: string;
+  isHeldUp: boolean;
+}
+
+const NONE: readonly never[] = [];
+
+const BLANK = {
+  item: null,
+  problem: null,
+  lineId: null,
+  starred: false,
+  notable: false,
+  misplaced: null,
+  choices: NONE,
+};
+
+/** A scan as things stand now. Null when its line has left the list in another way than by Undo. */
+export function cardOf(scan: Scan, scene: Scene): Card | null {
+  const { id, outcome } = scan;
+  const bare = { ...BLANK, id, barcode: looksLikePatronCard(scan.barcode) ? "" : scan.barcode };
+  if (outcome.kind === "saving") return { ...bare, verdict: "saving" };
+  if (outcome.kind === "failed") return { ...bare, verdict: "failed", problem: outcome.problem };
+  if (outcome.kind === "undone") return { ...bare, verdict: outcome.verdict, item: outcome.item };
+  if (outcome.kind === "told") {
+    return { ...bare, verdict: outcome.verdict, choices: outcome.choices ?? NONE };
+  }
+
+  const line = lineWithId(scene, outcome.lineId);
+  if (!line) return null;
+  if (line.kind === "entry" && scan.misplaced === undefined) {
+    // Only the scan that gave the book its spot on the shelf says anything of that.
+    const isFirstLook = scan.turn !== undefined && line.scan.shelfSpot?.turn === scan.turn;
+    scan.misplaced = isFirstLook ? misplacementOf(line.scan, scene.entries, scene.language) : null;
+  }
+  return {
+    ...bare,
+    ...scene.purpose.judge(line, outcome.met, scene.isHeldUp),
+    barcode: barcodeOf(line),
+    problem: line.kind === "waiting" ? line.problem : null,
+    lineId: outcome.lineId,
+    starred: line.scan.starred,
+    misplaced: scan.misplaced ?? null,
+    choices: line.kind === "stray" ? line.scan.candidates : NONE,
+  };
+}
