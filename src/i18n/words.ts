@@ -37,7 +37,11 @@ function makeWords(language: Language): Words {
   return {
     language,
     t: (key, values) => i18n.t(key, values),
-    problem: ({ code, values }) => i18n.t(`problem.${code}` satisfies TextKey, values),
+    problem: ({ code, values }) =>
+      i18n.t(
+        `problem.${values.cause === "certificate" ? "certificateRefused" : code}` satisfies TextKey,
+        values,
+      ),
     number: (value) => numbers.format(value),
     date: (iso) => format(parseISO(iso), datePattern, { locale: dates }),
   };

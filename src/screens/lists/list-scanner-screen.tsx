@@ -1,7 +1,8 @@
+import { Redirect } from "expo-router";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { useCarrel, useRows } from "@/carrel/use-carrel";
+import { useCarrel, useRows, useSignedIn } from "@/carrel/use-carrel";
 import { mainSpelling } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
 import { holdUpText } from "@/components/hold-up-notice";
@@ -32,6 +33,8 @@ export function FindItemsScreen(): ReactNode {
 }
 
 function Adding(open: OpenList): ReactNode {
+  const { barriers } = useSignedIn().profile;
+  if (open.list.source === "inventory" && barriers.inventory) return <Redirect href="/" />;
   return <ListScanner {...open} mode="add" />;
 }
 
