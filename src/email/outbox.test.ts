@@ -1,50 +1,99 @@
 import { expect, it, vi } from "vitest";
+import { emailList } from "@/email/email-list";
+import { handToMailApp } from "@/email/mail-app";
 import { NAMED } from "@/library/demo/demo-records";
-import type { Mail } from "@/library/library-api";
 import { deleteList } from "@/lists/list-edits";
+import { scopeOf } from "@/lists/send-scope";
 import { Disk } from "../../tests/support/disk";
 import { failWith, openPhone, problem } from "../../tests/support/phone";
 import { rest } from "../../tests/support/rest";
 
-const EMAIL = {
-  recipients: ["reader@example.org"],
-  subject: "Books",
-  note: "For you",
-  headings: { title: "Nimeke", callNumber: "Luokka", location: "Sijainti", barcode: "Viivakoodi" },
+vi.mock("@/email/mail-app", () => ({ handToMailApp: vi.fn(async () => "handedOver") }));
+
+const { plain, second, third } = NAMED;
+const HEADINGS = {
+  title: "Nimeke",
+  callNumber: "Luokka",
+  location: "Sijainti",
+  barcode: "Viivakoodi",
+};
+const FORM = { recipients: "reader@example.org", subject: "Two\nlines", note: "For you" };
+const WORDING = {
+  headings: { ...HEADINGS, status: "Tila" },
+  statusOf: () => "Hyllyssä",
+  unknownStatus: "Tuntematon",
+  moreInAttachment: String,
 };
 
-it("sends again under the same id after a restart, and then forgets the addresses", async () => {
-  const sendMail = vi
-    .fn<(mail: Mail) => Promise<void>>()
-    .mockImplementationOnce(failWith("outcomeUnknown"));
-  const phone = await openPhone(new Disk(), { sendMail });
-  const id = await phone.outbox.post({ ...EMAIL, listId: await phone.listOf("Cart", NAMED.third) });
+async function email(phone, id) {
+  const contents = await phone.contents(id);
+  const outgoing = scopeOf(contents, contents.entries.all);
+  const list = { id, name: "Cart" };
+  const emailed = await emailList(phone.outbox, { list, outgoing, form: FORM, wording: WORDING });
   await rest();
+  return emailed;
+}
+
+it("sends the rows as they were at Send, under one id, and then forgets them and the addresses", async () => {
+  const sendMail = vi.fn(failWith("outcomeUnknown"));
+  const phone = await openPhone(new Disk(), { sendMail });
+  const listId = await phone.listOf("Cart", third, "NOPE1");
+  const { jobId } = await email(phone, listId);
+  await phone.scan(listId, plain);
+  await deleteList(phone.lists, listId);
+  sendMail.mockImplementation(async () => {});
   await phone.restart();
-  const mail = {
-    id,
-    recipients: EMAIL.recipients,
+
+  const [first] = sendMail.mock.calls[0];
+  expect(sendMail.mock.calls.length).toBeGreaterThan(1);
+  expect(sendMail.mock.lastCall).toEqual([first]);
+  expect(first).toMatchObject({
+    id: jobId,
+    recipients: [FORM.recipients],
+    subject: "Two lines",
     html: expect.stringMatching(/For you.*Nimeke.*Cien años/s),
-    attachment: { name: "Cart.csv", text: expect.stringContaining(NAMED.third.barcode) },
-  };
-  expect(sendMail.mock.calls.flat()).toMatchObject([mail, mail]);
-  expect(phone.disk.text()).not.toContain("example.org");
+    attachment: { name: "Cart.csv", text: expect.stringMatching(/Hyllyssä.*NOPE1.*Tuntematon/s) },
+  });
+  expect(first.html).not.toContain("NOPE1");
+  expect(phone.disk.text()).not.toMatch(/example\.org|Hyllyssä/);
 });
 
-it("keeps a failed mail for retry, and mails no empty or deleted list", async () => {
+it("keeps a failed mail's rows out of the queue, and removes them with it", async () => {
   const phone = await openPhone();
-  await expect(
-    phone.outbox.post({ ...EMAIL, listId: await phone.listOf("Empty") }),
-  ).rejects.toThrow("sendEmpty");
-  const lists = [await phone.listOf("Kept", NAMED.plain), await phone.listOf("Gone", NAMED.plain)];
   phone.conditions.mailFails = true;
-  for (const listId of lists) await phone.outbox.post({ ...EMAIL, listId }).then(rest);
-  expect(await phone.rows(phone.outbox.lane.table)).toMatchObject([
-    problem("refused"),
-    problem("refused"),
-  ]);
-  phone.conditions.mailFails = false;
-  await deleteList(phone.lists, lists[1]);
+  const { jobId } = await email(phone, await phone.listOf("Cart", plain));
   await phone.outbox.lane.retry().then(rest);
-  expect(await phone.rows(phone.outbox.lane.table)).toMatchObject([problem("listGone")]);
+  const jobs = await phone.rows(phone.outbox.lane.table);
+  expect(jobs).toMatchObject([problem("refused")]);
+  expect(JSON.stringify(jobs)).not.toContain(plain.title);
+  expect(phone.disk.text()).toContain("Hyllyssä");
+  await phone.outbox.lane.remove(jobId);
+  await rest();
+  expect(phone.disk.text()).not.toContain("Hyllyssä");
+});
+
+it("mails no empty list", async () => {
+  const phone = await openPhone();
+  await expect(email(phone, await phone.listOf("Empty"))).rejects.toThrow("sendEmpty");
+});
+
+it("sends a mail that was queued without its rows from its list", async () => {
+  const sendMail = vi.fn(async () => {});
+  const phone = await openPhone(new Disk(), { sendMail });
+  const listId = await phone.listOf("Cart", second);
+  const work = { ...FORM, listId, recipients: [FORM.recipients], headings: HEADINGS };
+  await phone.database.transact((transaction) => phone.outbox.lane.add(transaction, [work]));
+  await rest();
+  const [{ html, attachment }] = sendMail.mock.lastCall;
+  expect(html).toContain(second.title);
+  expect(attachment.text).toMatch(new RegExp(`"Viivakoodi"\r\n.*"${second.barcode}\t"\r\n$`));
+});
+
+it("hands the mail to the phone's mail app where the server sends none", async () => {
+  const phone = await openPhone(new Disk(), { sendMail: null });
+  expect(await email(phone, await phone.listOf("Cart", plain))).toEqual({ kind: "handedOver" });
+  expect(handToMailApp.mock.lastCall).toMatchObject([
+    { body: expect.stringContaining(plain.title), attachment: { name: "Cart.csv" } },
+  ]);
+  expect(await phone.rows(phone.outbox.lane.table)).toEqual([]);
 });

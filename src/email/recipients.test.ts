@@ -16,6 +16,7 @@ test.each([
   "Desk, Front <desk@example.org>; Équipe, Stacks <stacks@example.org>",
   '"Desk; Front @ Main" <desk@example.org>,"stacks@example.org"<stacks@example.org>',
   "desk@example.org, Stacks Team <stacks@example.org>",
+  "Dr. J.R. Desk <desk@example.org>, Stacks, St. <stacks@example.org>",
   "desk@example.org Stacks<stacks@example.org>",
   "desk@example.org <desk@example.org> <stacks@example.org>",
 ])("reads %j", (text) => {
@@ -40,6 +41,16 @@ test("a broken address is not taken for the next one's name", () => {
   expect(() => parseRecipients("abc@, Desk <desk@example.org>")).toThrow(
     refusal("recipientsInvalid", { addresses: "abc@" }),
   );
+});
+
+test.each([",", ";", ""])("an address without its @ is not taken for a name before %j", (mark) => {
+  expect(() => parseRecipients(`john.example.org${mark} Jane Doe <jane@example.org>`)).toThrow(
+    refusal("recipientsInvalid", { addresses: "john.example.org" }),
+  );
+});
+
+test("a name may repeat the start of its address", () => {
+  expect(parseRecipients("jane.doe <jane.doe@example.org>")).toEqual(["jane.doe@example.org"]);
 });
 
 test("needs 1 to 20", () => {

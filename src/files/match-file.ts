@@ -71,7 +71,7 @@ export async function matchFile(
 
   for (let done = 0; done < rows.length; done += ROWS_AT_ONCE) {
     onProgress?.({ done, total: rows.length });
-    await breathe();
+    if (done > 0) await breathe();
     if (signal?.aborted) throw new ProblemError("cancelled");
     const part = rows.slice(done, done + ROWS_AT_ONCE);
     const matches = await matchScans(

@@ -104,12 +104,12 @@ export async function readTable(file: PickedFile): Promise<TableRow[]> {
   let number = 0;
   let rest = "";
   for (const piece of piecesOf(await file.bytes())) {
+    if (number > 0 || rest !== "") await breathe();
     if (delimiter === "" && piece.trim() !== "") {
       requireText(file.name, piece.slice(0, 4096));
       delimiter = delimiterOf(piece);
       onItsSide = liesOnItsSide(piece, delimiter);
     }
-    await breathe();
     const text = rest + (onItsSide ? piece.replaceAll(delimiter, "\n") : piece);
     const { data, errors, meta } = parse(text, delimiter);
     const malformed = new Set(errors.map(({ row }) => row));

@@ -6,7 +6,7 @@ import { openPhone } from "../../tests/support/phone";
 const { plain, second } = NAMED;
 const FILE = { id: "11", name: "Classics", size: 5 };
 
-it("imports each item once under a free name, counts skipped records, and scans on after them", async () => {
+it("imports each item once under a free name, names skipped records, and scans on after them", async () => {
   const phone = await openPhone();
   await phone.listOf("classics");
   phone.library.readReviewFile = async () => [
@@ -19,7 +19,11 @@ it("imports each item once under a free name, counts skipped records, and scans 
   ];
   const { listId, skipped } = await importReviewFile(phone.lists, phone.library, FILE, {});
   await phone.scan(listId, NAMED.third);
-  expect(skipped).toBe(3);
+  expect(skipped).toEqual([
+    { why: "unreadable", place: 2 },
+    { why: "unreadable", place: 6 },
+    { why: "gone", recordId: DELETED_ITEM_ID },
+  ]);
   expect(await phone.titles(listId)).toEqual([second.title, plain.title, NAMED.third.title]);
   expect((await phone.rows(phone.lists.lists))[1]).toMatchObject({
     name: "Classics (2)",
@@ -42,5 +46,20 @@ it("leaves no list when cancelled at the last moment, too large or not saved", a
     "saveFailed",
   );
   await phone.restart();
+  expect(await phone.rows(phone.lists.lists)).toEqual([]);
+});
+
+it("makes no list of a review file that is empty, or whose records are all gone", async () => {
+  const phone = await openPhone();
+  phone.library.readReviewFile = async () => [];
+  await expect(importReviewFile(phone.lists, phone.library, FILE, {})).rejects.toThrow(
+    "importEmpty",
+  );
+  phone.library.readReviewFile = async () => [DELETED_ITEM_ID];
+  expect(await importReviewFile(phone.lists, phone.library, FILE, {})).toEqual({
+    listId: null,
+    count: 0,
+    skipped: [{ why: "gone", recordId: DELETED_ITEM_ID }],
+  });
   expect(await phone.rows(phone.lists.lists)).toEqual([]);
 });

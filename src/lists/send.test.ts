@@ -8,15 +8,30 @@ import { madeUpItem, openPhone } from "../../tests/support/phone";
 const { plain, second, noBarcode, sharedFirst } = NAMED;
 const LIST = { name: "Cart", source: "reviewFile" } as const;
 
-function send(phone: Awaited<ReturnType<typeof openPhone>>, listId: string) {
-  return sendList(phone.lists, phone.library, { listId, typedName: " Weeding " }, {});
+async function send(phone, listId, choose = (entries) => entries) {
+  const entries = choose(await phone.entries(listId));
+  return sendList(phone.lists, phone.library, { listId, entries, typedName: " Weeding " }, {});
 }
+
+it("sends only the chosen entries, in their order", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", plain, NAMED.third, second);
+  expect(await send(phone, list, ([first, , last]) => [last, first])).toMatchObject({ count: 2 });
+  expect(await phone.server.readReviewFile("101")).toEqual([second.id, plain.id]);
+});
+
+it("gives the file's id also when the list cannot save it", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", plain);
+  phone.disk.killAfter(0);
+  expect(await send(phone, list)).toMatchObject({ fileId: "101", unsaved: { code: "saveFailed" } });
+});
 
 it("makes a new review file each time, and passes on the server's refusal", async () => {
   const phone = await openPhone();
   const list = await phone.listOf("Cart", second, plain);
-  expect(await send(phone, list)).toEqual({ kind: "created", fileId: "101" });
-  expect(await send(phone, list)).toEqual({ kind: "created", fileId: "102" });
+  expect(await send(phone, list)).toMatchObject({ kind: "created", fileId: "101" });
+  expect(await send(phone, list)).toMatchObject({ kind: "created", fileId: "102" });
   phone.conditions.reviewFilesFull = true;
   await expect(send(phone, list)).rejects.toMatchObject({
     problem: { values: { words: "No free review file" } },
@@ -47,6 +62,7 @@ it("puts in a query file only barcodes that lead to their own item today", async
     kind: "queryFile",
     name: "Weeding",
     query: plain.barcode,
+    count: 1,
     leftOut: [
       { item: items[1], why: "barcodeAbsent" },
       { item: items[2], why: "barcodeShared" },
