@@ -52,6 +52,7 @@ export class Outbox {
       name: "emails",
       schema: emailSchema,
       batchSize: 1,
+      onRemove: (transaction, jobs) => this.dropCopies(transaction, jobs),
       send: async ([job]) => {
         if (!sendMail) throw new ProblemError("notOffered");
         await sendMail(await this.compose(job));

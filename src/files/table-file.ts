@@ -81,11 +81,16 @@ function liesOnItsSide(start: string, delimiter: string): boolean {
   return !line.includes("\n") && line.split(delimiter, 2).every(hasSerialNumber);
 }
 
-/** Two lone quotes make valid CSV, but each line between them is still a whole row. */
+/** Two lone quotes make valid CSV, but the lines between them are still rows, with barcodes in one column. */
 function swallowsRows(cells: string[], delimiter: string): boolean {
-  const lines = cells.join(delimiter).split("\n");
-  const whole = lines.map((line) => line.split(delimiter)).filter((l) => l.length >= cells.length);
-  return cells.length > 1 && whole.filter((line) => line.some(isTelling)).length > 1;
+  if (cells.length === 1) return false;
+  const lines = cells
+    .join(delimiter)
+    .split("\n")
+    .map((line) => line.split(delimiter));
+  const whole = lines.filter((line) => line.length >= cells.length);
+  const found = whole.map((line) => line.map((cell) => /\d{3}/.test(cell) && isTelling(cell)));
+  return cells.some((_, at) => found.filter((line) => line[at]).length > 1);
 }
 
 function strayQuote(row: number, text: string): ProblemError {
@@ -128,7 +133,7 @@ export async function readTable(file: PickedFile): Promise<TableRow[]> {
     rest = text.slice(meta.cursor);
     if (rest.length > LONGEST_ROW) break;
   }
-  if (rest.includes('"')) throw strayQuote(number + 1, rest.slice(rest.indexOf('"')));
+  if (rest.includes('"')) throw strayQuote(number + 1, rest.slice(rest.indexOf('"') + 1));
   if (rest) throw new ProblemError("fileBadRow", { row: number + 1, value: rest.slice(0, 60) });
   return rows;
 }

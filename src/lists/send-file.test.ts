@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
-import { wordingOf } from "@/components/outgoing/wording";
+import { headingsOf } from "@/components/outgoing/headings";
 import { openBarcodeFile } from "@/files/barcode-file";
 import { matchFile } from "@/files/match-file";
 import { wordsFor } from "@/i18n/words";
@@ -69,7 +69,9 @@ describe.each(languageSchema.options)("a CSV file in %s", (language) => {
       { item: items[2], starred: true },
     ];
     const unknown = [{ barcode: "NOPE", starred: true }];
-    const { text } = await csvFile("Cart", { entries, unknown }, wordingOf(wordsFor(language)));
+    const headings = headingsOf(wordsFor(language));
+    const wording = { headings, statusOf: () => "Available", unknownStatus: "Item not found" };
+    const { text } = await csvFile("Cart", { entries, unknown }, wording);
     const matched = await match(phone, save(text));
     const listId = await importFile(phone.lists, matched);
 
