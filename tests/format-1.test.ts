@@ -1,23 +1,15 @@
-import { readFileSync } from "node:fs";
-import { expect, it } from "vitest";
-import type { Table } from "@/storage/database";
+import { describe, expect, it } from "vitest";
+import { createList } from "@/lists/list-edits";
+import { STARRED } from "@/lists/list-tables";
 import { Disk, storedLayout } from "./support/disk";
-import { failWith, openPhone, PREFIX } from "./support/phone";
+import { PREFIX } from "./support/phone";
+import { rest } from "./support/rest";
+import { expectWhole, openOffline, readSample } from "./support/sample";
 
-// Phones hold data like this sample. It never changes: a later format must still open it.
-const SAMPLE: Record<string, string> = JSON.parse(
-  readFileSync(new URL("samples/format-1.json", import.meta.url), "utf8"),
-);
 const AT = "2027-01-04T09:00:00.000Z";
 
-async function openSample() {
-  const offline = failWith("unreachable");
-  const phone = await openPhone(new Disk(Object.entries(SAMPLE)), {
-    findItems: offline,
-    readUseCount: offline,
-    stampInventory: offline,
-    sendMail: offline,
-  });
+async function openSample(disk = readSample("format-1.json")) {
+  const phone = await openOffline(disk);
   const [cart, imported, , nature] = (await phone.rows(phone.lists.lists)).map(({ id }) => id);
   return { phone, cart, imported, nature };
 }
@@ -29,30 +21,6 @@ function failed(code: string, work: object) {
 function pending(work: object) {
   return { problem: null, work };
 }
-
-it("opens every stored row of format 1 with every field", async () => {
-  const { phone, cart, imported, nature } = await openSample();
-  const { lists, inventories, paging, counter, outbox } = phone;
-  const tables: Table<unknown>[] = [
-    lists.lists,
-    ...[cart, imported, nature].map(lists.entries),
-    lists.strays(cart),
-    inventories.expected(nature),
-    inventories.stamped(nature),
-    paging.pages,
-    paging.branch,
-    ...[lists.waiting, inventories.lane, paging.lane, counter.lane, outbox.lane].map(
-      (l) => l.table,
-    ),
-  ];
-  const stored = storedLayout(new Disk(Object.entries(SAMPLE)), PREFIX).tables;
-  expect(tables.map(({ name }) => name).sort()).toEqual(Object.keys(stored).sort());
-  for (const table of tables) {
-    const rows = stored[table.name].chunks.flatMap((key) => JSON.parse(SAMPLE[key]));
-    expect(await phone.rows(table), table.name).toMatchObject(rows);
-  }
-  expect(phone.database.damageUnseen).toBe(false);
-});
 
 it("shows format 1's lists, inventory and paging list", async () => {
   const { phone, cart, imported, nature } = await openSample();
@@ -119,4 +87,50 @@ it("keeps format 1's failed and pending jobs in every lane", async () => {
     failed("refused", { subject: "Books", recipients: ["reader@example.org"] }),
     pending({ subject: "More books", note: "For you" }),
   ]);
+});
+
+describe("the move to format 2", () => {
+  /** Starts the app, and asks what Home and the scanner ask. */
+  async function start(disk: Disk) {
+    const { phone, cart } = await openSample(disk);
+    const entries = phone.lists.entries(cart);
+    const known = [
+      await phone.database.holds(entries, "4100443"),
+      phone.database.count(entries, STARRED),
+    ];
+    await rest();
+    await phone.close();
+    return known;
+  }
+
+  async function expectMoved(disk: Disk) {
+    expect(await start(disk)).toEqual([true, 1]);
+    await expectWhole(new Disk(disk.values), readSample("format-1.json"));
+    const { phone, cart } = await openSample(disk);
+    expect(phone.database.count(phone.lists.entries(cart), STARRED)).toBe(1);
+    await createList(phone.lists, "After");
+    await phone.close();
+    expect(storedLayout(disk, PREFIX)).toMatchObject({ format: 2, leftovers: [] });
+  }
+
+  it("survives a kill at any key", async () => {
+    for (let keys = 0, killed = true; killed; keys += 1) {
+      const disk = readSample("format-1.json");
+      disk.killAfter(keys);
+      await start(disk).catch((error) => expect(error.message).toBe("readFailed"));
+      killed = disk.dead;
+      disk.recover();
+      await expectMoved(disk);
+    }
+  });
+
+  it("opens with storage full at any key, and is finished once there is room", async () => {
+    for (let room = 0; room < 10_000; room += 500) {
+      const disk = readSample("format-1.json");
+      disk.capacity = disk.size + room;
+      expect(await start(disk)).toEqual([true, 1]);
+      disk.capacity = Infinity;
+      await expectMoved(disk);
+    }
+  });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
-import { Database, eraseDatabase } from "@/storage/database";
+import { Database, eraseDatabase, hasDatabase } from "@/storage/database";
 import { Disk, storedLayout } from "../../tests/support/disk";
 import { rest } from "../../tests/support/rest";
 
@@ -142,7 +142,35 @@ it("finishes what was asked before closing, and erases one person's data only", 
   await theirs.database.close();
   await expect(theirs.move()).rejects.toThrow("signedOut");
   await mine.fill();
+  await mine.database.close();
   await eraseDatabase(disk, "p/");
   expect((await disk.keys()).filter((key) => key.startsWith("p/"))).toEqual([]);
   expect(await (await open(disk, "q/")).read()).toEqual(BEFORE);
+});
+
+it("finishes an erasure that was killed at any key, and needs no room for it", async () => {
+  const { disk: whole } = await filled();
+  const strangers: [string, string][] = [
+    ["p/library", "{}"],
+    ["p/older-series/7", "[]"],
+  ];
+  for (let keys = 1; keys < whole.values.size + strangers.length; keys += 1) {
+    const disk = new Disk([...strangers, ...whole.values, ["preferences", "{}"]]);
+    disk.capacity = 0;
+    disk.killAfter(keys);
+    await expect(eraseDatabase(disk, "p/")).rejects.toThrow("saveFailed");
+    disk.recover();
+    expect(await hasDatabase(disk, "p/")).toBe(false);
+    await eraseDatabase(disk, "p/");
+    expect(await disk.keys()).toEqual(["preferences"]);
+  }
+});
+
+it("comes to need no new keys for small changes, and leaves no old rows in the spare ones", async () => {
+  const { disk, app } = await filled();
+  for (let round = 0; round < 3; round += 1) await app.jot();
+  const keys = await disk.keys();
+  for (let round = 0; round < 20; round += 1) await app.jot();
+  expect(await disk.keys()).toEqual(keys);
+  expect(storedLayout(disk, "p/").leftovers).toEqual([]);
 });

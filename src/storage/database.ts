@@ -6,7 +6,7 @@ import { editChunk } from "@/storage/chunks";
 import type { KeyValue } from "@/storage/key-value";
 import type { Digest } from "@/storage/pages";
 import type { Rows } from "@/storage/rows";
-import { cutShortDrops, save } from "@/storage/save";
+import { halfPurged, save } from "@/storage/save";
 import { get } from "@/storage/slots";
 import { Table } from "@/storage/table";
 import { onlyKeys, Transaction, type Edit } from "@/storage/transaction";
@@ -29,12 +29,12 @@ export class Database {
 
   private constructor(
     private readonly store: ChunkStore,
-    private readonly halfDropped: string[],
+    private readonly halfPurgedNames: string[],
   ) {}
 
   static async open(storage: KeyValue, prefix: string): Promise<Database> {
     const store = await ChunkStore.open(storage, prefix);
-    return new Database(store, await cutShortDrops(store));
+    return new Database(store, await halfPurged(store));
   }
 
   /** Once read, it stays loaded, so its keys alone are not worth storing. */
@@ -132,9 +132,9 @@ export class Database {
     });
   }
 
-  /** Whether a `drop` of this prefix began with storage full and was never recorded. Do it again. */
-  wasHalfDropped(prefix: string): boolean {
-    return this.halfDropped.some((name) => name.startsWith(prefix));
+  /** Whether a `purge` of this prefix began with storage full and was never recorded. Do it again. */
+  wasHalfPurged(prefix: string): boolean {
+    return this.halfPurgedNames.some((name) => name.startsWith(prefix));
   }
 
   /** Whether unreadable data was set aside that staff have not been told of. */

@@ -35,11 +35,11 @@ export async function save(
   if (await succeeds(commit())) return;
   await store.reserve.spend();
   const doomed: number[][] = [];
-  for (const table of transaction.dropped) doomed.push(await table.storedSlots());
+  for (const table of transaction.purged) doomed.push(await table.storedSlots());
   if (!doomed.some(({ length }) => length > 0)) return commit();
   if (await succeeds(commit())) return;
 
-  // Once the first key is gone the drop has happened, as `cutShortDrops` will find it.
+  // Once the first key is gone the purge has happened, as `halfPurged` will find it.
   await store.slots.remove(doomed.flat());
   if (await succeeds(commit())) return;
   // A browser may take its time to notice the room.
@@ -50,7 +50,7 @@ export async function save(
 }
 
 /** The names of the tables that `save` began to remove: the reserve is spent, and their start is gone. */
-export async function cutShortDrops(store: ChunkStore): Promise<string[]> {
+export async function halfPurged(store: ChunkStore): Promise<string[]> {
   const tables = Object.entries(store.listings);
   if (tables.length === 0 || (await store.reserve.isHeld())) return [];
   const existing = new Set(await store.slots.existing());

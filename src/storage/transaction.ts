@@ -16,7 +16,7 @@ export function onlyKeys<Row>(
 /** Changes to any tables that are saved together or not at all. */
 export class Transaction {
   readonly changed = new Set<Table<unknown>>();
-  readonly dropped = new Set<Table<unknown>>();
+  readonly purged = new Set<Table<unknown>>();
   readonly whenSaved: (() => void)[] = [];
   /** How many more rows it leaves than it found. */
   growth = 0;
@@ -70,14 +70,22 @@ export class Transaction {
     return this.change(table, () => appendRows([], rows));
   }
 
-  /** Empties every table whose name starts with `prefix`, without reading them. It works with storage full. */
+  /** Empties every table whose name starts with `prefix`, without reading them. */
   drop(prefix: string): void {
     for (const table of this.tablesUnder(prefix)) {
       this.growth -= table.count();
       table.draft = new Rows([]);
       this.changed.add(table);
-      this.dropped.add(table);
     }
+  }
+
+  /**
+   * As `drop`, but with storage full the tables' own room is freed first. After a restart the rest
+   * of the transaction may then be missing, so its caller must ask `wasHalfPurged` at every start.
+   */
+  purge(prefix: string): void {
+    for (const table of this.tablesUnder(prefix)) this.purged.add(table);
+    this.drop(prefix);
   }
 
   private async change<Row>(
