@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Item, ItemStatus } from "@/catalog/item";
+import { hasUsualStatus, type Item, type ItemStatus } from "@/catalog/item";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
@@ -29,8 +29,15 @@ export function statusOf({ status }: Item, { t }: Words): string {
   return (status.kind === "other" && status.words) || t(`status.${status.kind}`);
 }
 
-function StatusPill({ item }: { item: Item }): ReactNode {
-  return <Pill tone={STATUS_TONES[item.status.kind]} label={statusOf(item, useWords())} />;
+/** Only an exception gets a pill. */
+export function StatusMark({ item }: { item: Item }): ReactNode {
+  const label = statusOf(item, useWords());
+  if (!hasUsualStatus(item)) return <Pill tone={STATUS_TONES[item.status.kind]} label={label} />;
+  return (
+    <Text size="small" muted>
+      {label}
+    </Text>
+  );
 }
 
 interface Props {
@@ -42,11 +49,15 @@ interface Props {
   withStatus?: boolean;
   /** False under a heading that names the location. */
   withLocation?: boolean;
+  /** Along a shelf, staff look for the call number first. */
+  lead?: "title" | "callNumber";
+  titleLines?: number;
 }
 
 /** An item as every list shows it. */
 export function ItemFacts(props: Props): ReactNode {
   const { item, barcode, withStatus = true, withLocation = true, children } = props;
+  const { lead = "title", titleLines = 2 } = props;
   const words = useWords();
   if (!item) {
     return (
@@ -56,28 +67,31 @@ export function ItemFacts(props: Props): ReactNode {
       </View>
     );
   }
+  const titleLeads = lead === "title" || !item.callNumber;
+  const title = (
+    <Text size={titleLeads ? "large" : "body"} numberOfLines={titleLines}>
+      {titleOf(item, words)}
+    </Text>
+  );
+  const callNumber = item.callNumber ? (
+    <Text size={titleLeads ? "small" : "body"} face="mono">
+      {item.callNumber}
+    </Text>
+  ) : null;
+  const saysStatus = withStatus && hasUsualStatus(item);
+  const notes = [withLocation && item.location, saysStatus && statusOf(item, words)];
   return (
     <View style={layout.lines}>
-      <Text size="large" numberOfLines={2}>
-        {titleOf(item, words)}
-      </Text>
+      {titleLeads ? title : callNumber}
+      {titleLeads ? callNumber : title}
       <View style={layout.facts}>
-        {item.callNumber ? (
-          <Text size="small" face="mono">
-            {item.callNumber}
+        <Text size="small" muted>
+          <Text size="small" face="mono" muted>
+            {item.barcode || words.t("common.noBarcode")}
           </Text>
-        ) : null}
-        <Text size="small" face="mono" muted>
-          {item.barcode || words.t("common.noBarcode")}
+          {notes.map((note) => (note ? ` · ${note}` : "")).join("")}
         </Text>
-      </View>
-      <View style={layout.facts}>
-        {withLocation && (
-          <Text size="small" muted>
-            {item.location}
-          </Text>
-        )}
-        {withStatus && <StatusPill item={item} />}
+        {withStatus && !saysStatus && <StatusMark item={item} />}
         {children}
       </View>
     </View>

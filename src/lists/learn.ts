@@ -1,15 +1,34 @@
-import type { Item } from "@/catalog/item";
+import { itemSchema, type Item } from "@/catalog/item";
 import type { ListTables } from "@/lists/list-tables";
+import type { Entry } from "@/lists/work-list";
+import { breathe } from "@/pacing/slices";
+
+/** Each slice is a transaction of its own, so that a scan's save gets its turn between two. */
+const ITEMS_PER_SLICE = 500;
+
+/** A stored item's fields stand in another order than a fresh one's. */
+const FIELDS = [itemSchema, itemSchema.shape.status].flatMap(({ shape }) => Object.keys(shape));
+
+function withItem(entry: Entry, item: Item): Entry {
+  const isKnown = JSON.stringify(item, FIELDS) === JSON.stringify(entry.item, FIELDS);
+  return isKnown && !entry.gone ? entry : { ...entry, item, gone: undefined };
+}
 
 /** Brings every list that holds one of these items up to date. */
-export function learnItems({ database, lists, entries }: ListTables, items: Item[]): Promise<void> {
-  const byId = new Map(items.map((item) => [item.id, item]));
-  return database.transact(async (transaction) => {
-    for (const { id } of (await transaction.read(lists)).all) {
-      await transaction.editByKey(entries(id), new Set(byId.keys()), (entry) => {
-        const item = byId.get(entry.item.id) ?? entry.item;
-        return JSON.stringify(item) === JSON.stringify(entry.item) ? entry : { ...entry, item };
-      });
-    }
-  });
+export async function learnItems(
+  { database, lists, entries }: ListTables,
+  items: readonly Item[],
+): Promise<void> {
+  for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
+    if (start > 0) await breathe();
+    const byId = new Map(items.slice(start, start + ITEMS_PER_SLICE).map((one) => [one.id, one]));
+    const itemIds = new Set(byId.keys());
+    await database.transact(async (transaction) => {
+      for (const { id } of (await transaction.read(lists)).all) {
+        await transaction.editByKey(entries(id), itemIds, (entry) =>
+          withItem(entry, byId.get(entry.item.id) ?? entry.item),
+        );
+      }
+    });
+  }
 }

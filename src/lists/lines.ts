@@ -1,9 +1,7 @@
 import { mainSpelling } from "@/catalog/barcode";
-import type { Item } from "@/catalog/item";
-import { inShelfOrder } from "@/catalog/shelf-order";
 import { byPosition, type Entry, type Stray, type WaitingScan } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
-import type { Rows } from "@/storage/rows";
+import { rowIndex, type Rows } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
 
 /** One scan, as a list shows it. */
@@ -18,73 +16,60 @@ export interface ListContents {
   waiting: Job<WaitingScan>[];
 }
 
-export interface ListView {
-  starredOnly: boolean;
-  search: string;
-  order: "scan" | "shelf";
-}
+/** One list's share of the queue of look-ups. */
+export const waitingOfList = rowIndex<Job<WaitingScan>>(({ work }) => [work.listId]);
 
-function entryLine(scan: Entry): Line {
+export function entryLine(scan: Entry): Line {
   return { kind: "entry", scan };
 }
 
-function unsettledLines(strays: readonly Stray[], waiting: Job<WaitingScan>[]): Line[] {
-  // A scan that was tried again stands at the back of the queue, and keeps its place in the list.
-  return [
-    strays.map((scan): Line => ({ kind: "stray", scan })),
-    waiting.map(({ work, problem }): Line => ({ kind: "waiting", scan: work, problem })),
-  ].flatMap((lines) => lines.sort((a, b) => byPosition(a.scan, b.scan)));
+function strayLine(scan: Stray): Line {
+  return { kind: "stray", scan };
 }
 
-/** The newest scans first. It looks only at the end of the list. */
+function waitingLine({ work, problem }: Job<WaitingScan>): Line {
+  return { kind: "waiting", scan: work, problem };
+}
+
+export function barcodeOf(line: Line): string {
+  if (line.kind === "entry") return line.scan.item.barcode;
+  return line.kind === "stray" ? line.scan.barcode : mainSpelling(line.scan.spellings);
+}
+
+/** Nothing more happens to it until staff act. */
+export function needsAttention(line: Line): boolean {
+  return line.kind === "stray" || (line.kind === "waiting" && line.problem !== null);
+}
+
+export function entriesIn(lines: readonly Line[]): Entry[] {
+  return lines.filter((line) => line.kind === "entry").map((line) => line.scan);
+}
+
+/** The scans that are not entries: those that need attention, then those that wait. */
+export function unsettledLines({ strays, waiting }: ListContents): Line[] {
+  const lines = strays.all
+    .map(strayLine)
+    .concat(waiting.map(waitingLine))
+    .sort((a, b) => byPosition(a.scan, b.scan));
+  return lines.filter(needsAttention).concat(lines.filter((line) => !needsAttention(line)));
+}
+
+/**
+ * The newest of rows that are nearly in order. One that was retried or restored stands at the back
+ * and keeps its position, so the last rows only tell how new the newest are at least.
+ */
+function newest<Row>(rows: readonly Row[], limit: number, positionOf: (row: Row) => number): Row[] {
+  const floor = Math.min(...rows.slice(-limit).map(positionOf));
+  return rows.filter((row) => positionOf(row) >= floor);
+}
+
+/** The newest scans first. */
 export function latestLines({ entries, strays, waiting }: ListContents, limit: number): Line[] {
-  const lastEntries = entries.last(limit);
-  return [...lastEntries.map(entryLine), ...unsettledLines(strays.all, waiting)]
+  return [
+    ...entries.last(limit).map(entryLine),
+    ...newest(strays.all, limit, (scan) => scan.position).map(strayLine),
+    ...newest(waiting, limit, (job) => job.work.position).map(waitingLine),
+  ]
     .sort((a, b) => byPosition(b.scan, a.scan))
     .slice(0, limit);
-}
-
-/** Case, accents and spacing do not count in a search. */
-function fold(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f\s]/g, "");
-}
-
-const searchTexts = new WeakMap<Item, string>();
-
-function searchText(line: Line): string {
-  if (line.kind === "stray") return fold(line.scan.barcode);
-  if (line.kind === "waiting") return fold(mainSpelling(line.scan.spellings));
-  const { item } = line.scan;
-  let text = searchTexts.get(item);
-  if (text === undefined) {
-    text = fold(`${item.title}|${item.callNumber}|${item.barcode}|${item.location}`);
-    searchTexts.set(item, text);
-  }
-  return text;
-}
-
-/** What needs staff first, then what waits, then the entries. */
-export function orderedLines(contents: ListContents, order: ListView["order"]): Line[] {
-  const entries = contents.entries.all;
-  const ordered =
-    order === "scan"
-      ? entries
-      : inShelfOrder(entries.map((entry) => ({ entry, callNumber: entry.item.callNumber }))).map(
-          ({ entry }) => entry,
-        );
-  return unsettledLines(contents.strays.all, contents.waiting).concat(ordered.map(entryLine));
-}
-
-export function filterLines(
-  lines: Line[],
-  { starredOnly, search }: Omit<ListView, "order">,
-): Line[] {
-  const words = search.split(/\s+/).map(fold).filter(Boolean);
-  return lines.filter(
-    (line) =>
-      (!starredOnly || line.scan.starred) && words.every((word) => searchText(line).includes(word)),
-  );
 }

@@ -1,7 +1,8 @@
 import type { ListStore } from "@/lists/list-store";
-import { amendList, listPrefix } from "@/lists/list-tables";
+import { amendList, listPrefix, readList } from "@/lists/list-tables";
+import { FIRST_VIEW } from "@/lists/list-view";
 import { checkName } from "@/lists/names";
-import type { WorkList } from "@/lists/work-list";
+import type { ListView, WorkList } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
 
@@ -41,6 +42,26 @@ export function renameList(store: ListStore, listId: string, typedName: string):
     const name = checkName(typedName, await namesBesides(transaction, store, listId));
     await amendList(transaction, store, listId, { name, updatedAt: new Date().toISOString() });
   });
+}
+
+export function saveView(
+  store: ListStore,
+  listId: string,
+  change: Partial<ListView>,
+): Promise<void> {
+  return store.database.transact(async (transaction) => {
+    const { view = FIRST_VIEW } = await readList(transaction, store, listId);
+    await amendList(transaction, store, listId, { view: { ...view, ...change } });
+  });
+}
+
+/** Makes every entry one that is still to be found. */
+export function restartFinding(store: ListStore, listId: string): Promise<void> {
+  return store.database.transact((transaction) =>
+    transaction.edit(store.entries(listId), (entry) =>
+      entry.foundAt ? { ...entry, foundAt: undefined } : entry,
+    ),
+  );
 }
 
 export function deleteList(store: ListStore, listId: string): Promise<void> {

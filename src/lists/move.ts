@@ -3,7 +3,9 @@ import type { ListStore } from "@/lists/list-store";
 import { readList, updateList } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
 import { requireRoom } from "@/lists/scan";
-import type { Entry } from "@/lists/work-list";
+import type { Entry, WorkList } from "@/lists/work-list";
+import { mapInSlices } from "@/pacing/slices";
+import { ProblemError } from "@/problems/problem";
 
 export type MoveTarget = { kind: "existing"; listId: string } | { kind: "new"; name: string };
 
@@ -12,6 +14,13 @@ export interface MoveReport {
   moved: number;
   /** Already in the target. They stay where they were. */
   skipped: number;
+}
+
+const ENTRIES_PER_SLICE = 2000;
+
+/** Only scanning changes an inventory's result. */
+export function allowsMoves({ source }: Pick<WorkList, "source">): boolean {
+  return source !== "inventory";
 }
 
 export function moveEntries(
@@ -25,11 +34,14 @@ export function moveEntries(
       target.kind === "existing"
         ? target.listId
         : await addList(transaction, store, "scanned", (taken) => checkName(target.name, taken));
-    const { name, nextPosition } = await readList(transaction, store, targetId);
+    const from = await readList(transaction, store, sourceId);
+    const to = await readList(transaction, store, targetId);
+    if (!allowsMoves(from) || !allowsMoves(to)) throw new ProblemError("inventoryMove");
+    const { name, nextPosition } = to;
     const targetEntries = (await transaction.read(store.entries(targetId))).all;
     const present = new Set(targetEntries.map((entry) => entry.item.id));
 
-    const moved: Entry[] = [];
+    const leaving: Entry[] = [];
     let skipped = 0;
     await transaction.edit(store.entries(sourceId), (entry) => {
       if (!entryIds.has(entry.id)) return entry;
@@ -37,9 +49,16 @@ export function moveEntries(
         skipped += 1;
         return entry;
       }
-      moved.push({ ...entry, position: nextPosition + moved.length });
+      leaving.push(entry);
       return null;
     });
+    // Where a book stood and whether it was found belong to the work on the list that it leaves.
+    const moved = await mapInSlices(leaving, ENTRIES_PER_SLICE, (entry, at) => ({
+      ...entry,
+      position: nextPosition + at,
+      shelfSpot: undefined,
+      foundAt: undefined,
+    }));
 
     if (moved.length > 0) {
       await requireRoom(transaction, store, targetId, moved.length);

@@ -3,7 +3,11 @@ import type { Preferences } from "@/preferences/preferences";
 
 export interface ListSummary extends WorkList {
   itemCount: number;
+  starredCount: number;
+  foundCount: number;
   waitingCount: number;
+  /** Scans that only staff can settle. They are not among the waiting ones. */
+  attentionCount: number;
 }
 
 export function sortLists(

@@ -1,22 +1,33 @@
+import { waitingOfList } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
+import { FOUND, STARRED } from "@/lists/list-tables";
 import type { ListSummary } from "@/lists/sort";
+import type { WorkList } from "@/lists/work-list";
+
+function summaryOf(store: ListStore, list: WorkList): ListSummary {
+  const { database } = store;
+  const entries = store.entries(list.id);
+  const queued = store.waiting.table.saved;
+  const jobs = queued ? waitingOfList(queued, list.id) : [];
+  const failed = jobs.filter((job) => job.problem !== null).length;
+  return {
+    ...list,
+    itemCount: database.count(entries),
+    starredCount: database.count(entries, STARRED),
+    foundCount: database.count(entries, FOUND),
+    waitingCount: jobs.length - failed,
+    attentionCount: database.count(store.strays(list.id)) + failed,
+  };
+}
 
 const latest = new WeakMap<ListStore, { revision: number; summaries: ListSummary[] }>();
 
 /** Every list with its counts: the same array until something is saved. No entries are read for it. */
 export function summariesOf(store: ListStore): ListSummary[] {
-  const { database } = store;
+  const { revision } = store.database;
   const known = latest.get(store);
-  if (known?.revision === database.revision) return known.summaries;
-  const waiting = new Map<string, number>();
-  for (const { work } of store.waiting.table.saved?.all ?? []) {
-    waiting.set(work.listId, (waiting.get(work.listId) ?? 0) + 1);
-  }
-  const summaries = (store.lists.saved?.all ?? []).map((list) => ({
-    ...list,
-    itemCount: database.count(store.entries(list.id)),
-    waitingCount: waiting.get(list.id) ?? 0,
-  }));
-  latest.set(store, { revision: database.revision, summaries });
+  if (known?.revision === revision) return known.summaries;
+  const summaries = (store.lists.saved?.all ?? []).map((list) => summaryOf(store, list));
+  latest.set(store, { revision, summaries });
   return summaries;
 }

@@ -4,6 +4,13 @@ import { itemSchema, type Item } from "@/catalog/item";
 
 export const MAX_ENTRIES = 50_000;
 
+const listViewSchema = z.object({
+  order: z.enum(["scan", "shelf"]),
+  filter: z.enum(["all", "starred", "remaining", "found", "toMove", "gone"]),
+  /** The key of the row at the top of the screen. Null at the list's start. */
+  place: z.string().nullable(),
+});
+
 export const workListSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -20,6 +27,10 @@ export const workListSchema = z.object({
   lastBarcode: z.string().optional(),
   /** Set while the shelf check is on. Each time that it is switched on, a new pass begins. */
   shelfPass: z.number().optional(),
+  /** When all of its items were last read again. */
+  readAt: z.string().optional(),
+  /** How staff left it on the screen. */
+  view: listViewSchema.optional(),
 });
 
 /** What a scan keeps all its life: while it waits, when it is set apart, and as an entry. */
@@ -48,6 +59,8 @@ export const entrySchema = markSchema.extend({
   checkedInAt: z.string().nullable(),
   /** When Find items met it. */
   foundAt: z.string().optional(),
+  /** The library gave no record for it at the last refresh. */
+  gone: z.boolean().optional(),
 });
 
 /** A scan that matched no item, or several. It stays apart until staff deal with it. */
@@ -60,6 +73,7 @@ export const straySchema = markSchema.extend({
   repeats: z.number().optional(),
 });
 
+export type ListView = z.infer<typeof listViewSchema>;
 export type WorkList = z.infer<typeof workListSchema>;
 export type Mark = z.infer<typeof markSchema>;
 export type WaitingScan = z.infer<typeof waitingScanSchema>;

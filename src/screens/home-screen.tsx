@@ -1,144 +1,154 @@
 import { router } from "expo-router";
-import type { LucideIcon } from "lucide-react-native";
-import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
-import ArrowUpFromLine from "lucide-react-native/icons/arrow-up-from-line";
-import BookMarked from "lucide-react-native/icons/book-marked";
-import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
-import List from "lucide-react-native/icons/list";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Plus from "lucide-react-native/icons/plus";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
-import Settings from "lucide-react-native/icons/settings";
-import Tally5 from "lucide-react-native/icons/tally-5";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useCarrel, useSaved, useSignedIn } from "@/carrel/use-carrel";
+import { NewListSheet } from "@/components/lists/new-list-sheet";
+import { openList } from "@/components/lists/open-list";
+import { SummaryFacts } from "@/components/lists/summary-facts";
+import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { Button } from "@/components/ui/button";
-import { Failure, Notice } from "@/components/ui/notice";
+import { Card } from "@/components/ui/card";
+import { EmptyLine, Failure, Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import type { Feature } from "@/library/server-profile";
-import { sortLists } from "@/lists/sort";
-import { barrierText } from "@/components/barrier-text";
-import { useListSummaries } from "@/components/lists/use-list-summaries";
+import { recentLists } from "@/lists/recent";
+import type { ListSummary } from "@/lists/sort";
+import { ConnectionLine } from "@/components/home/connection-line";
+import { HomeTiles } from "@/components/home/home-tiles";
 import { layout } from "@/styles/layout";
-import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
-import { useSaved, useSignedIn, useCarrel } from "@/carrel/use-carrel";
+import { iconSize, space, themed, useColors } from "@/styles/theme";
 
-interface TileProps {
-  name: Feature | "settings";
-  path: "lists" | "paging" | "check-in" | "check-out" | "count-use" | "inventory" | "settings";
-  icon: LucideIcon;
-}
-
-/** A longer note wraps, so that it does not push its tile onto a row of its own. */
-const NOTE_WIDTH = 120;
-
-const TILES: TileProps[] = [
-  { name: "lists", path: "lists", icon: List },
-  { name: "paging", path: "paging", icon: BookMarked },
-  { name: "checkIn", path: "check-in", icon: ArrowDownToLine },
-  { name: "checkOut", path: "check-out", icon: ArrowUpFromLine },
-  { name: "countUse", path: "count-use", icon: Tally5 },
-  { name: "inventory", path: "inventory", icon: ClipboardCheck },
-  { name: "settings", path: "settings", icon: Settings },
-];
+/** What Home needs besides its recent lists, and what each of those takes. */
+const FIXED_HEIGHT = 500;
+const ROW_HEIGHT = 60;
+const MOST_RECENT = 5;
 
 export function HomeScreen(): ReactNode {
   const styles = useStyles();
-  const { t, language } = useWords();
-  const { database, queue } = useCarrel();
-  const unfinished = useSaved(() => queue.size());
-  const damaged = useSaved(() => database.damageUnseen);
-  const acknowledging = useTask(() => database.acknowledgeDamage());
-  const [last] = sortLists(
-    useListSummaries(),
-    { listSort: "date", listSortDescending: true },
-    language,
-  );
+  const { t } = useWords();
+  const { profile } = useSignedIn();
+  const [naming, setNaming] = useState(false);
+  const summaries = useListSummaries();
+  const { recent, toContinue } = recentLists(summaries, profile.barriers);
 
-  const footer = last && (
-    <View style={[layout.fill, layout.tight]}>
-      <Text size="small" muted numberOfLines={1}>
-        {`${last.name} · ${t("common.items", { count: last.itemCount })}`}
-      </Text>
-      <Button
-        testID="continue-list"
-        look="accent"
-        icon={ScanBarcode}
-        label={t("home.continueList")}
-        onPress={() => {
-          router.push(last.source === "inventory" ? `/inventory/${last.id}` : `/lists/${last.id}`);
-          router.push(`/lists/${last.id}/scan`);
-        }}
-      />
+  const footer = (
+    <View style={styles.footer}>
+      <ConnectionLine />
+      <View style={layout.wrap}>
+        <Button
+          grow
+          testID="home-new-list"
+          look={toContinue ? "outline" : "accent"}
+          icon={Plus}
+          label={t("lists.new")}
+          disabled={Boolean(profile.barriers.lists)}
+          onPress={() => setNaming(true)}
+        />
+        {toContinue && (
+          <Button
+            grow
+            testID="continue-list"
+            look="accent"
+            icon={ScanBarcode}
+            label={t("home.continueList")}
+            onPress={() => {
+              openList(toContinue, profile);
+              router.push(`/lists/${toContinue.id}/scan`);
+            }}
+          />
+        )}
+      </View>
     </View>
   );
 
   return (
-    <Screen scroll title={t("home.title")} onBack={null} footer={footer}>
-      {damaged && (
-        <Notice tone="warning" text={t("home.damage")} onDismiss={() => acknowledging.run()} />
-      )}
-      <Failure problem={acknowledging.problem} />
-      <View style={styles.tiles}>
-        {TILES.map((tile) => (
-          <View key={tile.name} style={styles.cell}>
-            <Tile {...tile} />
-          </View>
-        ))}
+    <Screen
+      scroll
+      title={t("home.title")}
+      onBack={null}
+      footer={footer}
+      sheet={naming && <NewListSheet onClose={() => setNaming(false)} />}
+    >
+      <View style={layout.stack}>
+        <OpenMatters lists={summaries} />
+        <RecentLists lists={recent} />
+        <HomeTiles />
       </View>
-      {unfinished > 0 && (
-        <Notice
-          tone="info"
-          text={t("sync.summary", { count: unfinished })}
-          action={{ label: t("sync.title"), onPress: () => router.push("/waiting") }}
-        />
-      )}
     </Screen>
   );
 }
 
-function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  const words = useWords();
-  const { fontScale } = useWindowDimensions();
-  const { barriers } = useSignedIn().profile;
-  const barrier = name === "settings" ? undefined : barriers[name];
+/** What waits for the server, and what waits for staff. */
+function OpenMatters({ lists }: { lists: ListSummary[] }): ReactNode {
+  const { t } = useWords();
+  const { database, queue } = useCarrel();
+  const jobs = useSaved(() => queue.size());
+  const damaged = useSaved(() => database.damageUnseen);
+  const acknowledging = useTask(() => database.acknowledgeDamage());
+  const scans = lists.reduce((sum, list) => sum + list.waitingCount, 0);
+  const needy = lists.filter((list) => list.attentionCount > 0);
+  const attention = needy.reduce((sum, list) => sum + list.attentionCount, 0);
+  const only = needy.length === 1 ? needy[0] : undefined;
   return (
-    <Touchable
-      testID={`tile-${path}`}
-      disabled={Boolean(barrier)}
-      onPress={() => router.push(`/${path}`)}
-      style={[styles.tile, barrier && styles.barred]}
-    >
-      <Icon size={iconSize.large} strokeWidth={1.5} color={colors.text} />
-      <View style={layout.lines}>
-        <Text size="large">{words.t(`home.${name}`)}</Text>
-        {barrier && (
-          <Text size="small" style={{ maxWidth: NOTE_WIDTH * fontScale }}>
-            {barrierText(barrier, words)}
-          </Text>
-        )}
-      </View>
-    </Touchable>
+    <>
+      {damaged && (
+        <Notice tone="warning" text={t("home.damage")} onDismiss={() => acknowledging.run()} />
+      )}
+      <Failure problem={acknowledging.problem} />
+      {jobs > 0 && (
+        <Notice
+          tone="info"
+          text={t(jobs === scans ? "home.scansWaiting" : "home.jobsWaiting", { count: jobs })}
+          action={{ label: t("sync.title"), onPress: () => router.push("/waiting") }}
+        />
+      )}
+      {attention > 0 && (
+        <Notice
+          tone="warning"
+          text={t("home.attention", { count: attention })}
+          action={{
+            testID: "attention-open",
+            label: t("home.show"),
+            onPress: () => router.push(only ? `/lists/${only.id}` : "/lists"),
+          }}
+        />
+      )}
+    </>
   );
 }
 
-const useStyles = themed((colors) => ({
-  tiles: { flexDirection: "row", flexWrap: "wrap", margin: -space.md / 2 },
-  // Dimmed less than other controls, since its note must stay readable.
-  barred: { opacity: 0.65, backgroundColor: colors.page, borderStyle: "dashed" },
-  // As wide as half a row or as its name needs, so that large text gets a row to itself.
-  cell: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: space.md / 2 },
-  tile: {
-    flexGrow: 1,
-    gap: space.xl,
-    padding: space.lg,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
+function RecentLists({ lists }: { lists: ListSummary[] }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { t } = useWords();
+  const { profile } = useSignedIn();
+  const room = Math.floor((useWindowDimensions().height - FIXED_HEIGHT) / ROW_HEIGHT);
+  return (
+    <Card label={t("home.recent")}>
+      {lists.length === 0 && <EmptyLine>{t("home.noRecent")}</EmptyLine>}
+      {lists.slice(0, Math.min(Math.max(room, 2), MOST_RECENT)).map((list) => (
+        <Touchable
+          key={list.id}
+          testID="recent-list"
+          style={[layout.row, styles.recent]}
+          onPress={() => openList(list, profile)}
+        >
+          <View style={layout.fill}>
+            <SummaryFacts brief list={list} />
+          </View>
+          <ChevronRight size={iconSize.small} color={colors.muted} />
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themed(() => ({
+  footer: { flex: 1, gap: space.sm },
+  recent: { paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
+import { Failure } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import type { Task } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
+import { blamesName } from "@/lists/names";
 
 interface Props {
   title: string;
@@ -30,14 +32,24 @@ export function NameSheet(props: Props): ReactNode {
   } = props;
   const words = useWords();
   const [name, setName] = useState(initial);
+  const [edited, setEdited] = useState(false);
+  const { problem } = task;
+  const nameProblem = problem && blamesName(problem) ? problem : null;
+
+  function submit(): void {
+    setEdited(false);
+    task.run(name);
+  }
+
   const button = (
     <Button
       grow
+      guard
       testID="name-submit"
       look="accent"
       label={submitLabel}
       busy={task.running}
-      onPress={() => task.run(name)}
+      onPress={submit}
     />
   );
   return (
@@ -51,15 +63,19 @@ export function NameSheet(props: Props): ReactNode {
         testID="name-field"
         label={label}
         value={name}
-        error={task.problem && words.problem(task.problem)}
+        error={nameProblem && !edited ? words.problem(nameProblem) : null}
         autoFocus={autoFocus}
         selectTextOnFocus={initial !== ""}
         enterKeyHint="done"
         submitBehavior="submit"
         blurOnSubmit={false}
-        onChangeText={setName}
-        onSubmitEditing={() => task.run(name)}
+        onChangeText={(text) => {
+          setName(text);
+          setEdited(true);
+        }}
+        onSubmitEditing={submit}
       />
+      {!nameProblem && <Failure problem={problem} />}
       {children}
     </Sheet>
   );

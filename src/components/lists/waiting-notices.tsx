@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { HoldUpNotice } from "@/components/hold-up-notice";
-import { Notice } from "@/components/ui/notice";
 import { useWords } from "@/i18n/use-words";
 import { useCarrel } from "@/carrel/use-carrel";
 
@@ -10,9 +9,4 @@ export function ScansHeldUp({ count }: { count: number }): ReactNode {
   return (
     count > 0 && <HoldUpNotice lane={lists.waiting} detail={t("list.scansWaiting", { count })} />
   );
-}
-
-export function ScansNotIncluded({ count }: { count: number }): ReactNode {
-  const { t } = useWords();
-  return count > 0 && <Notice tone="warning" text={t("list.notIncluded", { count })} />;
 }

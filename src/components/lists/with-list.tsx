@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import { useMemo, type ComponentType, type ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
+import { useAllRows, useCarrel } from "@/carrel/use-carrel";
+import { useListContents } from "@/components/lists/use-list-contents";
 import { EmptyLine } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useWords } from "@/i18n/use-words";
 import type { ListContents } from "@/lists/lines";
 import type { WorkList } from "@/lists/work-list";
-import { useAllRows, useRows, useCarrel } from "@/carrel/use-carrel";
 
 export interface OpenList {
   list: WorkList;
@@ -18,15 +19,7 @@ export function WithList({ screen: ListView }: { screen: ComponentType<OpenList>
   const { id } = useLocalSearchParams<{ id: string }>();
   const { lists } = useCarrel();
   const list = useAllRows(lists.lists).find((row) => row.id === id);
-  const entries = useRows(lists.entries(id));
-  const strays = useRows(lists.strays(id));
-  const jobs = useAllRows(lists.waiting.table);
-  const contents = useMemo(
-    () =>
-      entries &&
-      strays && { entries, strays, waiting: jobs.filter((job) => job.work.listId === id) },
-    [entries, strays, jobs, id],
-  );
+  const contents = useListContents(id);
 
   if (list && contents) return <ListView list={list} contents={contents} />;
   return (

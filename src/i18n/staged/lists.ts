@@ -1,7 +1,78 @@
-export const codes = [] as const;
+export const codes = ["inventoryMove"] as const;
 
 export const texts = {
-  en: { lists: { file: "File" } },
+  en: {
+    home: {
+      recent: "Recent lists",
+      noRecent: "Tap New list to start scanning.",
+      scansWaiting: { one: "%{count} scan is waiting", other: "%{count} scans are waiting" },
+      jobsWaiting: { one: "%{count} job is waiting", other: "%{count} jobs are waiting" },
+      attention: { one: "%{count} scan needs attention", other: "%{count} scans need attention" },
+      show: "Show",
+      online: "Online",
+      offline: "No connection",
+    },
+    lists: {
+      file: "File",
+      proposedName: "Scans %{date}",
+      starred: { one: "%{count} starred", other: "%{count} starred" },
+      found: { one: "%{count} found", other: "%{count} found" },
+      sent: "Sent",
+      sentAndChanged: "Sent, changed since",
+      attention: { one: "%{count} needs attention", other: "%{count} need attention" },
+      showScans: "Show scans",
+      deleteInventoryBody:
+        "The inventory is deleted from this device with its scans, its result and the inventory dates that are still waiting. Dates that were sent stay in the library system.",
+    },
+    list: {
+      remaining: "Remaining",
+      found: "Found",
+      foundOne: "Found",
+      toMove: "To move",
+      gone: "Record gone",
+      find: "Find items",
+      restart: "Start finding over",
+      restartTitle: "Start finding over?",
+      restartBody: "Found so far: %{done} of %{total}. Every item will count as remaining again.",
+      restartConfirm: "Start over",
+      refresh: "Refresh items",
+      lastRead: "Last read %{date}, %{time}",
+      goneReport: {
+        one: "%{count} record is deleted or unreadable in the library system. Its entry is kept and marked.",
+        other:
+          "%{count} records are deleted or unreadable in the library system. Their entries are kept and marked.",
+      },
+      changedSince: "Changed since",
+      endSearch: "End search",
+      goesAfter: "Goes after %{callNumber}",
+      goesFirst: "Goes first on the shelf",
+      belongsAt: "Belongs at %{place}",
+      patronCard: "Patron's card",
+      dismissAll: "Dismiss all",
+      dismissed: { one: "Dismissed %{count} scan.", other: "Dismissed %{count} scans." },
+      deleted: { one: "Deleted %{count} entry.", other: "Deleted %{count} entries." },
+      removed: "Removed “%{name}”.",
+      restore: "Restore",
+      undoScansBody:
+        "This undoes the scans: the items no longer count in the inventory's result, and their waiting inventory dates are withdrawn.",
+    },
+    item: {
+      title: "Item details",
+      due: "Due date",
+      added: "Date added",
+      record: "Record number",
+      star: "Star",
+      unstar: "Unstar",
+      reading: "Reading from the library system…",
+      live: "Just read from the library system.",
+      stored: "Showing saved details. %{problem}",
+      gone: "Showing saved details. The record is deleted or unreadable in the library system.",
+    },
+    problem: {
+      inventoryMove:
+        "Only scanning changes an inventory, so entries cannot move into or out of one.",
+    },
+  },
   ca: {},
   es: {},
   fr: {},

@@ -1,30 +1,42 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { mainSpelling, whyUnknown } from "@/catalog/barcode";
+import { whyUnknown } from "@/catalog/barcode";
 import { ItemFacts, titleOf } from "@/components/item-facts";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
 import type { Words } from "@/i18n/words";
-import type { Line } from "@/lists/lines";
+import { barcodeOf, type Line } from "@/lists/lines";
+import type { Stray } from "@/lists/work-list";
+import { EntryPills } from "@/screens/lists/entry-marks";
 import { layout } from "@/styles/layout";
 
-function barcodeOf(line: Line): string {
-  if (line.kind === "entry") return line.scan.item.barcode;
-  return line.kind === "stray" ? line.scan.barcode : mainSpelling(line.scan.spellings);
+export function nameOf(line: Line, words: Words): string {
+  if (line.kind === "entry") return titleOf(line.scan.item, words);
+  return barcodeOf(line) || words.t("list.patronCard");
 }
 
-export function nameOf(line: Line, words: Words): string {
-  return line.kind === "entry" ? titleOf(line.scan.item, words) : barcodeOf(line);
+function StrayPill({ stray: { barcode, candidates } }: { stray: Stray }): ReactNode {
+  const { t } = useWords();
+  if (candidates.length > 0) return <Pill tone="warning" label={t("list.sharedBarcode")} />;
+  if (barcode === "") return <Pill tone="warning" label={t("problem.patronCard")} />;
+  const isIsbn = whyUnknown(barcode) === "isbn";
+  return <Pill tone="bad" label={t(isIsbn ? "problem.isbn" : "problem.itemNotFound")} />;
+}
+
+/** Tells staff where on the shelf to look for the book. */
+function scannedAfter({ after, afterCallNumber }: Stray, { t }: Words): string {
+  if (after === null) return t("list.atStart");
+  const text = t("list.after", { title: after });
+  return afterCallNumber ? `${text} · ${afterCallNumber}` : text;
 }
 
 export function LineFacts({ line }: { line: Line }): ReactNode {
   const words = useWords();
-  const { t } = words;
   if (line.kind === "entry") {
     return (
       <ItemFacts item={line.scan.item}>
-        {line.scan.checkedInAt && <Pill tone="good" label={t("list.checkedIn")} />}
+        <EntryPills entry={line.scan} />
       </ItemFacts>
     );
   }
@@ -33,26 +45,18 @@ export function LineFacts({ line }: { line: Line }): ReactNode {
       <ItemFacts item={null} barcode={barcodeOf(line)}>
         <Pill
           tone={line.problem ? "bad" : "info"}
-          label={line.problem ? words.problem(line.problem) : t("scanner.waiting")}
+          label={line.problem ? words.problem(line.problem) : words.t("scanner.waiting")}
         />
       </ItemFacts>
     );
   }
-  const { barcode, candidates, after } = line.scan;
   return (
     <View style={layout.lines}>
-      <ItemFacts item={null} barcode={barcode}>
-        {candidates.length > 0 ? (
-          <Pill tone="warning" label={t("list.sharedBarcode")} />
-        ) : (
-          <Pill
-            tone="bad"
-            label={t(whyUnknown(barcode) === "isbn" ? "problem.isbn" : "problem.itemNotFound")}
-          />
-        )}
+      <ItemFacts item={null} barcode={line.scan.barcode}>
+        <StrayPill stray={line.scan} />
       </ItemFacts>
-      <Text size="small" muted numberOfLines={2}>
-        {after === null ? t("list.atStart") : t("list.after", { title: after })}
+      <Text size="small" muted>
+        {scannedAfter(line.scan, words)}
       </Text>
     </View>
   );

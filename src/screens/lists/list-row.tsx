@@ -1,17 +1,16 @@
-import { router } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useSignedIn } from "@/carrel/use-carrel";
+import type { ListAction } from "@/components/lists/list-menu";
+import { openList } from "@/components/lists/open-list";
+import { SummaryFacts } from "@/components/lists/summary-facts";
 import { Button, IconButton } from "@/components/ui/button";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
 import type { ListSummary } from "@/lists/sort";
-import { SummaryFacts } from "@/screens/lists/summary-facts";
-import { layout } from "@/styles/layout";
 import { space, themed } from "@/styles/theme";
-
-export type ListAction = "menu" | "rename" | "delete";
 
 interface Props {
   list: ListSummary;
@@ -21,6 +20,7 @@ interface Props {
 export function ListRow({ list, onAction }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
+  const { profile } = useSignedIn();
   const swipeable = useRef<SwipeableMethods>(null);
   const dragged = useRef(false);
   const [swiped, setSwiped] = useState(false);
@@ -50,9 +50,9 @@ export function ListRow({ list, onAction }: Props): ReactNode {
       <View style={styles.row}>
         <Touchable
           testID="list-row"
-          style={[layout.fill, layout.listRow]}
+          style={styles.facts}
           // A swipe with a mouse ends in a press as well.
-          onPress={() => dragged.current || router.push(`/lists/${list.id}`)}
+          onPress={() => dragged.current || openList(list, profile)}
         >
           <SummaryFacts list={list} />
         </Touchable>
@@ -73,6 +73,7 @@ const useStyles = themed((colors) => ({
     paddingRight: space.xs,
     backgroundColor: colors.page,
   },
+  facts: { flex: 1, paddingLeft: space.lg, paddingVertical: space.md },
   actions: {
     flexDirection: "row",
     alignItems: "center",

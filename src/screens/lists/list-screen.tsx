@@ -1,31 +1,28 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import ListChecks from "lucide-react-native/icons/list-checks";
-import Mail from "lucide-react-native/icons/mail";
-import Upload from "lucide-react-native/icons/upload";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { onBackKey } from "@/components/ui/back-key";
-import { Button } from "@/components/ui/button";
-import { LongList } from "@/components/ui/long-list";
-import { MenuSheet } from "@/components/ui/menu-sheet";
-import { Notice } from "@/components/ui/notice";
-import { Screen } from "@/components/ui/screen";
-import { useWords } from "@/i18n/use-words";
-import { filterLines, orderedLines } from "@/lists/lines";
-import type { Entry } from "@/lists/work-list";
-import { usePreferences } from "@/preferences/preferences";
-import { EmailSheet } from "@/screens/lists/email-sheet";
-import { LineRow, SelectableRow } from "@/screens/lists/line-row";
-import { ListCheckIn } from "@/screens/lists/list-check-in";
-import { ListStatus } from "@/screens/lists/list-status";
-import { ListToolbar, type Filter } from "@/screens/lists/list-toolbar";
-import { SelectionBar, SelectionSheet, type SelectionAction } from "@/screens/lists/selection";
-import { SendSheet } from "@/screens/lists/send-sheet";
-import { useLineActions } from "@/screens/lists/use-line-actions";
-import { ScanMoreButton } from "@/components/lists/scan-more-button";
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useCarrel } from "@/carrel/use-carrel";
+import type { Errand } from "@/components/lists/list-menu";
 import { WithList, type OpenList } from "@/components/lists/with-list";
-import { layout } from "@/styles/layout";
+import { onBackKey } from "@/components/ui/back-key";
+import { Screen } from "@/components/ui/screen";
+import { useTask } from "@/components/use-task";
+import { useWords } from "@/i18n/use-words";
+import { allowsMoves } from "@/lists/move";
+import { refreshList } from "@/lists/refresh";
+import { CoveringSheet, type Cover } from "@/screens/lists/covering-sheet";
+import { ListCheckIn } from "@/screens/lists/list-check-in";
+import { ListFooter } from "@/screens/lists/list-footer";
+import { ListNotices } from "@/screens/lists/list-notices";
+import { ListRows } from "@/screens/lists/list-rows";
+import { ListTitle, SearchField } from "@/screens/lists/list-title";
+import { ListToolbar } from "@/screens/lists/list-toolbar";
+import { SelectionBar } from "@/screens/lists/selection-bar";
+import { useListEdits, type Report } from "@/screens/lists/use-list-edits";
+import { useListView } from "@/screens/lists/use-list-view";
+import { useSelection } from "@/screens/lists/use-selection";
 
 export function ListScreen(): ReactNode {
   return <WithList screen={ListDetail} />;
@@ -33,134 +30,136 @@ export function ListScreen(): ReactNode {
 
 function ListDetail({ list, contents }: OpenList): ReactNode {
   const { t } = useWords();
-  const skipped = Number(useLocalSearchParams<{ skipped?: string }>().skipped);
-  const order = usePreferences((chosen) => chosen.entryOrder);
-  const [filter, setFilter] = useState<Filter>({ starredOnly: false, search: "" });
-  const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
-  const [open, setOpen] = useState<"menu" | "send" | "email" | SelectionAction | null>(null);
-  const [report, setReport] = useState(
-    skipped > 0 ? t("importing.skipped", { count: skipped }) : null,
+  const { lists, library } = useCarrel();
+  const { errand } = useLocalSearchParams<{ errand?: Errand }>();
+  /** Null while the header shows the title. */
+  const [search, setSearch] = useState<string | null>(null);
+  const [cover, setCover] = useState<Cover | null>(null);
+  const view = useListView({ list, contents }, search ?? "");
+  const selection = useSelection(view);
+  const [edits, outcome] = useListEdits(list.id);
+  const refreshing = useTask(
+    (_: void, watch) => refreshList(lists, library, list.id, watch),
+    ({ gone }) => gone > 0 && edits.tell({ text: t("list.goneReport", { count: gone }) }),
   );
-  const rows = useLineActions(list.id);
+  const selecting = selection.ticked !== null;
 
-  const selecting = ticked !== null;
-  const ordered = useMemo(() => orderedLines(contents, order), [contents, order]);
-  const lines = useMemo(() => {
-    const matching = filterLines(ordered, filter);
-    return selecting ? matching.filter((line) => line.kind === "entry") : matching;
-  }, [ordered, filter, selecting]);
-  // Only what staff can see is acted on, even if more was ticked before the filter changed.
-  const selected = useMemo(
-    (): Entry[] =>
-      ticked
-        ? lines.flatMap(({ kind, scan }) => (kind === "entry" && ticked.has(scan.id) ? [scan] : []))
-        : [],
-    [lines, ticked],
-  );
-  useEffect(
-    () => (selecting && !open ? onBackKey(() => setTicked(null)) : undefined),
-    [selecting, open],
-  );
-
-  function close(): void {
-    setOpen(null);
+  function runErrand(wanted: Errand): void {
+    if (wanted === "refresh") refreshing.run();
+    else if (!selecting) selection.clear();
   }
 
-  function finishSelection(message: string | null): void {
-    close();
-    setTicked(null);
-    setReport(message);
+  const arriveWith = useEffectEvent((wanted: Errand) => {
+    router.setParams({ errand: undefined });
+    runErrand(wanted);
+  });
+  useEffect(() => errand && arriveWith(errand), [errand]);
+
+  function leaveMode(): void {
+    if (search === null) selection.end();
+    else setSearch(null);
   }
 
-  function toggle(id: string): void {
-    const next = new Set(ticked);
-    if (!next.delete(id)) next.add(id);
-    setTicked(next);
+  const isInMode = selecting || search !== null;
+  useEffect(() => (isInMode && !cover ? onBackKey(leaveMode) : undefined));
+
+  function finish(report: Report | null): void {
+    setCover(null);
+    selection.end();
+    edits.tell(report);
   }
 
-  if (open === "checkIn") {
+  if (cover?.kind === "checkIn") {
     return (
       <ListCheckIn
         listId={list.id}
-        entries={selected}
-        onCancel={close}
-        onDone={() => finishSelection(null)}
+        entries={cover.entries}
+        onCancel={() => setCover(null)}
+        onDone={() => finish(null)}
       />
     );
   }
 
-  const select = { label: t("list.select"), icon: ListChecks, onPress: () => setTicked(new Set()) };
-  const menu = [
-    select,
-    { label: t("send.title"), icon: Upload, onPress: () => setOpen("send") },
-    { label: t("email.title"), icon: Mail, onPress: () => setOpen("email") },
+  const actions = [
+    search === null
+      ? {
+          testID: "search-open",
+          icon: Search,
+          label: t("list.search"),
+          onPress: () => setSearch(""),
+        }
+      : {
+          testID: "search-close",
+          icon: X,
+          label: t("list.endSearch"),
+          onPress: () => setSearch(null),
+        },
+    {
+      testID: "list-menu",
+      icon: EllipsisVertical,
+      label: t("list.actions"),
+      onPress: () => setCover({ kind: "menu", action: "menu" }),
+    },
   ];
-  const selection = { listId: list.id, entries: selected, onClose: close, onDone: finishSelection };
-  const sheets = {
-    menu: <MenuSheet title={list.name} actions={menu} onClose={close} />,
-    send: <SendSheet list={list} contents={contents} onClose={close} />,
-    email: <EmailSheet list={list} contents={contents} onClose={close} />,
-    move: <SelectionSheet action="move" {...selection} />,
-    delete: <SelectionSheet action="delete" {...selection} />,
-  };
-
   const footer = selecting ? (
     <SelectionBar
-      count={selected.length}
-      total={lines.length}
-      onSelectAll={(all) => setTicked(new Set(all ? lines.map((line) => line.scan.id) : []))}
-      onAction={setOpen}
+      selection={selection}
+      canMove={allowsMoves(list)}
+      onAction={(kind) => setCover({ kind, entries: selection.entries })}
     />
   ) : (
-    <>
-      <Button grow testID="select" {...select} />
-      <ScanMoreButton listId={list.id} />
-    </>
+    <ListFooter list={list} contents={contents} onSelect={selection.clear} />
+  );
+  const sheet = cover && (
+    <CoveringSheet
+      list={list}
+      contents={contents}
+      cover={cover}
+      view={view}
+      selected={selection.entries}
+      edits={edits}
+      problem={outcome.problem}
+      onCover={setCover}
+      onErrand={runErrand}
+      onDone={finish}
+    />
   );
 
   return (
     <Screen
       title={list.name}
-      onBack={selecting ? () => setTicked(null) : undefined}
-      actions={
-        selecting
-          ? []
-          : [
-              {
-                testID: "list-menu",
-                icon: EllipsisVertical,
-                label: t("list.actions"),
-                onPress: () => setOpen("menu"),
-              },
-            ]
+      inTitle={
+        search === null ? (
+          <ListTitle list={list} />
+        ) : (
+          <SearchField search={search} onSearch={setSearch} />
+        )
+      }
+      onBack={isInMode ? leaveMode : undefined}
+      actions={actions}
+      notices={
+        <ListNotices
+          list={list}
+          contents={contents}
+          edits={edits}
+          outcome={outcome}
+          refreshing={refreshing}
+        />
       }
       footer={footer}
-      sheet={open ? sheets[open] : rows.sheet}
+      sheet={sheet}
     >
-      <View style={layout.toolbar}>
-        <ListToolbar filter={filter} onFilter={setFilter} />
-        {report && <Notice tone="neutral" text={report} onDismiss={() => setReport(null)} />}
-        {rows.failure}
-      </View>
-      <LongList
-        topKey={`${order} ${filter.starredOnly} ${filter.search}`}
-        data={lines}
-        extraData={ticked}
-        empty={t(ordered.length === 0 ? "list.empty" : "list.noMatch")}
-        ListHeaderComponent={<ListStatus list={list} contents={contents} />}
-        keyExtractor={(line) => line.scan.id}
-        getItemType={(line) => line.kind}
-        renderItem={({ item: line }) =>
-          ticked ? (
-            <SelectableRow
-              line={line}
-              selected={ticked.has(line.scan.id)}
-              onToggle={() => toggle(line.scan.id)}
-            />
-          ) : (
-            <LineRow line={line} actions={rows.actions} />
-          )
-        }
+      <ListToolbar list={list} contents={contents} view={view} />
+      <ListRows
+        view={view}
+        search={search ?? ""}
+        place={list.view?.place ?? null}
+        ticked={selection.ticked}
+        edits={edits}
+        onToggle={selection.toggle}
+        onOpen={(entry) => setCover({ kind: "item", entry })}
+        onChoose={(stray) => setCover({ kind: "choose", stray })}
+        onRefresh={() => refreshing.run()}
       />
     </Screen>
   );

@@ -1,54 +1,86 @@
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Input, VERBATIM } from "@/components/ui/field";
-import { Tabs } from "@/components/ui/tabs";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
-import type { ListView } from "@/lists/lines";
-import { setPreferences, usePreferences } from "@/preferences/preferences";
-import { layout } from "@/styles/layout";
+import { SlimButton } from "@/screens/lists/slim-button";
+import type { ShownList } from "@/screens/lists/use-list-view";
+import { radius, space, themed } from "@/styles/theme";
 
-export type Filter = Omit<ListView, "order">;
-
-export function ListToolbar({
-  filter,
-  onFilter,
-}: {
-  filter: Filter;
-  onFilter: (filter: Filter) => void;
-}): ReactNode {
+/** The filters, the count of what they leave, and the order. */
+export function ListToolbar({ list, contents, view }: OpenList & { view: ShownList }): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
-  const byShelf = usePreferences((chosen) => chosen.entryOrder === "shelf");
+  const total = contents.entries.size;
+  const waiting = contents.waiting.filter((job) => !job.problem).length;
+  const fileId = list.serverReviewFileId;
+  const facts = [
+    view.narrowed
+      ? t("common.progress", { done: view.shown.length, total })
+      : t("common.items", { count: total }),
+    waiting > 0 && t("common.waiting", { count: waiting }),
+    fileId && t("send.fileId", { id: fileId }),
+    fileId && list.changedSinceSent && t("list.changedSince"),
+  ];
+  const isCrowded = view.filters.length > 2 || fileId !== null;
+  const count = (
+    <Text testID="list-count" size="small" muted style={isCrowded ? styles.below : styles.between}>
+      {facts.filter(Boolean).join(" · ")}
+    </Text>
+  );
+  const byShelf = view.order === "shelf";
   return (
-    <>
-      <Input
-        {...VERBATIM}
-        testID="list-search"
-        label={t("list.search")}
-        placeholder={t("list.search")}
-        enterKeyHint="search"
-        clearButtonMode="while-editing"
-        value={filter.search}
-        onChangeText={(search) => onFilter({ ...filter, search })}
-      />
-      <View style={layout.wrap}>
-        <Tabs
-          options={[
-            { value: false, label: t("list.all") },
-            { value: true, label: t("list.starred") },
-          ]}
-          value={filter.starredOnly}
-          onChange={(starredOnly) => onFilter({ ...filter, starredOnly })}
-        />
-        <Button
-          grow
-          testID="list-order"
-          icon={ArrowDownUp}
-          label={t(byShelf ? "list.shelfOrder" : "list.scanOrder")}
-          onPress={() => setPreferences({ entryOrder: byShelf ? "scan" : "shelf" })}
-        />
+    <View style={styles.bar}>
+      <View role="tablist" style={styles.tabs}>
+        {view.filters.map((filter) => (
+          <Touchable
+            key={filter}
+            role="tab"
+            aria-selected={filter === view.filter}
+            style={styles.tab}
+            onPress={() => view.change({ filter })}
+          >
+            <View style={[styles.chip, filter === view.filter && styles.chosen]}>
+              <Text muted={filter !== view.filter}>{t(`list.${filter}`)}</Text>
+            </View>
+          </Touchable>
+        ))}
       </View>
-    </>
+      {!isCrowded && count}
+      <SlimButton
+        testID="list-order"
+        icon={ArrowDownUp}
+        label={t(byShelf ? "list.shelfOrder" : "list.scanOrder")}
+        onPress={() => view.change({ order: byShelf ? "scan" : "shelf" })}
+      />
+      {isCrowded && count}
+    </View>
   );
 }
+
+const useStyles = themed((colors) => ({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  tabs: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1 },
+  tab: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.control },
+  chip: {
+    alignItems: "center",
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  chosen: { backgroundColor: colors.raised, borderColor: colors.hairline },
+  between: { flexGrow: 1, flexBasis: 72, textAlign: "center", paddingHorizontal: space.xs },
+  below: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+}));

@@ -1,31 +1,31 @@
 import { router } from "expo-router";
 import ArrowDownWideNarrow from "lucide-react-native/icons/arrow-down-wide-narrow";
 import ArrowUpNarrowWide from "lucide-react-native/icons/arrow-up-narrow-wide";
-import Download from "lucide-react-native/icons/download";
-import Pencil from "lucide-react-native/icons/pencil";
+import Import from "lucide-react-native/icons/import";
 import Plus from "lucide-react-native/icons/plus";
-import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { LongList } from "@/components/ui/long-list";
-import { MenuSheet } from "@/components/ui/menu-sheet";
-import { Screen } from "@/components/ui/screen";
-import { useWords } from "@/i18n/use-words";
-import { sortLists, type ListSummary } from "@/lists/sort";
-import { usePreferences } from "@/preferences/preferences";
-import { ListRow, type ListAction } from "@/screens/lists/list-row";
-import {
-  DeleteListSheet,
-  NewListSheet,
-  RenameSheet,
-  SORT_LABELS,
-  SortSheet,
-} from "@/screens/lists/list-sheets";
+import { ListMenu, type ListAction } from "@/components/lists/list-menu";
+import { NewListSheet } from "@/components/lists/new-list-sheet";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
-import { layout } from "@/styles/layout";
+import { Button } from "@/components/ui/button";
+import { ChoiceCard } from "@/components/ui/card";
+import { LongList } from "@/components/ui/long-list";
+import { Screen } from "@/components/ui/screen";
+import { Sheet } from "@/components/ui/sheet";
+import { useWords } from "@/i18n/use-words";
+import { sortLists } from "@/lists/sort";
+import type { WorkList } from "@/lists/work-list";
+import { setPreferences, usePreferences } from "@/preferences/preferences";
+import { ListRow } from "@/screens/lists/list-row";
+import { SlimButton } from "@/screens/lists/slim-button";
 
-type Open = { kind: "new" } | { kind: "sort" } | { kind: ListAction; list: ListSummary };
+type Open = "new" | "sort" | { list: WorkList; action: ListAction };
+
+const SORT_LABELS = {
+  name: "lists.sortName",
+  date: "lists.sortDate",
+  count: "lists.sortCount",
+} as const;
 
 export function ListsScreen(): ReactNode {
   const { t, language } = useWords();
@@ -33,12 +33,30 @@ export function ListsScreen(): ReactNode {
   const lists = sortLists(useListSummaries(), preferences, language);
   const [open, setOpen] = useState<Open | null>(null);
 
+  function sheetFor(wanted: Open): ReactNode {
+    if (wanted === "new") return <NewListSheet onClose={() => setOpen(null)} />;
+    if (wanted === "sort") return <SortSheet onClose={() => setOpen(null)} />;
+    const { list } = wanted;
+    return <ListMenu {...wanted} onAction={(action) => setOpen(action && { list, action })} />;
+  }
+
+  const sortName = t(SORT_LABELS[preferences.listSort]);
+  const direction = t(preferences.listSortDescending ? "lists.descending" : "lists.ascending");
+  const sort = lists.length > 0 && (
+    <SlimButton
+      testID="sort-lists"
+      icon={preferences.listSortDescending ? ArrowDownWideNarrow : ArrowUpNarrowWide}
+      label={sortName}
+      aria-label={`${t("lists.sortBy")}: ${sortName} · ${direction}`}
+      onPress={() => setOpen("sort")}
+    />
+  );
   const footer = (
     <>
       <Button
         grow
         testID="import-open"
-        icon={Download}
+        icon={Import}
         label={t("importing.title")}
         onPress={() => router.push("/import")}
       />
@@ -48,60 +66,47 @@ export function ListsScreen(): ReactNode {
         look="accent"
         icon={Plus}
         label={t("lists.new")}
-        onPress={() => setOpen({ kind: "new" })}
+        onPress={() => setOpen("new")}
       />
     </>
   );
-  const direction = t(preferences.listSortDescending ? "lists.descending" : "lists.ascending");
 
   return (
-    <Screen
-      title={t("home.lists")}
-      footer={footer}
-      sheet={open && <OpenSheet open={open} onOpen={setOpen} />}
-    >
-      {lists.length > 0 && (
-        <View style={[layout.toolbar, layout.wrap]}>
-          <Button
-            testID="sort-lists"
-            icon={preferences.listSortDescending ? ArrowDownWideNarrow : ArrowUpNarrowWide}
-            label={`${t("lists.sortBy")}: ${t(SORT_LABELS[preferences.listSort])} · ${direction}`}
-            onPress={() => setOpen({ kind: "sort" })}
-          />
-        </View>
-      )}
+    <Screen title={t("home.lists")} aside={sort} footer={footer} sheet={open && sheetFor(open)}>
       <LongList
         data={lists}
         empty={t("lists.empty")}
         keyExtractor={({ id }) => id}
         // Keyed, so that a recycled row does not inherit another list's swipe.
-        renderItem={({ item }) => (
-          <ListRow key={item.id} list={item} onAction={(kind) => setOpen({ kind, list: item })} />
+        renderItem={({ item: list }) => (
+          <ListRow key={list.id} list={list} onAction={(action) => setOpen({ list, action })} />
         )}
       />
     </Screen>
   );
 }
 
-function OpenSheet({
-  open,
-  onOpen,
-}: {
-  open: Open;
-  onOpen: (open: Open | null) => void;
-}): ReactNode {
+function SortSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useWords();
-  function close(): void {
-    onOpen(null);
-  }
-  if (open.kind === "new") return <NewListSheet onClose={close} />;
-  if (open.kind === "sort") return <SortSheet onClose={close} />;
-  const { list } = open;
-  if (open.kind === "rename") return <RenameSheet list={list} onClose={close} />;
-  if (open.kind === "delete") return <DeleteListSheet list={list} onClose={close} />;
-  const actions = [
-    { label: t("lists.rename"), icon: Pencil, onPress: () => onOpen({ kind: "rename", list }) },
-    { label: t("common.delete"), icon: Trash2, onPress: () => onOpen({ kind: "delete", list }) },
-  ];
-  return <MenuSheet title={list.name} actions={actions} onClose={close} />;
+  const { listSort, listSortDescending } = usePreferences();
+  return (
+    <Sheet title={t("lists.sortBy")} onClose={onClose}>
+      <ChoiceCard
+        options={(["name", "date", "count"] as const).map((value) => ({
+          value,
+          label: t(SORT_LABELS[value]),
+        }))}
+        value={listSort}
+        onChange={(value) => setPreferences({ listSort: value })}
+      />
+      <ChoiceCard
+        options={[
+          { value: false, label: t("lists.ascending") },
+          { value: true, label: t("lists.descending") },
+        ]}
+        value={listSortDescending}
+        onChange={(value) => setPreferences({ listSortDescending: value })}
+      />
+    </Sheet>
+  );
 }

@@ -1,0 +1,10 @@
+import { router } from "expo-router";
+import type { ServerProfile } from "@/library/server-profile";
+import { barrierOf } from "@/lists/recent";
+import type { WorkList } from "@/lists/work-list";
+
+/** An inventory leads to its result. Where the server bars inventories, only its scans can be seen. */
+export function openList(list: WorkList, { barriers }: ServerProfile): void {
+  const toResult = list.source === "inventory" && !barrierOf(list, barriers);
+  router.push(toResult ? `/inventory/${list.id}` : `/lists/${list.id}`);
+}

@@ -1,0 +1,63 @@
+import type { ShelfMarks } from "@/lists/line-order";
+import { needsAttention, type Line, type ListContents } from "@/lists/lines";
+import { searchLines } from "@/lists/search";
+import type { Entry, ListView } from "@/lists/work-list";
+import { rowCount } from "@/storage/rows";
+
+export type Filter = ListView["filter"];
+
+export const FIRST_VIEW: ListView = { order: "scan", filter: "all", place: null };
+
+/** What the list screen draws, from the top. */
+export type ListRow =
+  | Line
+  | { kind: "attention"; scanIds: string[] }
+  | { kind: "location"; name: string };
+
+const countFound = rowCount<Entry>((entry) => entry.foundAt !== undefined);
+const countGone = rowCount<Entry>((entry) => entry.gone === true);
+
+/** The filters that would tell this list's entries apart. */
+export function filtersFor({ entries }: ListContents, marks: ShelfMarks): Filter[] {
+  const filters: Filter[] = ["all", "starred"];
+  if (countFound(entries) > 0) filters.push("remaining", "found");
+  if (marks.size > 0) filters.push("toMove");
+  if (countGone(entries) > 0) filters.push("gone");
+  return filters;
+}
+
+export function filterLines(
+  lines: readonly Line[],
+  { filter, search, marks }: { filter: Filter; search: string; marks?: ShelfMarks },
+): readonly Line[] {
+  if (filter === "all") return searchLines(lines, search);
+  const tests: Record<typeof filter, (line: Line) => boolean | undefined> = {
+    starred: ({ scan }) => scan.starred,
+    remaining: ({ kind, scan }) => kind === "entry" && !scan.foundAt,
+    found: ({ kind, scan }) => kind === "entry" && Boolean(scan.foundAt),
+    toMove: ({ scan }) => marks?.has(scan.id),
+    gone: ({ kind, scan }) => kind === "entry" && scan.gone,
+  };
+  return searchLines(lines.filter(tests[filter]), search);
+}
+
+/** Ordered lines under their headings. */
+export function withHeadings(lines: readonly Line[], order: ListView["order"]): ListRow[] {
+  const scanIds = lines.filter(needsAttention).map(({ scan }) => scan.id);
+  const rows: ListRow[] = scanIds.length > 0 ? [{ kind: "attention", scanIds }] : [];
+  if (order === "scan") return rows.concat(lines);
+  let location: string | undefined;
+  for (const line of lines) {
+    if (line.kind === "entry" && line.scan.item.location !== location) {
+      location = line.scan.item.location;
+      rows.push({ kind: "location", name: location });
+    }
+    rows.push(line);
+  }
+  return rows;
+}
+
+export function rowKey(row: ListRow): string {
+  if (row.kind === "attention") return row.kind;
+  return row.kind === "location" ? `location/${row.name}` : row.scan.id;
+}

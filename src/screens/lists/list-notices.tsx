@@ -1,0 +1,89 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useAllRows, useCarrel, useSignedIn } from "@/carrel/use-carrel";
+import { barrierText } from "@/components/barrier-text";
+import { ScansHeldUp } from "@/components/lists/waiting-notices";
+import type { OpenList } from "@/components/lists/with-list";
+import { Failure, Notice } from "@/components/ui/notice";
+import { ProgressLine } from "@/components/ui/progress";
+import type { Task } from "@/components/use-task";
+import { useWords } from "@/i18n/use-words";
+import { barrierOf } from "@/lists/recent";
+import type { ListEdits, Outcome } from "@/screens/lists/use-list-edits";
+import { radius, space, themed } from "@/styles/theme";
+
+interface Props extends OpenList {
+  edits: ListEdits;
+  outcome: Outcome;
+  refreshing: Task<void, unknown>;
+}
+
+/** How the last edit and a refresh went, and whatever of the list waits for the server. */
+export function ListNotices({ list, contents, edits, outcome, refreshing }: Props): ReactNode {
+  const styles = useStyles();
+  const words = useWords();
+  const { t } = words;
+  const barrier = barrierOf(list, useSignedIn().profile.barriers);
+  const { report } = outcome;
+  const removed = report?.removed;
+  const restore = removed && {
+    testID: "restore",
+    guard: report.text,
+    label: t("list.restore"),
+    onPress: () => edits.restore(removed),
+  };
+  return (
+    <>
+      {barrier && <Notice tone="neutral" text={barrierText(barrier, words)} />}
+      <ScansHeldUp count={contents.waiting.filter((job) => !job.problem).length} />
+      <WaitingMail listId={list.id} />
+      {refreshing.running && (
+        <View style={styles.progress}>
+          <ProgressLine progress={refreshing.progress} onCancel={refreshing.cancel} />
+        </View>
+      )}
+      <Failure
+        problem={refreshing.problem}
+        onRetry={() => refreshing.run()}
+        onDismiss={refreshing.cancel}
+      />
+      <Failure problem={outcome.problem} onDismiss={outcome.dismissProblem} />
+      {report && (
+        <Notice
+          tone="neutral"
+          text={report.text}
+          action={restore}
+          onDismiss={() => edits.tell(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** One notice stands for all of a list's mails, since each more would cover another row. */
+function WaitingMail({ listId }: { listId: string }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { outbox } = useCarrel();
+  const mails = useAllRows(outbox.lane.table).filter(({ work }) => work.listId === listId);
+  const mail = mails.find(({ problem }) => problem) ?? mails[0];
+  if (!mail) return null;
+  return (
+    <Notice
+      tone={mail.problem ? "bad" : "info"}
+      text={`${t("email.title")}: ${mail.work.subject}`}
+      detail={mail.problem ? words.problem(mail.problem) : t("email.queued")}
+      action={{ label: t("sync.title"), onPress: () => router.push("/waiting") }}
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  progress: {
+    paddingLeft: space.md,
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint.neutral,
+  },
+}));

@@ -1,1 +1,0 @@
-export { NameSheet } from "@/components/lists/name-sheet";
