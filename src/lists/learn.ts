@@ -3,7 +3,7 @@ import type { ListTables } from "@/lists/list-tables";
 import type { Entry } from "@/lists/work-list";
 import { breathe } from "@/pacing/slices";
 
-/** Each slice is a transaction of its own, so that a scan's save gets its turn between two. */
+/** Each slice is saved by itself, so that a scan's save gets its turn between two. */
 const ITEMS_PER_SLICE = 500;
 
 /** A stored item's fields stand in another order than a fresh one's. */
@@ -23,12 +23,10 @@ export async function learnItems(
     if (start > 0) await breathe();
     const byId = new Map(items.slice(start, start + ITEMS_PER_SLICE).map((one) => [one.id, one]));
     const itemIds = new Set(byId.keys());
-    await database.transact(async (transaction) => {
-      for (const { id } of (await transaction.read(lists)).all) {
-        await transaction.editByKey(entries(id), itemIds, (entry) =>
-          withItem(entry, byId.get(entry.item.id) ?? entry.item),
-        );
-      }
-    });
+    for (const { id } of (await database.load(lists)).all) {
+      await database.editByKey(entries(id), itemIds, (entry) =>
+        withItem(entry, byId.get(entry.item.id) ?? entry.item),
+      );
+    }
   }
 }

@@ -1,11 +1,30 @@
+import fc from "fast-check";
 import { expect, it } from "vitest";
 import { NAMED } from "@/library/demo/demo-records";
 import { setStar } from "@/lists/entry-edits";
-import { filterLines, latestLines, orderedLines, type Line } from "@/lists/lines";
-import { openPhone } from "../../tests/support/phone";
+import { lineOrder, shelfMarking } from "@/lists/line-order";
+import { entryLine, latestLines, type Line } from "@/lists/lines";
+import { filterLines, filtersFor, rowKey, withHeadings } from "@/lists/list-view";
+import { searchLines } from "@/lists/search";
+import { newEntry, type Entry } from "@/lists/work-list";
+import { Rows } from "@/storage/rows";
+import { madeUpItem, openPhone } from "../../tests/support/phone";
 
-function turns(lines: Line[]) {
+function turns(lines: readonly Line[]) {
   return lines.map(({ scan }) => scan.position);
+}
+
+function markAt(position: number) {
+  return { id: `scan ${position}`, position, addedAt: "2027-01-01", starred: false };
+}
+
+function entryAt(position: number, facts = {}, rest: Partial<Entry> = {}): Entry {
+  const item = { ...madeUpItem(String(position)), ...facts };
+  return { ...newEntry(markAt(position), item, false), ...rest };
+}
+
+function holding(entries: Entry[]) {
+  return { entries: new Rows([entries]), strays: new Rows([]), waiting: [] };
 }
 
 it("orders by scan or shelf with open matters first, and filters by star and words", async () => {
@@ -15,14 +34,125 @@ it("orders by scan or shelf with open matters first, and filters by star and wor
   await phone.scan(list, NAMED.missing);
   await setStar(phone.lists, list, (await phone.entries(list))[1].id, true);
   const contents = await phone.contents(list);
-  const lines = orderedLines(contents, "scan");
+  const lines = lineOrder()(contents, "scan", "en");
 
   expect(turns(lines)).toEqual([2, 4, 0, 1, 3]);
-  expect(turns(orderedLines(contents, "shelf"))).toEqual([2, 4, 3, 1, 0]);
+  expect(turns(lineOrder()(contents, "shelf", "en"))).toEqual([2, 4, 3, 1, 0]);
   expect(turns(latestLines(contents, 3))).toEqual([4, 3, 2]);
-  expect(turns(filterLines(lines, { starredOnly: true, search: "" }))).toEqual([1]);
+  expect(turns(filterLines(lines, { filter: "starred", search: "" }))).toEqual([1]);
+  expect(withHeadings(lines, "scan")[0]).toEqual({
+    kind: "attention",
+    scanIds: [lines[0].scan.id],
+  });
   const searches = ["SOLEDAD anos", "qh 365", "nope", NAMED.missing.barcode];
-  expect(
-    searches.map((search) => turns(filterLines(lines, { starredOnly: false, search }))),
-  ).toEqual([[3], [0], [2], [4]]);
+  expect(searches.map((search) => turns(filterLines(lines, { filter: "all", search })))).toEqual([
+    [3],
+    [0],
+    [2],
+    [4],
+  ]);
+});
+
+it.each([
+  ["alice’s", "Alice's adventures", true],
+  ["alice's", "Alice’s adventures", true],
+  ["alices", "Alice's adventures", true],
+  ["lodz", "Łódź", true],
+  ["ВОЙНА", "Война и мир", true],
+  ["moby–dick", "Moby-Dick", true],
+  ["c++ (2nd", "C++ (2nd ed.)", true],
+  ["a.c", "abc", false],
+  ["[", "abc", false],
+  ["dickqa1", "Moby-Dick", false],
+])("a search for %s in %s: %s", (search, title, isFound) => {
+  expect(searchLines([entryLine(entryAt(0, { title }))], search)).toHaveLength(Number(isFound));
+});
+
+it("finds an item by any stretch of its title", () => {
+  const letters = fc.constantFrom(..."aBéÖłß1 '’-.\\^$*+?()[]{}|/Ж📚");
+  fc.assert(
+    fc.property(fc.array(letters), fc.nat(9), fc.nat(9), (title, from, length) => {
+      const line = entryLine(entryAt(0, { title: title.join("") }));
+      expect(searchLines([line], title.slice(from, from + length).join(""))).toEqual([line]);
+    }),
+    { seed: 1 },
+  );
+});
+
+it("groups shelf order by location, in the language's alphabet", () => {
+  const contents = holding([
+    entryAt(0, { location: "Ääni", callNumber: "1" }),
+    entryAt(1, { location: "Varasto", callNumber: "84.2 ÄIJ" }),
+    entryAt(2, { location: "Varasto", callNumber: "84.2 VAL" }),
+  ]);
+  const rows = withHeadings(lineOrder()(contents, "shelf", "fi"), "shelf");
+  expect(rows.map(rowKey)).toEqual([
+    "location/Varasto",
+    "scan 2",
+    "scan 1",
+    "location/Ääni",
+    "scan 0",
+  ]);
+});
+
+it("sorts and marks again for a changed call number, but not for a star", () => {
+  let reads = 0;
+  const entries = ["B", "C", "A"].map((callNumber, turn) =>
+    entryAt(turn, { callNumber }, { shelfSpot: { pass: 1, turn } }),
+  );
+  Object.defineProperty(entries[0].item, "callNumber", { get: () => ((reads += 1), "B") });
+  const [inOrder, marksOf] = [lineOrder(), shelfMarking()];
+  expect(turns(inOrder(holding(entries), "shelf", "en"))).toEqual([2, 0, 1]);
+  const marks = marksOf(entries, "en", 1);
+
+  reads = 0;
+  const starred = entries.with(1, { ...entries[1], starred: true });
+  expect(inOrder(holding(starred), "shelf", "en")[2].scan.starred).toBe(true);
+  expect(marksOf(starred, "en", 1)).toBe(marks);
+  expect(reads).toBe(0);
+
+  const relabelled = starred.with(2, {
+    ...entries[2],
+    item: { ...entries[2].item, callNumber: "D" },
+  });
+  expect(turns(inOrder(holding(relabelled), "shelf", "en"))).toEqual([0, 1, 2]);
+  expect([marks.size, marksOf(relabelled, "en", 1).size]).toEqual([1, 0]);
+});
+
+it("offers a filter only when it tells entries apart", () => {
+  expect(filtersFor(holding([entryAt(0)]), new Map())).toEqual(["all", "starred"]);
+  const contents = holding([
+    entryAt(0, {}, { foundAt: "2027-01-01" }),
+    entryAt(1, {}, { gone: true }),
+    entryAt(2),
+  ]);
+  const marks = new Map([["scan 2", { kind: "elsewhere" } as const]]);
+  const lines = lineOrder()(contents, "scan", "en");
+  const shown = filtersFor(contents, marks).map((filter) => [
+    filter,
+    turns(filterLines(lines, { filter, search: "", marks })),
+  ]);
+  expect(Object.fromEntries(shown)).toEqual({
+    all: [0, 1, 2],
+    starred: [],
+    remaining: [1, 2],
+    found: [0],
+    toMove: [2],
+    gone: [1],
+  });
+});
+
+it("gives the newest scans however the queue and the strays are shuffled", () => {
+  const positions = Array.from({ length: 30 }, (_, position) => position);
+  fc.assert(
+    fc.property(fc.shuffledSubarray(positions), fc.nat(30), (shuffled, split) => {
+      const strays = shuffled.slice(0, split).map(markAt);
+      const waiting = shuffled.slice(split).map((at) => ({ work: markAt(at), problem: null }));
+      const contents = { ...holding([]), strays: new Rows([strays]), waiting };
+      expect(turns(latestLines(contents, 4))).toEqual(
+        [...shuffled].sort((a, b) => b - a).slice(0, 4),
+      );
+    }),
+    { seed: 1 },
+  );
 });

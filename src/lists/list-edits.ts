@@ -72,3 +72,10 @@ export function deleteList(store: ListStore, listId: string): Promise<void> {
     transaction.drop(listPrefix(listId));
   });
 }
+
+/** With storage full, a deletion takes several writes, and a kill can come between them. */
+export async function finishDeletions(store: ListStore): Promise<void> {
+  for (const { id } of (await store.database.load(store.lists)).all) {
+    if (store.database.wasHalfDropped(listPrefix(id))) await deleteList(store, id);
+  }
+}

@@ -37,10 +37,8 @@ export async function refreshList(
     const missed = new Set(asked);
     for (const { id } of items) missed.delete(id);
     gone += missed.size;
-    await database.transact((transaction) =>
-      transaction.editByKey(table, missed, (entry) =>
-        entry.gone ? entry : { ...entry, gone: true },
-      ),
+    await database.editByKey(table, missed, (entry) =>
+      entry.gone ? entry : { ...entry, gone: true },
     );
   }
   const readAt = new Date().toISOString();

@@ -16,6 +16,7 @@ import { Screen } from "@/components/ui/screen";
 import { Touchable } from "@/components/ui/touchable";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
+import { saveView } from "@/lists/list-edits";
 import { recentLists } from "@/lists/recent";
 import type { ListSummary } from "@/lists/sort";
 import { ConnectionLine } from "@/components/home/connection-line";
@@ -86,7 +87,7 @@ export function HomeScreen(): ReactNode {
 /** What waits for the server, and what waits for staff. */
 function OpenMatters({ lists }: { lists: ListSummary[] }): ReactNode {
   const { t } = useWords();
-  const { database, queue } = useCarrel();
+  const { database, queue, lists: store } = useCarrel();
   const jobs = useSaved(() => queue.size());
   const damaged = useSaved(() => database.damageUnseen);
   const acknowledging = useTask(() => database.acknowledgeDamage());
@@ -94,6 +95,13 @@ function OpenMatters({ lists }: { lists: ListSummary[] }): ReactNode {
   const needy = lists.filter((list) => list.attentionCount > 0);
   const attention = needy.reduce((sum, list) => sum + list.attentionCount, 0);
   const only = needy.length === 1 ? needy[0] : undefined;
+
+  // Those scans stand at the top of the whole list, wherever staff left it.
+  async function showNeedy(): Promise<void> {
+    if (only) await Promise.allSettled([saveView(store, only.id, { filter: "all", place: null })]);
+    router.push(only ? `/lists/${only.id}` : "/lists");
+  }
+
   return (
     <>
       {damaged && (
@@ -114,7 +122,7 @@ function OpenMatters({ lists }: { lists: ListSummary[] }): ReactNode {
           action={{
             testID: "attention-open",
             label: t("home.show"),
-            onPress: () => router.push(only ? `/lists/${only.id}` : "/lists"),
+            onPress: () => void showNeedy(),
           }}
         />
       )}
