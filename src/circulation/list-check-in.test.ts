@@ -1,49 +1,108 @@
 import { expect, it, vi } from "vitest";
-import { checkInCandidates, planCheckIn } from "@/circulation/list-check-in";
+import { ListCheckInRun } from "@/circulation/list-check-in";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
-import { importItems } from "@/lists/import";
+import { createList } from "@/lists/list-edits";
+import { newEntry } from "@/lists/work-list";
 import { failWith, openPhone, problem } from "../../tests/support/phone";
 
-const { plain, second, third, inTransit, onHoldShelf, noBarcode, sharedFirst } = NAMED;
+const { plain, second, third, onLoan, inTransit, onHoldShelf, noBarcode, sharedFirst } = NAMED;
+
+async function openRun(...records: { id: string }[]) {
+  const phone = await openPhone();
+  const items = await Promise.all(records.map(phone.item));
+  const listId = await createList(phone.lists, "Cart");
+  const entries = items.map((item, position) =>
+    newEntry({ id: `e${position}`, position, addedAt: "", starred: false }, item, false),
+  );
+  await phone.database.transact((within) => within.append(phone.lists.entries(listId), entries));
+  const run = new ListCheckInRun(phone.lists, phone.library, listId, items);
+  return {
+    phone,
+    run,
+    checkIn: vi.spyOn(phone.library, "checkIn"),
+    lend: async (record: { id: string }) =>
+      phone.server.checkOut(PATRONS.clear.barcode, await phone.item(record)),
+    badges: async () => (await phone.entries(listId)).map((entry) => entry.checkedInAt !== null),
+  };
+}
 
 it("reads an old list again, and sets apart what is now away or has no barcode of its own", async () => {
-  const phone = await openPhone();
-  const items = await Promise.all(
-    [plain, second, inTransit, onHoldShelf, noBarcode, sharedFirst].map(phone.item),
-  );
-  const list = await importItems(phone.lists, { name: "Old", source: "reviewFile" }, items);
-  await phone.server.checkOut(PATRONS.clear.barcode, items[1]);
-  expect(await planCheckIn(phone.library, await phone.entries(list), {})).toMatchObject({
-    ready: [{ item: { id: plain.id } }],
-    away: [second, inTransit, onHoldShelf].map(({ id }) => ({ item: { id } })),
+  const away = [second, inTransit, onHoldShelf, NAMED.billed];
+  const { run, lend } = await openRun(plain, ...away, noBarcode, sharedFirst);
+  await lend(second);
+  await run.read();
+  expect(run.state.getState()).toMatchObject({
+    ready: [{ id: plain.id }],
+    away: away.map(({ id }) => ({ id })),
     impossible: [{ outcome: problem("barcodeAbsent") }, { outcome: problem("barcodeShared") }],
   });
 });
 
+it("says why it could not read, and reads again", async () => {
+  const { phone, run } = await openRun(plain);
+  phone.conditions.reachable = false;
+  await run.read();
+  expect(run.state.getState()).toMatchObject({ step: "reading", ...problem("unreachable") });
+  phone.conditions.reachable = true;
+  await run.read();
+  expect(run.state.getState().step).toBe("asking");
+});
+
+it("ends only the loan that staff agreed to, and none that was made after they were asked", async () => {
+  const { phone, run, lend, badges } = await openRun(plain, onLoan, NAMED.heldForBranch);
+  await run.read();
+  run.includeAway(true);
+  await lend(plain);
+  await phone.server.checkIn(await phone.item(onLoan));
+  await lend(onLoan);
+  await run.confirm();
+  expect(run.state.getState()).toMatchObject({
+    failures: [plain, onLoan].map(({ id }) => ({ id, outcome: problem("lentSincePaged") })),
+  });
+  expect(await badges()).toEqual([false, false, true]);
+  expect((await phone.item(plain)).status.kind).toBe("onLoan");
+});
+
+it("has saved each badge before it sends the next check-in", async () => {
+  const { phone, run, checkIn, badges } = await openRun(plain, second, third);
+  const saved: boolean[][] = [];
+  checkIn.mockImplementation(async (item) => {
+    saved.push(await badges());
+    return phone.server.checkIn(item);
+  });
+  await run.read();
+  await Promise.all([run.confirm(), run.confirm()]);
+  expect(saved.map((marks) => marks.filter(Boolean).length)).toEqual([0, 1, 2]);
+});
+
 it.each([
   ["refused", [true, false, true], 3],
-  ["itemNotFound", [true, false, true], 3],
   ["outcomeUnknown", [true, false, false], 2],
-  ["cancel", [true, false, false], 1],
-] as const)("after %s at the second item, badges %j", async (trouble, badges, reports) => {
-  const phone = await openPhone();
-  const listId = await phone.listOf("Cart", plain, second, third);
-  const { ready } = await planCheckIn(phone.library, await phone.entries(listId), {});
-  const cancel = new AbortController();
-  phone.library.checkIn = (item) =>
-    item.id === second.id && trouble !== "cancel"
-      ? failWith(trouble)()
-      : phone.server.checkIn(item);
-  const onAction = vi.fn(() => trouble === "cancel" && cancel.abort());
-  await checkInCandidates(
-    phone.lists,
-    phone.library,
-    { listId, candidates: ready },
-    { signal: cancel.signal, onAction },
-  );
+  ["stop", [true, true, false], 2],
+] as const)("after %s at the second item, badges %j", async (trouble, expected, sent) => {
+  const { phone, run, checkIn, badges } = await openRun(plain, second, third);
+  checkIn.mockImplementation((item) => {
+    if (item.id !== second.id) return phone.server.checkIn(item);
+    if (trouble !== "stop") return failWith(trouble)();
+    run.stop();
+    return phone.server.checkIn(item);
+  });
+  await run.read();
+  await run.confirm();
   await phone.restart();
-  expect((await phone.entries(listId)).map(({ checkedInAt }) => checkedInAt !== null)).toEqual(
-    badges,
-  );
-  expect(onAction).toHaveBeenCalledTimes(reports);
+  expect(await badges()).toEqual(expected);
+  expect(checkIn).toHaveBeenCalledTimes(sent);
+  expect(run.state.getState()).toMatchObject({ pace: "ended" });
+});
+
+it("stops when a badge cannot be saved, and still shows where that item goes", async () => {
+  const { phone, run, checkIn } = await openRun(plain, second);
+  await run.read();
+  vi.spyOn(phone.database, "transact").mockImplementation(failWith("saveFailed"));
+  await run.confirm();
+  expect(run.state.getState()).toMatchObject({
+    done: [{ id: plain.id }],
+    ...problem("saveFailed"),
+  });
+  expect(checkIn).toHaveBeenCalledTimes(1);
 });

@@ -1,14 +1,12 @@
-import { isAway, type Item } from "@/catalog/item";
+import { createStore } from "zustand/vanilla";
+import type { Item } from "@/catalog/item";
 import { barcodesOf, soleHolder } from "@/catalog/sole-item";
-import type { Action } from "@/circulation/action";
+import { failed, type Action } from "@/circulation/action";
 import { checkInItem } from "@/circulation/check-in";
-import type { LibraryApi, Watch } from "@/library/library-api";
+import { obstacleToCheckIn, rereadItem } from "@/circulation/check-in-guard";
+import type { LibraryApi, Progress } from "@/library/library-api";
 import type { ListTables } from "@/lists/list-tables";
-import type { Entry } from "@/lists/work-list";
-import type { ProblemCode } from "@/problems/problem";
-
-/** Saving an entry means a pass over the list, so results are saved in groups. */
-const SAVE_EVERY = 20;
+import { problemOf, ProblemError, type Problem, type ProblemCode } from "@/problems/problem";
 
 const SERVER_GONE: ReadonlySet<ProblemCode> = new Set([
   "unreachable",
@@ -16,74 +14,161 @@ const SERVER_GONE: ReadonlySet<ProblemCode> = new Set([
   "signedOut",
 ]);
 
-export interface Candidate {
-  entryId: string;
-  /** As the library has it now. */
-  item: Item;
-}
-
-export interface CheckInPlan {
-  ready: Candidate[];
+/** The items as the library has them now. */
+interface Plan {
+  ready: Item[];
   /** On loan, in transit or on the hold shelf. A check-in would end that. */
-  away: Candidate[];
+  away: Item[];
   impossible: Action[];
 }
 
-/** A list can be old, so its items are read again before anything is changed. */
-export async function planCheckIn(
-  library: LibraryApi,
-  entries: Entry[],
-  watch: Watch,
-): Promise<CheckInPlan> {
-  const found = await library.findItems(barcodesOf(entries.map(({ item }) => item)), watch);
-  const plan: CheckInPlan = { ready: [], away: [], impossible: [] };
-  for (const { id, item } of entries) {
+export interface Reading {
+  step: "reading";
+  progress: Progress | null;
+  problem: Problem | null;
+}
+
+export interface Asking extends Plan {
+  step: "asking";
+  includeAway: boolean;
+}
+
+export interface Checking {
+  step: "checking";
+  pace: "running" | "stopping" | "ended";
+  total: number;
+  /** The failures, then the rest, each in the order tried. */
+  failures: Action[];
+  done: Action[];
+  /** A badge that could not be saved. */
+  problem: Problem | null;
+}
+
+export function chosenItems({ ready, away, includeAway }: Asking): Item[] {
+  return includeAway ? ready.concat(away) : ready;
+}
+
+function planOf(items: Item[], found: ReadonlyMap<string, Item[]>): Plan {
+  const plan: Plan = { ready: [], away: [], impossible: [] };
+  for (const item of items) {
     const now = soleHolder(item, found);
     if (typeof now === "string") {
-      const problem = { code: now, values: {} };
-      plan.impossible.push({
-        id,
-        barcode: item.barcode,
-        item,
-        outcome: { kind: "failed", problem },
-      });
+      const outcome = failed(new ProblemError(now));
+      plan.impossible.push({ id: item.id, barcode: item.barcode, item, outcome });
     } else {
-      plan[isAway(now) ? "away" : "ready"].push({ entryId: id, item: now });
+      plan[obstacleToCheckIn(now) ? "away" : "ready"].push(now);
     }
   }
   return plan;
 }
 
-function saveCheckIns(tables: ListTables, listId: string, done: Map<string, Item>): Promise<void> {
-  const checkedInAt = new Date().toISOString();
-  return tables.database.transact((transaction) =>
-    transaction.edit(tables.entries(listId), (entry) => {
-      const item = done.get(entry.id);
-      return item ? { ...entry, item, checkedInAt } : entry;
-    }),
-  );
-}
+/** One check-in from a list: it reads the items, asks, and then checks them in one by one. */
+export class ListCheckInRun {
+  readonly state = createStore<Reading | Asking | Checking>(() => ({
+    step: "reading",
+    progress: null,
+    problem: null,
+  }));
+  private work = new AbortController();
 
-/** Goes one by one. It stops when cancelled or when the server is gone, and leaves the rest alone. */
-export async function checkInCandidates(
-  tables: ListTables,
-  library: LibraryApi,
-  { listId, candidates }: { listId: string; candidates: Candidate[] },
-  { signal, onAction }: { signal?: AbortSignal; onAction: (action: Action) => void },
-): Promise<void> {
-  const unsaved = new Map<string, Item>();
-  for (const { entryId, item } of candidates) {
-    if (signal?.aborted) break;
-    const { item: after, outcome } = await checkInItem(library, item);
-    onAction({ id: entryId, barcode: item.barcode, item: after, outcome });
-    if (outcome.kind === "failed" && SERVER_GONE.has(outcome.problem.code)) break;
-    if (after && outcome.kind === "checkedIn" && outcome.routing.kind !== "stillOnLoan") {
-      unsaved.set(entryId, after);
+  constructor(
+    private readonly tables: ListTables,
+    private readonly library: LibraryApi,
+    private readonly listId: string,
+    private readonly items: Item[],
+  ) {}
+
+  /** A list can be old, so staff are asked about its items as they are now. */
+  async read(): Promise<void> {
+    if (this.state.getState().step !== "reading") return;
+    const signal = this.begin();
+    const show = (state: Reading | Asking): void => {
+      if (!signal.aborted) this.state.setState(state, true);
+    };
+    function onProgress(progress: Progress | null): void {
+      show({ step: "reading", progress, problem: null });
     }
-    if (unsaved.size >= SAVE_EVERY) {
-      await saveCheckIns(tables, listId, unsaved);
-      unsaved.clear();
+    onProgress(null);
+    try {
+      const found = await this.library.findItems(barcodesOf(this.items), { signal, onProgress });
+      show({ step: "asking", includeAway: false, ...planOf(this.items, found) });
+    } catch (error) {
+      show({ step: "reading", progress: null, problem: problemOf(error) });
     }
   }
-  await saveCheckIns(tables, listId, unsaved);
+
+  includeAway(includeAway: boolean): void {
+    const state = this.state.getState();
+    if (state.step === "asking") this.state.setState({ ...state, includeAway });
+  }
+
+  /** Ends when stopped, when the server is gone or when a badge cannot be saved. */
+  async confirm(): Promise<void> {
+    const asked = this.state.getState();
+    if (asked.step !== "asking") return;
+    const signal = this.begin();
+    const items = chosenItems(asked);
+    const begun = { total: items.length, failures: [], done: [], problem: null };
+    this.state.setState({ step: "checking", pace: "running", ...begun }, true);
+
+    for (const item of items) {
+      const result = await this.checkIn(item, signal);
+      if (!result) break;
+      const action = { id: item.id, barcode: item.barcode, ...result };
+      const { outcome } = action;
+      if (outcome.kind === "checkedIn" && outcome.routing.kind !== "stillOnLoan") {
+        const problem = await this.saveBadge(item.id).then(() => null, problemOf);
+        this.change(({ done }) => ({ done: [...done, action], problem }));
+        if (problem) break;
+      } else {
+        this.change(({ failures }) => ({ failures: [...failures, action] }));
+        if (outcome.kind === "failed" && SERVER_GONE.has(outcome.problem.code)) break;
+      }
+      if (signal.aborted) break;
+    }
+    this.change(() => ({ pace: "ended" }));
+  }
+
+  /** A check-in that has been sent still gets its card and its badge. */
+  stop(): void {
+    this.work.abort();
+    this.change(({ pace }) => ({ pace: pace === "running" ? "stopping" : pace }));
+  }
+
+  private begin(): AbortSignal {
+    this.work.abort();
+    this.work = new AbortController();
+    return this.work.signal;
+  }
+
+  private change(change: (state: Checking) => Partial<Checking>): void {
+    const state = this.state.getState();
+    if (state.step === "checking") this.state.setState({ ...state, ...change(state) });
+  }
+
+  /** Null when it was stopped before anything was sent. */
+  private async checkIn(
+    agreed: Item,
+    signal: AbortSignal,
+  ): Promise<Pick<Action, "item" | "outcome"> | null> {
+    try {
+      const item = await rereadItem(this.library, agreed);
+      if (signal.aborted) return null;
+      const obstacle = obstacleToCheckIn(item, agreed);
+      if (obstacle) return { item, outcome: failed(new ProblemError(obstacle)) };
+      return await checkInItem(this.library, item);
+    } catch (error) {
+      return { item: agreed, outcome: failed(error) };
+    }
+  }
+
+  private saveBadge(itemId: string): Promise<void> {
+    const checkedInAt = new Date().toISOString();
+    return this.tables.database.transact((transaction) =>
+      transaction.editByKey(this.tables.entries(this.listId), new Set([itemId]), (entry) => ({
+        ...entry,
+        checkedInAt,
+      })),
+    );
+  }
 }

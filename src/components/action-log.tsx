@@ -22,28 +22,53 @@ export function routingText(routing: Routing, { t }: Words): string {
 }
 
 function outcomeText(outcome: Outcome, words: Words): string {
+  const { t } = words;
   switch (outcome.kind) {
     case "pending":
-      return words.t("scanner.lookingUp");
+      return t("scanner.lookingUp");
     case "checkedIn":
       return routingText(outcome.routing, words);
     case "checkedOut":
       return outcome.dueDate
-        ? words.t("checkOut.due", { date: words.date(outcome.dueDate) })
-        : words.t("checkOut.noDueDate");
+        ? t("checkOut.due", { date: words.date(outcome.dueDate) })
+        : t("checkOut.noDueDate");
+    case "queued":
+      return t("sync.pending");
     case "counted":
-      return words.t("countUse.count", { count: outcome.count });
+      return t("countUse.count", { count: outcome.count });
+    case "repeat":
+      return t("countUse.againTitle");
+    case "picked":
+      return t("paging.picked");
     default:
       return words.problem(outcome.problem);
   }
 }
 
-export function cueOf(outcome: Outcome): Extract<Cue, "added" | "attention" | "failed"> {
-  if (outcome.kind === "failed") return "failed";
-  return outcome.kind === "checkedIn" && outcome.routing.kind !== "shelve" ? "attention" : "added";
+function toneOf(outcome: Outcome): Tone {
+  if (outcome.kind === "pending" || outcome.kind === "queued") return "neutral";
+  if (outcome.kind === "failed")
+    return outcome.problem.code === "alreadyPicked" ? "warning" : "bad";
+  const isUnusual = outcome.kind === "checkedIn" && outcome.routing.kind !== "shelve";
+  return isUnusual || outcome.kind === "repeat" ? "warning" : "good";
 }
 
-const TONES = { added: "good", attention: "warning", failed: "bad" } as const;
+export function cueOf(outcome: Outcome): Cue {
+  switch (outcome.kind) {
+    case "failed":
+      return outcome.problem.code === "alreadyPicked" ? "duplicate" : "failed";
+    case "queued":
+      // A use that is not waiting is told only when its open question is scanned again.
+      return outcome.waiting ? "waiting" : "duplicate";
+    case "repeat":
+      return "duplicate";
+    case "checkedIn":
+      if (outcome.routing.kind !== "shelve") return "attention";
+      return outcome.repeated ? "duplicate" : "added";
+    default:
+      return "added";
+  }
+}
 
 export function CardFrame({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -53,27 +78,34 @@ export function CardFrame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ActionCard({ action: { item, barcode, outcome } }: { action: Action }): ReactNode {
-  const styles = useStyles();
+export function Verdict({ tone, text }: { tone: Tone; text: string }): ReactNode {
+  const tint = { backgroundColor: useColors().tint[tone] };
+  return (
+    <Text size="large" face="medium" tone={tone} style={[useStyles().verdict, tint]}>
+      {text}
+    </Text>
+  );
+}
+
+interface CardProps {
+  action: Action;
+  /** Stands under the verdict, such as the answers to a question. */
+  children?: ReactNode;
+}
+
+export function ActionCard({ action: { item, barcode, outcome }, children }: CardProps): ReactNode {
   const words = useWords();
-  const tone: Tone = outcome.kind === "pending" ? "neutral" : TONES[cueOf(outcome)];
-  const isPatronCard = outcome.kind === "failed" && outcome.problem.code === "patronCard";
   return (
     <CardFrame>
-      <Text
-        size="large"
-        face="medium"
-        tone={tone}
-        style={[styles.verdict, { backgroundColor: useColors().tint[tone] }]}
-      >
-        {outcomeText(outcome, words)}
-      </Text>
+      <Verdict tone={toneOf(outcome)} text={outcomeText(outcome, words)} />
+      {outcome.kind === "checkedIn" && outcome.repeated && (
+        <Text muted>{words.t("checkIn.again")}</Text>
+      )}
+      {children}
       {/* After a check-out, the status that was read before it is no longer true. */}
-      <ItemFacts
-        item={item}
-        barcode={isPatronCard ? "" : barcode}
-        withStatus={outcome.kind !== "checkedOut"}
-      />
+      {(item || barcode !== "") && (
+        <ItemFacts item={item} barcode={barcode} withStatus={outcome.kind !== "checkedOut"} />
+      )}
     </CardFrame>
   );
 }
@@ -82,7 +114,9 @@ export function ActionCard({ action: { item, barcode, outcome } }: { action: Act
 export function LatestOutcome({ log }: { log: Action[] }): ReactNode {
   const styles = useStyles();
   const words = useWords();
-  const latest = log.find(({ outcome }) => outcome.kind !== "pending");
+  const latest = log.find(({ outcome }) =>
+    outcome.kind === "queued" ? outcome.waiting : outcome.kind !== "pending",
+  );
   const text = latest
     ? `${outcomeText(latest.outcome, words)}. ${latest.item?.title ?? latest.barcode}`
     : null;

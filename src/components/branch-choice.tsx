@@ -29,6 +29,7 @@ export function BranchChoice({ onChosen }: { onChosen?: () => void }): ReactNode
         {branches.map((branch) => (
           <Row
             key={branch.id}
+            guard
             testID="branch-row"
             label={branch.name}
             mark="opens"

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { itemSchema, routingSchema, type Item, type Routing } from "@/catalog/item";
 import { inShelfOrder } from "@/catalog/shelf-order";
+import type { Action } from "@/circulation/action";
 import type { PagedTitle } from "@/library/library-api";
 import type { Problem } from "@/problems/problem";
 import { newId } from "@/storage/id";
@@ -13,19 +14,29 @@ export const pageSchema = z.object({
   id: z.string(),
   key: z.string(),
   title: z.string(),
+  /** Absent on a page that was stored while only the chosen branch's were kept. */
+  branchId: z.string().optional(),
   copies: z.array(itemSchema),
+  /** Copies that were away when the list was read. One that is back fills the request too. */
+  otherCopies: z.array(itemSchema).optional(),
   picked: z.object({ item: itemSchema, routing: routingSchema, at: z.string() }).nullable(),
 });
 
-export const pickSchema = z.object({ pageId: z.string(), item: itemSchema });
+export const pickSchema = z.object({
+  pageId: z.string(),
+  item: itemSchema,
+  /** A check-in went out for it, and may have been carried out. */
+  tried: z.boolean().optional(),
+});
 
 export type Page = z.infer<typeof pageSchema>;
 export type PagePick = z.infer<typeof pickSchema>;
 
 type PageState =
   | { kind: "open" }
-  | { kind: "pending" }
-  | { kind: "failed"; jobId: string; problem: Problem }
+  | { kind: "pending"; jobId: string }
+  /** The request is still open. `item` is the copy that could not fill it. */
+  | { kind: "failed"; jobId: string; problem: Problem; item: Item }
   | { kind: "synced"; routing: Routing };
 
 export interface PageRow {
@@ -33,6 +44,14 @@ export interface PageRow {
   /** The picked copy alone, or the copies that no other request has taken. */
   copies: Item[];
   state: PageState;
+}
+
+export function isOpen({ state }: PageRow): boolean {
+  return state.kind === "open" || state.kind === "failed";
+}
+
+export function pagesOf(pages: readonly Page[], branchId: string | undefined): Page[] {
+  return pages.filter((page) => page.branchId === undefined || page.branchId === branchId);
 }
 
 export function pageRows(pages: readonly Page[], jobs: readonly Job<PagePick>[]): PageRow[] {
@@ -43,27 +62,34 @@ export function pageRows(pages: readonly Page[], jobs: readonly Job<PagePick>[])
       const { item, routing } = page.picked;
       return { page, copies: [item], state: { kind: "synced", routing } };
     }
+    const copies = page.copies.filter(({ id }) => !taken.has(id));
     const job = jobOf.get(page.id);
-    if (!job) {
-      return {
-        page,
-        copies: page.copies.filter(({ id }) => !taken.has(id)),
-        state: { kind: "open" },
-      };
-    }
+    if (!job) return { page, copies, state: { kind: "open" } };
     const { id: jobId, problem, work } = job;
-    const state: PageState = problem ? { kind: "failed", jobId, problem } : { kind: "pending" };
-    return { page, copies: [work.item], state };
+    return problem
+      ? { page, copies, state: { kind: "failed", jobId, problem, item: work.item } }
+      : { page, copies: [work.item], state: { kind: "pending", jobId } };
   });
 }
 
+/** A scanner's log with each pick as its row. A pick that was taken back, or is elsewhere, is left out. */
+export function rowsOfScans(log: readonly Action[], rows: PageRow[]): (Action | PageRow)[] {
+  const picked = new Map(
+    rows.filter(({ state }) => state.kind !== "open").map((row) => [row.page.id, row]),
+  );
+  return log.flatMap((action): Action | PageRow | [] =>
+    action.outcome.kind === "picked" ? (picked.get(action.outcome.pageId) ?? []) : action,
+  );
+}
+
 /** By location, then in shelf order. A row stays under its first copy whichever one is picked. */
-function inWalkingOrder(pages: Page[]): Page[] {
+function inWalkingOrder(pages: Page[], language: string): Page[] {
   const onShelf = inShelfOrder(
     pages.flatMap((page) => (page.copies[0] ? [{ ...page.copies[0], page }] : [])),
+    language,
   );
   const places = [...new Set(onShelf.map(({ location }) => location))];
-  places.sort(new Intl.Collator(undefined, { numeric: true }).compare);
+  places.sort(new Intl.Collator(language, { numeric: true }).compare);
   return places
     .flatMap((place) => onShelf.filter((row) => row.location === place))
     .map(({ page }) => page)
@@ -71,25 +97,31 @@ function inWalkingOrder(pages: Page[]): Page[] {
 }
 
 /**
- * A fresh report, with this device's picks kept. The report may or may not still hold a request that
- * was picked, so a key never has more requests than it had before.
+ * A branch's fresh report, with this device's picks kept. The report may or may not still hold a
+ * request that was picked, so a key never has more requests than it had before.
  */
-export function mergeReport(old: PageRow[], report: PagedTitle[], now: number): Page[] {
+export function mergeReport(
+  old: PageRow[],
+  report: PagedTitle[],
+  { now, language }: { now: number; language: string },
+): Page[] {
   const kept: Page[] = [];
-  const stillOpen = new Map<string, string[]>();
+  const stillOpen = new Map<string, PageRow[]>();
   const hasPick = new Set<string>();
-  for (const { page, state } of old) {
-    const isStale = page.picked && now - Date.parse(page.picked.at) > KEEP_PICKED_MS;
-    if (state.kind === "open") {
-      stillOpen.set(page.key, [...(stillOpen.get(page.key) ?? []), page.id]);
-    } else if (!isStale) {
-      kept.push(page);
-      hasPick.add(page.key);
+  for (const row of old) {
+    const { key, picked } = row.page;
+    if (isOpen(row)) {
+      stillOpen.set(key, [...(stillOpen.get(key) ?? []), row]);
+    } else if (!picked || now - Date.parse(picked.at) <= KEEP_PICKED_MS) {
+      kept.push(row.page);
+      hasPick.add(key);
     }
   }
   const fresh = report.flatMap((title) => {
-    const id = stillOpen.get(title.key)?.shift();
+    const id = stillOpen.get(title.key)?.shift()?.page.id;
     return id || !hasPick.has(title.key) ? [{ ...title, id: id ?? newId(), picked: null }] : [];
   });
-  return inWalkingOrder([...kept, ...fresh]);
+  // A failure stays in sight until staff deal with it, also when its request has gone.
+  const failed = [...stillOpen.values()].flat().filter(({ state }) => state.kind === "failed");
+  return inWalkingOrder([...kept, ...fresh, ...failed.map(({ page }) => page)], language);
 }

@@ -3,7 +3,7 @@ import { byId, byText, scan } from "../app";
 
 const UNKNOWN = "39157999999990";
 
-export async function circulation({ page, t, at, tap, back, close, sheet }) {
+export async function circulation({ page, t, at, tap, back }) {
   await tap("tile-check-in");
   await scan(page, UNKNOWN, NAMED.plain.barcode, NAMED.heldForBranch.barcode);
   await at("check-in", byId(page, "action-card").getByText(NAMED.heldForBranch.title));
@@ -15,11 +15,12 @@ export async function circulation({ page, t, at, tap, back, close, sheet }) {
   await at("check-out-doubt", byText(page, t("checkOut.doubt")));
   await back();
   await tap("tile-count-use");
-  await scan(page, NAMED.third.barcode, UNKNOWN);
-  await at("count-use", byText(page, t("sync.failed")));
   await scan(page, UNKNOWN);
-  await at("count-again", sheet);
-  await close();
+  await at("count-use", byText(page, t("sync.failed")));
+  await scan(page, NAMED.third.barcode, NAMED.third.barcode);
+  await at("count-again", byText(page, t("countUse.againTitle")));
+  await scan(page, NAMED.sharedFirst.barcode);
+  await at("count-choose", byId(page, "item-choice"));
   await back();
   await tap("tile-paging");
   await at("paging-branch", byId(page, "branch-row"));
@@ -29,6 +30,8 @@ export async function circulation({ page, t, at, tap, back, close, sheet }) {
   await tap("paging-scan");
   await scan(page, NAMED.pagedSingle.barcode);
   await at("paging-scanner", byId(page, "paging-row"));
+  await scan(page, UNKNOWN);
+  await at("paging-refused", byText(page, t("problem.notPaged")));
   await back();
   await back();
 }

@@ -1,66 +1,105 @@
-import { useIsFocused } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import type { Outcome } from "@/circulation/action";
-import { CheckOutSession } from "@/circulation/check-out";
+import type { Action } from "@/circulation/action";
 import { Scanner } from "@/components/scanner/scanner";
+import { onBackKey } from "@/components/ui/back-key";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
+import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import { DEMO_ITEM_SAMPLES, DEMO_PATRON_SAMPLES } from "@/library/demo/demo-samples";
 import type { Patron } from "@/library/library-api";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
 import { useInView } from "@/scanning/use-in-view";
-import { ActionLog, cueOf } from "@/components/action-log";
+import { ActionCard, ActionLog, cueOf } from "@/components/action-log";
 import { layout } from "@/styles/layout";
 import { useCarrel } from "@/carrel/use-carrel";
 
 export function CheckOutScreen(): ReactNode {
   const { t } = useWords();
-  const { library } = useCarrel();
+  const { checkOut } = useCarrel();
   const play = useFeedback();
-  const [session] = useState(() => new CheckOutSession(library));
-  const { patron, doubt, log } = useStore(session.state);
+  const { patron, doubt, finishing, lateFailures } = useStore(checkOut.state);
+  const { log } = useStore(checkOut.results.state);
 
   const focused = useIsFocused();
   const inView = useInView();
-  useEffect(() => (focused ? () => session.finish() : undefined), [session, focused]);
+  useEffect(() => (focused ? () => void checkOut.finish() : undefined), [checkOut, focused]);
   useEffect(() => {
-    if (inView) session.finishIfIdle();
-  }, [session, inView]);
+    if (inView) checkOut.finishIfIdle();
+  }, [checkOut, inView]);
 
-  function sound(outcome: Outcome | null): void {
-    if (outcome) play(cueOf(outcome));
+  // With scans under way, Back waits for them, and stays if one fails.
+  const isBusy = log.some(({ outcome }) => outcome.kind === "pending");
+  const leaving = useTask(
+    () => checkOut.leave(),
+    (mayLeave) => mayLeave && router.dismissTo("/"),
+  );
+  const leave = useEffectEvent(() => leaving.run());
+  useEffect(() => (isBusy ? onBackKey(() => leave()) : undefined), [isBusy]);
+
+  function sound(result: Action | Patron | null): void {
+    if (!result) return;
+    if ("outcome" in result) play(cueOf(result.outcome));
+    else play(result.blocks.length > 0 ? "attention" : "added");
   }
 
-  const header = patron && (
-    <View style={layout.toolbar}>
-      <PatronLine patron={patron} onDone={() => session.finish()} />
-      {doubt && (
+  const header = (
+    <>
+      {patron && (
+        <View style={layout.toolbar}>
+          <PatronLine patron={patron} finishing={finishing} onDone={() => void checkOut.finish()} />
+          {doubt && !finishing && (
+            <>
+              <Notice tone="warning" text={t("checkOut.doubt")} />
+              <View style={layout.wrap}>
+                <Button
+                  grow
+                  guard
+                  label={t("checkOut.samePatron")}
+                  onPress={() => checkOut.keepPatron()}
+                />
+                <Button
+                  grow
+                  guard
+                  label={t("checkOut.nextPatron")}
+                  onPress={() => void checkOut.nextPatron().then(sound)}
+                />
+              </View>
+            </>
+          )}
+        </View>
+      )}
+      {lateFailures.length > 0 && (
         <>
-          <Notice tone="warning" text={t("checkOut.doubt")} />
-          <View style={layout.wrap}>
-            <Button grow label={t("checkOut.samePatron")} onPress={() => session.keepPatron()} />
-            <Button
-              grow
-              label={t("checkOut.nextPatron")}
-              onPress={() => void session.nextPatron().then(sound)}
+          <View style={layout.toolbar}>
+            <Notice
+              tone="bad"
+              text={t("checkOut.earlier")}
+              onDismiss={() => checkOut.dismissLateFailures()}
             />
           </View>
+          {lateFailures.map((action) => (
+            <ActionCard key={action.id} action={action} />
+          ))}
         </>
       )}
-    </View>
+    </>
   );
 
   return (
     <Scanner
       title={t("home.checkOut")}
       samples={patron ? DEMO_ITEM_SAMPLES : DEMO_PATRON_SAMPLES}
-      onScan={(spellings) => void session.scan(spellings).then(sound)}
+      onBack={isBusy ? () => leaving.run() : undefined}
+      notices={finishing && isBusy && <Notice tone="info" text={t("checkOut.finishing")} />}
+      onScan={(spellings) => void checkOut.scan(spellings).then(sound)}
+      onRefuse={(refusal) => checkOut.refuse(refusal)}
     >
       <ActionLog
         header={header}
@@ -71,7 +110,13 @@ export function CheckOutScreen(): ReactNode {
   );
 }
 
-function PatronLine({ patron, onDone }: { patron: Patron; onDone: () => void }): ReactNode {
+interface PatronProps {
+  patron: Patron;
+  finishing: boolean;
+  onDone: () => void;
+}
+
+function PatronLine({ patron, finishing, onDone }: PatronProps): ReactNode {
   const { t, date, language } = useWords();
   const blocks = patron.blocks.map((block) =>
     block.kind === "blocked"
@@ -91,7 +136,7 @@ function PatronLine({ patron, onDone }: { patron: Patron; onDone: () => void }):
         ))}
         {patron.moneyOwed > 0 && <Pill tone="warning" label={t("checkOut.owes", { amount })} />}
       </View>
-      <Button label={t("common.done")} onPress={onDone} />
+      <Button guard={patron.name} label={t("common.done")} busy={finishing} onPress={onDone} />
     </View>
   );
 }

@@ -1,107 +1,61 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { mainSpelling, type Spellings } from "@/catalog/barcode";
-import type { Use } from "@/circulation/count-use";
-import { ChooseItemSheet } from "@/components/choose-item-sheet";
+import { useAllRows, useCarrel } from "@/carrel/use-carrel";
+import { mainSpelling } from "@/catalog/barcode";
+import type { Action } from "@/circulation/action";
+import { questionOf, rowsOfUses, type Use } from "@/circulation/use";
+import { ActionCard, CardFrame, LatestOutcome, Verdict } from "@/components/action-log";
 import { HoldUpNotice } from "@/components/hold-up-notice";
 import { ItemFacts } from "@/components/item-facts";
 import { JobState } from "@/components/job-state";
 import { Scanner } from "@/components/scanner/scanner";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { LongList } from "@/components/ui/long-list";
 import { Failure } from "@/components/ui/notice";
+import { useAnnouncement } from "@/components/ui/use-announcement";
+import { UnsavedNotice } from "@/components/unsaved-notice";
+import { UseJobActions } from "@/components/use-job-actions";
+import { useResultSounds } from "@/components/use-result-sounds";
 import { useSaves } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import { useFeedback } from "@/scanning/feedback/use-feedback";
-import { ActionCard, CardFrame, cueOf, LatestOutcome } from "@/components/action-log";
 import { layout } from "@/styles/layout";
 import type { Job } from "@/sync/lane";
-import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 
 export function CountUseScreen(): ReactNode {
   const { t } = useWords();
   const { counter } = useCarrel();
-  const play = useFeedback();
-  const saves = useSaves();
-  const jobs = useAllRows(counter.lane.table);
-  const { log } = useStore(counter.settled);
-  const lastBarcode = log[0]?.barcode;
-  const last = useRef<Spellings | null>(
-    jobs.at(-1)?.work.spellings ?? (lastBarcode ? [lastBarcode] : null),
-  );
-  const [repeat, setRepeat] = useState<Spellings | null>(null);
-  const [choosing, setChoosing] = useState<Job<Use> | null>(null);
-
-  useEffect(
-    () => counter.settled.subscribe(({ log: [newest] }) => newest && play(cueOf(newest.outcome))),
-    [counter, play],
-  );
-  const failures = jobs.filter((job) => job.problem).length;
-  const failuresHeard = useRef(failures);
-  useEffect(() => {
-    if (failures > failuresHeard.current) play("failed");
-    failuresHeard.current = failures;
-  }, [failures, play]);
-
-  async function count(spellings: Spellings): Promise<void> {
-    last.current = spellings;
-    try {
-      await counter.count(spellings);
-      if (counter.lane.status.getState().holdUp) play("waiting");
-    } catch (error) {
-      last.current = null;
-      play("failed");
-      throw error;
-    }
-  }
-
-  function scan(spellings: Spellings): void {
-    const before = (last.current ?? []).map((spelling) => spelling.toUpperCase());
-    if (!spellings.some((spelling) => before.includes(spelling.toUpperCase())))
-      return saves.save(count(spellings));
-    play("duplicate");
-    setRepeat(spellings);
-  }
-
-  const repeatSheet = repeat && (
-    <ConfirmSheet
-      look="accent"
-      title={t("countUse.againTitle")}
-      body={t("countUse.againBody", { barcode: mainSpelling(repeat) })}
-      confirmLabel={t("countUse.again")}
-      onConfirm={() => count(repeat)}
-      onClose={() => setRepeat(null)}
-    />
-  );
-  const choiceSheet = choosing && (
-    <ChooseItemSheet
-      title={t("list.sharedBarcode")}
-      items={choosing.work.candidates}
-      onChoose={(item) => counter.choose(choosing.id, item)}
-      onClose={() => setChoosing(null)}
-    />
-  );
+  const { results, lane } = counter;
+  const jobs = useAllRows(lane.table);
+  const { log } = useStore(results.state);
+  useResultSounds(results, jobs);
 
   return (
-    <Scanner title={t("home.countUse")} onScan={scan} sheet={repeatSheet ?? choiceSheet}>
+    <Scanner
+      title={t("home.countUse")}
+      notices={
+        <>
+          <UnsavedNotice results={results} />
+          <HoldUpNotice lane={lane} />
+        </>
+      }
+      onScan={(spellings) => void counter.scan(spellings)}
+      onRefuse={(refusal) => results.refuse(refusal)}
+    >
       <LatestOutcome log={log} />
-      <View style={[layout.inset, layout.tight]}>
-        <Failure problem={saves.problem} onDismiss={saves.dismiss} />
-        <HoldUpNotice lane={counter.lane} />
-      </View>
       <LongList
-        topKey={jobs.at(-1)?.id}
-        data={[...[...jobs].reverse(), ...log]}
+        topKey={log[0]?.id}
+        data={rowsOfUses(log, jobs)}
         empty={t("countUse.empty")}
         keyExtractor={({ id }) => id}
         getItemType={(row) => ("work" in row ? "job" : "action")}
         renderItem={({ item: row }) =>
           "work" in row ? (
-            <UseCard job={row} onChoose={() => setChoosing(row)} />
+            <UseCard job={row} />
           ) : (
-            <ActionCard action={row} />
+            <ActionCard action={row}>
+              {row.outcome.kind === "repeat" && <RepeatAnswers action={row} />}
+            </ActionCard>
           )
         }
       />
@@ -109,21 +63,52 @@ export function CountUseScreen(): ReactNode {
   );
 }
 
-function UseCard({
-  job: { id, work, problem },
-  onChoose,
-}: {
-  job: Job<Use>;
-  onChoose: () => void;
-}): ReactNode {
+function RepeatAnswers({ action }: { action: Action }): ReactNode {
   const { t } = useWords();
   const { counter } = useCarrel();
+  return (
+    <View style={layout.wrap}>
+      <Button
+        grow
+        guard
+        label={t("common.cancel")}
+        onPress={() => void counter.answerRepeat(action, false)}
+      />
+      <Button
+        grow
+        guard
+        testID="confirm"
+        label={t("countUse.again")}
+        onPress={() => void counter.answerRepeat(action, true)}
+      />
+    </View>
+  );
+}
+
+function UseCard({ job }: { job: Job<Use> }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { lane } = useCarrel().counter;
+  const saves = useSaves();
+  const { id, work, problem } = job;
+  const question = questionOf(job);
+  const isShared = question === "whichItem";
+  const trouble = problem && (isShared ? t("list.sharedBarcode") : words.problem(problem));
+  useAnnouncement(trouble, id);
   const [item = null, another] = work.candidates;
   return (
     <CardFrame>
+      {question && trouble && <Verdict tone="warning" text={trouble} />}
       <ItemFacts item={another ? null : item} barcode={mainSpelling(work.spellings)} />
-      <JobState lane={counter.lane} jobId={id} problem={problem} />
-      {another && <Button label={t("list.choose")} onPress={onChoose} />}
+      {question ? (
+        <UseJobActions job={job} />
+      ) : (
+        <JobState lane={lane} jobId={id} problem={problem} />
+      )}
+      {isShared && (
+        <Button guard label={t("common.remove")} onPress={() => saves.save(lane.remove(id))} />
+      )}
+      <Failure problem={saves.problem} onDismiss={saves.dismiss} />
     </CardFrame>
   );
 }

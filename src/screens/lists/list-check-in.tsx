@@ -1,12 +1,14 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import type { Action } from "@/circulation/action";
+import { useStore } from "zustand";
+import { useCarrel } from "@/carrel/use-carrel";
 import {
-  checkInCandidates,
-  planCheckIn,
-  type Candidate,
-  type CheckInPlan,
+  chosenItems,
+  ListCheckInRun,
+  type Asking,
+  type Checking,
 } from "@/circulation/list-check-in";
+import { ActionCard } from "@/components/action-log";
 import { ItemFacts } from "@/components/item-facts";
 import { onBackKey } from "@/components/ui/back-key";
 import { Button } from "@/components/ui/button";
@@ -16,13 +18,10 @@ import { Failure, Notice } from "@/components/ui/notice";
 import { ProgressLine } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useServerRead } from "@/components/use-server-read";
-import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import type { Entry } from "@/lists/work-list";
-import { ActionCard } from "@/components/action-log";
+import { useAwake } from "@/scanning/use-awake";
 import { layout } from "@/styles/layout";
-import { useCarrel } from "@/carrel/use-carrel";
 
 interface Props {
   listId: string;
@@ -35,95 +34,68 @@ interface Props {
 export function ListCheckIn({ listId, entries, onCancel, onDone }: Props): ReactNode {
   const { t } = useWords();
   const { library, lists } = useCarrel();
-  const [includeAway, setIncludeAway] = useState(false);
-  const [log, setLog] = useState<Action[]>([]);
-  const [total, setTotal] = useState<number | null>(null);
-  const reading = useServerRead(["check-in plan", listId], (watch) =>
-    planCheckIn(library, entries, watch),
-  );
-  const checking = useTask((candidates: Candidate[], { signal }) => {
-    setTotal(candidates.length);
-    return checkInCandidates(
-      lists,
-      library,
-      { listId, candidates },
-      {
-        signal,
-        onAction: (action) => setLog((old) => [...old, action]),
-      },
-    );
+  const [run] = useState(() => {
+    const items = entries.map(({ item }) => item);
+    return new ListCheckInRun(lists, library, listId, items);
   });
-  const leave = total === null ? onCancel : onDone;
-  useEffect(() => onBackKey(leave), [leave]);
+  const state = useStore(run.state);
+  useEffect(() => {
+    void run.read();
+    return () => run.stop();
+  }, [run]);
 
-  if (total !== null) {
-    const failures = log.filter(({ outcome }) => outcome.kind === "failed");
-    const done = log.length - failures.length;
-    const footer = checking.running ? (
-      <Button grow label={t("checkIn.stop")} onPress={checking.cancel} />
-    ) : (
-      <Button grow look="accent" label={t("common.done")} onPress={onDone} />
-    );
-    return (
-      <Screen title={t("home.checkIn")} onBack={leave} footer={footer}>
-        <View style={layout.toolbar}>
-          <ProgressLine
-            progress={{ done: log.length, total }}
-            label={t("checkIn.finished", { done, total })}
-          />
-          {!checking.running && log.length < total && (
-            <Notice tone="warning" text={t("checkIn.stopped", { count: total - log.length })} />
-          )}
-          <Failure problem={checking.problem} />
-        </View>
-        <LongList
-          data={failures.concat(log.filter(({ outcome }) => outcome.kind !== "failed"))}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ActionCard action={item} />}
-        />
-      </Screen>
-    );
-  }
+  const isRunning = state.step === "checking" && state.pace !== "ended";
+  useAwake(isRunning || (state.step === "reading" && !state.problem));
 
-  const plan = reading.result;
-  const chosen = plan ? plan.ready.concat(includeAway ? plan.away : []) : [];
+  // During a run, Back only stops it: the routing cards are shown nowhere else.
+  const close = state.step === "checking" ? onDone : onCancel;
+  const leave = isRunning ? () => run.stop() : close;
+  const leaveByKey = useEffectEvent(leave);
+  useEffect(() => onBackKey(() => leaveByKey()), []);
+
+  if (state.step === "checking") return <Outcomes state={state} onLeave={leave} />;
+
+  const count = state.step === "asking" ? chosenItems(state).length : 0;
   const footer = (
     <>
-      <Button grow label={t("common.cancel")} onPress={onCancel} />
+      <Button grow guard label={t("common.cancel")} onPress={onCancel} />
       <Button
         grow
+        guard={state.step}
         testID="confirm"
         look="accent"
         label={t("list.checkIn")}
-        disabled={chosen.length === 0}
-        onPress={() => checking.run(chosen)}
+        disabled={count === 0}
+        onPress={() => void run.confirm()}
       />
     </>
   );
   return (
     <Screen title={t("home.checkIn")} onBack={leave} footer={footer}>
       <View style={layout.toolbar}>
-        {reading.reading && <Text>{t("checkIn.reading")}</Text>}
-        {reading.state}
-        {plan && <Text size="large">{t("checkIn.ready", { count: chosen.length })}</Text>}
+        {state.step === "asking" && <Text size="large">{t("checkIn.ready", { count })}</Text>}
+        {state.step === "reading" && !state.problem && (
+          <ProgressLine progress={state.progress} label={t("checkIn.reading")} />
+        )}
+        {state.step === "reading" && (
+          <Failure problem={state.problem} onRetry={() => void run.read()} />
+        )}
       </View>
-      {plan && <Exceptions plan={plan} includeAway={includeAway} onIncludeAway={setIncludeAway} />}
+      {state.step === "asking" && (
+        <PlannedItems state={state} onIncludeAway={(include) => run.includeAway(include)} />
+      )}
     </Screen>
   );
 }
 
-interface ExceptionsProps {
-  plan: CheckInPlan;
-  includeAway: boolean;
+interface PlanProps {
+  state: Asking;
   onIncludeAway: (include: boolean) => void;
 }
 
-function Exceptions({
-  plan: { away, impossible },
-  includeAway,
-  onIncludeAway,
-}: ExceptionsProps): ReactNode {
+function PlannedItems({ state, onIncludeAway }: PlanProps): ReactNode {
   const { t } = useWords();
+  const { away, impossible, ready, includeAway } = state;
   const header = away.length > 0 && (
     <View style={layout.toolbar}>
       <Notice tone="warning" text={t("checkIn.away")} />
@@ -134,24 +106,65 @@ function Exceptions({
   );
   return (
     <LongList
-      data={[...away, ...impossible]}
+      data={[...away, ...impossible, ...ready]}
       ListHeaderComponent={header || null}
-      renderItem={({ item: row }) =>
-        "outcome" in row ? (
-          <>
-            {row === impossible[0] && (
-              <View style={layout.toolbar}>
-                <GroupLabel>{t("checkIn.impossible")}</GroupLabel>
-              </View>
-            )}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: row, index }) => (
+        <>
+          {(row === impossible[0] || (row === ready[0] && index > 0)) && (
+            <View style={layout.toolbar}>
+              <GroupLabel>{t("outcome" in row ? "checkIn.impossible" : "checkIn.toDo")}</GroupLabel>
+            </View>
+          )}
+          {"outcome" in row ? (
             <ActionCard action={row} />
-          </>
-        ) : (
-          <View testID="away-row" style={layout.listRow}>
-            <ItemFacts item={row.item} />
-          </View>
-        )
-      }
+          ) : (
+            <View testID={index < away.length ? "away-row" : "ready-row"} style={layout.listRow}>
+              <ItemFacts item={row} />
+            </View>
+          )}
+        </>
+      )}
     />
+  );
+}
+
+function Outcomes({ state, onLeave }: { state: Checking; onLeave: () => void }): ReactNode {
+  const { t } = useWords();
+  const { pace, total, failures, done, problem } = state;
+  const tried = failures.length + done.length;
+  const hasEnded = pace === "ended";
+  const notices = (
+    <>
+      {hasEnded && tried < total && (
+        <Notice tone="warning" text={t("checkIn.stopped", { count: total - tried })} />
+      )}
+      <Failure problem={problem} />
+    </>
+  );
+  const footer = (
+    <Button
+      grow
+      guard={pace}
+      look={hasEnded ? "accent" : "outline"}
+      label={t(hasEnded ? "common.done" : "checkIn.stop")}
+      busy={pace === "stopping"}
+      onPress={onLeave}
+    />
+  );
+  return (
+    <Screen title={t("home.checkIn")} onBack={onLeave} notices={notices} footer={footer}>
+      <View style={layout.toolbar}>
+        <ProgressLine
+          progress={{ done: tried, total }}
+          label={t("checkIn.finished", { done: done.length, total })}
+        />
+      </View>
+      <LongList
+        data={failures.concat(done)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ActionCard action={item} />}
+      />
+    </Screen>
   );
 }

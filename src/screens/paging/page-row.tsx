@@ -1,64 +1,87 @@
-import { useMemo, type ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCarrel } from "@/carrel/use-carrel";
+import { routingText } from "@/components/action-log";
 import { ItemFacts } from "@/components/item-facts";
 import { JobState } from "@/components/job-state";
 import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
-import { pageRows, type PageRow } from "@/paging/page";
-import { routingText } from "@/components/action-log";
+import { isOpen, type PageRow } from "@/paging/page";
 import { layout } from "@/styles/layout";
-import { useAllRows, useCarrel } from "@/carrel/use-carrel";
+import { space, TOUCH } from "@/styles/theme";
 
-export function usePageRows(): PageRow[] {
-  const { paging } = useCarrel();
-  const pages = useAllRows(paging.pages);
-  const jobs = useAllRows(paging.lane.table);
-  return useMemo(() => pageRows(pages, jobs), [pages, jobs]);
+interface Props {
+  row: PageRow;
+  /** The location that the row's heading names. */
+  place?: string;
+  onPick?: () => void;
+  onTakeBack: (jobId: string) => void;
 }
 
-export function PageRowView({ row, onPick }: { row: PageRow; onPick?: () => void }): ReactNode {
+/** Open, pending and synced rows are equally high, so that a pick moves no other row. */
+export function PageRowView({ row, place, onPick, onTakeBack }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { lane } = useCarrel().paging;
   const { page, copies, state } = row;
-  const [copy, ...others] = copies;
+  const copy = state.kind === "failed" ? state.item : copies[0];
 
-  return (
-    <View testID="paging-row" style={[layout.listRow, layout.tight]}>
-      <View style={layout.row}>
-        <View style={[layout.fill, layout.lines]}>
-          {copy ? (
-            <ItemFacts item={copy} withStatus={false}>
-              {others.length > 0 && (
-                <Pill tone="neutral" label={t("paging.copies", { count: copies.length })} />
-              )}
-              {(state.kind === "pending" || state.kind === "synced") && (
-                <Pill tone="good" label={t("paging.picked")} />
-              )}
-              {state.kind === "pending" && <Pill tone="info" label={t("sync.pending")} />}
-              {state.kind === "synced" && <Pill tone="good" label={t("sync.synced")} />}
-            </ItemFacts>
-          ) : (
-            <>
-              <Text size="large">{page.title || t("common.noTitle")}</Text>
-              <Text size="small" muted>
-                {t("paging.noCopy")}
-              </Text>
-            </>
-          )}
-        </View>
-        {state.kind === "open" && copy && onPick && (
-          <View style={{ maxWidth: "45%" }}>
-            <Button testID="paging-check-in" label={t("list.checkIn")} onPress={onPick} />
-          </View>
+  if (!copy) {
+    return (
+      <View testID="paging-row" style={[styles.row, layout.lines]}>
+        <Text size="large">{page.title || t("common.noTitle")}</Text>
+        {page.copies.length > 0 && (
+          <Text size="small" muted>
+            {t("paging.noCopy")}
+          </Text>
         )}
       </View>
-      {state.kind === "synced" && <Text face="medium">{routingText(state.routing, words)}</Text>}
+    );
+  }
+
+  const pickButton = onPick && copies.length > 0 && (
+    <Button guard testID="paging-check-in" label={t("list.checkIn")} onPress={onPick} />
+  );
+  return (
+    <View testID="paging-row" style={styles.row}>
+      <ItemFacts item={copy} withStatus={false} withLocation={copy.location !== place} />
       {state.kind === "failed" && (
         <JobState lane={lane} jobId={state.jobId} problem={state.problem} />
+      )}
+      {(state.kind !== "failed" || pickButton) && (
+        <View style={[layout.wrap, styles.strip]}>
+          <View style={[layout.facts, styles.state]}>
+            {!isOpen(row) && <Pill tone="good" label={t("paging.picked")} />}
+            {state.kind === "pending" && <Pill tone="info" label={t("sync.pending")} />}
+            {state.kind === "synced" && (
+              <>
+                <Pill tone="good" label={t("sync.synced")} />
+                <Text face="medium">{routingText(state.routing, words)}</Text>
+              </>
+            )}
+            {isOpen(row) && copies.length > (state.kind === "open" ? 1 : 0) && (
+              <Pill tone="neutral" label={t("paging.copies", { count: copies.length })} />
+            )}
+          </View>
+          {isOpen(row) && pickButton}
+          {state.kind === "pending" && (
+            <Button
+              guard
+              testID="paging-take-back"
+              label={t("paging.takeBack")}
+              onPress={() => onTakeBack(state.jobId)}
+            />
+          )}
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  strip: { minHeight: TOUCH + space.xs },
+  state: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

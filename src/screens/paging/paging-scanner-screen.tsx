@@ -1,45 +1,31 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { mainSpelling, type Spellings } from "@/catalog/barcode";
-import type { Item } from "@/catalog/item";
+import { useStore } from "zustand";
+import { useAllRows, useCarrel } from "@/carrel/use-carrel";
+import { ActionCard, LatestOutcome } from "@/components/action-log";
+import { HoldUpNotice } from "@/components/hold-up-notice";
 import { Scanner } from "@/components/scanner/scanner";
 import { LongList } from "@/components/ui/long-list";
-import { Notice } from "@/components/ui/notice";
-import { useAnnouncement } from "@/components/ui/use-announcement";
+import { Failure } from "@/components/ui/notice";
+import { UnsavedNotice } from "@/components/unsaved-notice";
+import { useResultSounds } from "@/components/use-result-sounds";
+import { useSaves } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import { problemOf } from "@/problems/problem";
-import { useFeedback } from "@/scanning/feedback/use-feedback";
-import { PageRowView, usePageRows } from "@/screens/paging/page-row";
+import { rowsOfScans } from "@/paging/page";
+import { PageRowView } from "@/screens/paging/page-row";
 import { PickedProgress } from "@/screens/paging/picked-progress";
+import { usePageRows } from "@/screens/paging/use-page-rows";
 import { layout } from "@/styles/layout";
-import { useCarrel } from "@/carrel/use-carrel";
 
 export function PagingScannerScreen(): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { paging } = useCarrel();
-  const play = useFeedback();
+  const { results, lane } = paging;
   const rows = usePageRows();
-  const [scanned, setScanned] = useState<Item[]>([]);
-  const [refusal, setRefusal] = useState<{ text: string; detail: string } | null>(null);
-  useAnnouncement(scanned[0] ? `${t("paging.picked")}. ${scanned[0].title}` : null, scanned[0]?.id);
+  const saves = useSaves();
+  const { log } = useStore(results.state);
+  useResultSounds(results, useAllRows(lane.table));
 
-  async function scan(spellings: Spellings): Promise<void> {
-    try {
-      const item = await paging.pickScanned(spellings);
-      play("added");
-      setRefusal(null);
-      setScanned((before) => [item, ...before.filter(({ id }) => id !== item.id)]);
-    } catch (error) {
-      const problem = problemOf(error);
-      play(problem.code === "alreadyPicked" ? "duplicate" : "failed");
-      setRefusal({ text: words.problem(problem), detail: mainSpelling(spellings) });
-    }
-  }
-
-  const pickedBy = new Map(
-    rows.filter(({ state }) => state.kind !== "open").map((row) => [row.copies[0]?.id, row]),
-  );
   const copies = new Map(
     rows.flatMap((row) => row.page.copies).map(({ barcode, title }) => [barcode, title]),
   );
@@ -47,18 +33,33 @@ export function PagingScannerScreen(): ReactNode {
     <Scanner
       title={t("home.paging")}
       samples={[...copies].map(([barcode, label]) => ({ barcode, label }))}
-      onScan={(spellings) => void scan(spellings)}
+      notices={
+        <>
+          <Failure problem={saves.problem} onDismiss={saves.dismiss} />
+          <UnsavedNotice results={results} />
+          <HoldUpNotice lane={lane} />
+        </>
+      }
+      onScan={(spellings) => void paging.scan(spellings)}
+      onRefuse={(refusal) => results.refuse(refusal)}
     >
       <View style={layout.toolbar}>
         <PickedProgress rows={rows} />
-        {refusal && <Notice tone="bad" {...refusal} />}
       </View>
+      <LatestOutcome log={log} />
       <LongList
-        topKey={scanned[0]?.id}
-        data={scanned.flatMap(({ id }) => pickedBy.get(id) ?? [])}
+        topKey={log[0]?.id}
+        data={rowsOfScans(log, rows)}
         empty={t("paging.scanHint")}
-        keyExtractor={({ page }) => page.id}
-        renderItem={({ item }) => <PageRowView row={item} />}
+        keyExtractor={(row) => ("page" in row ? row.page.id : row.id)}
+        getItemType={(row) => ("page" in row ? "page" : "action")}
+        renderItem={({ item: row }) =>
+          "page" in row ? (
+            <PageRowView row={row} onTakeBack={(jobId) => saves.save(lane.remove(jobId))} />
+          ) : (
+            <ActionCard action={row} />
+          )
+        }
       />
     </Scanner>
   );
