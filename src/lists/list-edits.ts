@@ -69,13 +69,13 @@ export function deleteList(store: ListStore, listId: string): Promise<void> {
     await transaction.edit(store.lists, (list) => (list.id === listId ? null : list));
     await store.waiting.take(transaction, (job) => job.work.listId === listId);
     for (const listener of store.removalListeners) await listener(transaction, listId, null);
-    transaction.drop(listPrefix(listId));
+    transaction.purge(listPrefix(listId));
   });
 }
 
 /** With storage full, a deletion takes several writes, and a kill can come between them. */
 export async function finishDeletions(store: ListStore): Promise<void> {
   for (const { id } of (await store.database.load(store.lists)).all) {
-    if (store.database.wasHalfDropped(listPrefix(id))) await deleteList(store, id);
+    if (store.database.wasHalfPurged(listPrefix(id))) await deleteList(store, id);
   }
 }

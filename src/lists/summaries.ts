@@ -1,6 +1,7 @@
 import { waitingOfList } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { FOUND, STARRED } from "@/lists/list-tables";
+import type { UnsavedScan } from "@/lists/scanning";
 import type { ListSummary } from "@/lists/sort";
 import type { WorkList } from "@/lists/work-list";
 
@@ -30,4 +31,12 @@ export function summariesOf(store: ListStore): ListSummary[] {
   const summaries = (store.lists.saved?.all ?? []).map((list) => summaryOf(store, list));
   latest.set(store, { revision, summaries });
   return summaries;
+}
+
+/** Scans that could not be saved need attention too. */
+export function withUnsaved(summaries: ListSummary[], unsaved: UnsavedScan[]): ListSummary[] {
+  return summaries.map((list) => {
+    const count = unsaved.filter(({ listId }) => listId === list.id).length;
+    return count > 0 ? { ...list, attentionCount: list.attentionCount + count } : list;
+  });
 }

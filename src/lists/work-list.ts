@@ -14,7 +14,7 @@ const listViewSchema = z.object({
 export const workListSchema = z.object({
   id: z.string(),
   name: z.string(),
-  source: z.enum(["scanned", "reviewFile", "paging", "inventory", "file"]),
+  source: z.enum(["scanned", "reviewFile", "paging", "inventory", "file", "missing"]),
   createdAt: z.string(),
   updatedAt: z.string(),
   serverReviewFileId: z.string().nullable(),
@@ -23,6 +23,8 @@ export const workListSchema = z.object({
   nextPosition: z.number(),
   /** When staff last scanned into it. */
   scannedAt: z.string().optional(),
+  /** Whether that scan was made in Find items. */
+  isFinding: z.boolean().optional(),
   /** The barcode really scanned last, which after a rescan is not the last entry. */
   lastBarcode: z.string().optional(),
   /** Set while the shelf check is on. Each time that it is switched on, a new pass begins. */

@@ -1,18 +1,20 @@
 import { router } from "expo-router";
+import LibraryBig from "lucide-react-native/icons/library-big";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Plus from "lucide-react-native/icons/plus";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useCarrel, useSaved, useSignedIn } from "@/carrel/use-carrel";
 import { NewListSheet } from "@/components/lists/new-list-sheet";
 import { openList } from "@/components/lists/open-list";
 import { SummaryFacts } from "@/components/lists/summary-facts";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { EmptyLine, Failure, Notice } from "@/components/ui/notice";
+import { GroupLabel } from "@/components/ui/card";
+import { Failure, Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
@@ -25,9 +27,9 @@ import { layout } from "@/styles/layout";
 import { iconSize, space, themed, useColors } from "@/styles/theme";
 
 /** What Home needs besides its recent lists, and what each of those takes. */
-const FIXED_HEIGHT = 500;
+const FIXED_HEIGHT = 460;
 const ROW_HEIGHT = 60;
-const MOST_RECENT = 5;
+const MOST_RECENT = 6;
 
 export function HomeScreen(): ReactNode {
   const styles = useStyles();
@@ -59,7 +61,7 @@ export function HomeScreen(): ReactNode {
             label={t("home.continueList")}
             onPress={() => {
               openList(toContinue, profile);
-              router.push(`/lists/${toContinue.id}/scan`);
+              router.push(`/lists/${toContinue.id}/${toContinue.isFinding ? "find" : "scan"}`);
             }}
           />
         )}
@@ -69,17 +71,17 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen
-      scroll
       title={t("home.title")}
       onBack={null}
       footer={footer}
       sheet={naming && <NewListSheet onClose={() => setNaming(false)} />}
     >
-      <View style={layout.stack}>
+      {/* The tiles stand at the foot, under the thumb, where no notice or list moves them. */}
+      <ScrollView contentContainerStyle={styles.page}>
         <OpenMatters lists={summaries} />
         <RecentLists lists={recent} />
         <HomeTiles />
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
@@ -136,9 +138,19 @@ function RecentLists({ lists }: { lists: ListSummary[] }): ReactNode {
   const { t } = useWords();
   const { profile } = useSignedIn();
   const room = Math.floor((useWindowDimensions().height - FIXED_HEIGHT) / ROW_HEIGHT);
+  if (lists.length === 0) {
+    return (
+      <View style={styles.none}>
+        <LibraryBig size={space.xxl} strokeWidth={1} color={colors.muted} />
+        <Text muted style={styles.centred}>
+          {t("home.noRecent")}
+        </Text>
+      </View>
+    );
+  }
   return (
-    <Card label={t("home.recent")}>
-      {lists.length === 0 && <EmptyLine>{t("home.noRecent")}</EmptyLine>}
+    <View style={[layout.grow, layout.tight]}>
+      <GroupLabel>{t("home.recent")}</GroupLabel>
       {lists.slice(0, Math.min(Math.max(room, 2), MOST_RECENT)).map((list) => (
         <Touchable
           key={list.id}
@@ -152,11 +164,20 @@ function RecentLists({ lists }: { lists: ListSummary[] }): ReactNode {
           <ChevronRight size={iconSize.small} color={colors.muted} />
         </Touchable>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const useStyles = themed(() => ({
   footer: { flex: 1, gap: space.sm },
-  recent: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  page: { flexGrow: 1, gap: space.sm, padding: space.lg },
+  recent: { marginHorizontal: -space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  none: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.md,
+    padding: space.lg,
+  },
+  centred: { textAlign: "center" },
 }));

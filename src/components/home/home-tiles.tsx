@@ -77,7 +77,7 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
 const useStyles = themed((colors) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", margin: -space.sm / 2 },
   // As wide as a third of a row or as its name needs, so that large text gets a row to itself.
-  cell: { flexGrow: 1, minWidth: "33%", maxWidth: "100%", padding: space.sm / 2 },
+  cell: { flexGrow: 1, minWidth: "33.33%", maxWidth: "100%", padding: space.sm / 2 },
   tile: {
     flexGrow: 1,
     alignItems: "center",

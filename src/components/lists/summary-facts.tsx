@@ -4,6 +4,7 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Database from "lucide-react-native/icons/database";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
+import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Pill } from "@/components/ui/pill";
@@ -19,6 +20,7 @@ const SOURCE_ICONS: Record<ListSummary["source"], LucideIcon> = {
   paging: BookMarked,
   inventory: ClipboardCheck,
   file: FileSpreadsheet,
+  missing: SearchX,
 };
 
 interface Props {
@@ -65,7 +67,7 @@ export function SummaryFacts({ list, brief = false }: Props): ReactNode {
               <Pill tone="info" label={t("common.waiting", { count: waitingCount })} />
             )}
             {attentionCount > 0 && (
-              <Pill tone="warning" label={t("lists.attention", { count: attentionCount })} />
+              <Pill tone="warning" label={t("scanner.needAttention", { count: attentionCount })} />
             )}
           </View>
         )}

@@ -22,7 +22,7 @@ export function EntryPills({ entry }: { entry: Entry }): ReactNode {
 }
 
 function directionsFor(item: Item, mark: ShelfMark, { t }: Words): string {
-  if (mark.kind === "elsewhere") return t("list.belongsAt", { place: item.location });
+  if (mark.kind === "elsewhere") return t("scanner.belongsAt", { place: item.location });
   if (!mark.neighbour) return t("list.goesFirst");
   return t("list.goesAfter", { callNumber: mark.neighbour.callNumber });
 }

@@ -88,6 +88,7 @@ export function SelectableRow(props: SelectableProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
-  facts: { flex: 1, paddingLeft: space.lg, paddingVertical: space.sm },
+  // A point less than usual lets six rows and a heading fit on a small phone.
+  facts: { flex: 1, paddingLeft: space.lg, paddingVertical: space.sm - 1 },
   box: { alignItems: "center", gap: space.xs, paddingHorizontal: space.md },
 });

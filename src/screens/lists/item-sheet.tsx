@@ -62,8 +62,8 @@ export function ItemSheet(props: Props): ReactNode {
     <>
       <Button
         grow
-        testID="item-star"
-        label={t(entry.starred ? "item.unstar" : "item.star")}
+        testID="scanner.star"
+        label={t(entry.starred ? "item.unstar" : "scanner.star")}
         onPress={onStar}
       />
       {onMove && <Button grow testID="item-move" label={t("move.submit")} onPress={onMove} />}

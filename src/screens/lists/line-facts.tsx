@@ -25,10 +25,20 @@ function StrayPill({ stray: { barcode, candidates } }: { stray: Stray }): ReactN
 }
 
 /** Tells staff where on the shelf to look for the book. */
-function scannedAfter({ after, afterCallNumber }: Stray, { t }: Words): string {
-  if (after === null) return t("list.atStart");
-  const text = t("list.after", { title: after });
-  return afterCallNumber ? `${text} · ${afterCallNumber}` : text;
+function ScannedAfter({ stray: { after, afterCallNumber } }: { stray: Stray }): ReactNode {
+  const { t } = useWords();
+  return (
+    <View style={layout.facts}>
+      <Text size="small" muted numberOfLines={2}>
+        {after === null ? t("list.atStart") : t("list.after", { title: after })}
+      </Text>
+      {afterCallNumber ? (
+        <Text size="small" face="mono" muted>
+          {afterCallNumber}
+        </Text>
+      ) : null}
+    </View>
+  );
 }
 
 export function LineFacts({ line }: { line: Line }): ReactNode {
@@ -55,9 +65,7 @@ export function LineFacts({ line }: { line: Line }): ReactNode {
       <ItemFacts item={null} barcode={line.scan.barcode}>
         <StrayPill stray={line.scan} />
       </ItemFacts>
-      <Text size="small" muted>
-        {scannedAfter(line.scan, words)}
-      </Text>
+      <ScannedAfter stray={line.scan} />
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { useAllRows, useCarrel, useSignedIn } from "@/carrel/use-carrel";
+import { mainSpelling } from "@/catalog/barcode";
 import { barrierText } from "@/components/barrier-text";
 import { ScansHeldUp } from "@/components/lists/waiting-notices";
 import type { OpenList } from "@/components/lists/with-list";
@@ -30,13 +32,14 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
   const restore = removed && {
     testID: "restore",
     guard: report.text,
-    label: t("list.restore"),
-    onPress: () => edits.restore(removed),
+    label: t("scanner.putBack"),
+    onPress: () => edits.restore(removed, report.text),
   };
   return (
     <>
       {barrier && <Notice tone="neutral" text={barrierText(barrier, words)} />}
       <ScansHeldUp count={contents.waiting.filter((job) => !job.problem).length} />
+      <UnsavedScans listId={list.id} />
       <WaitingMail listId={list.id} />
       {refreshing.running && (
         <View style={styles.progress}>
@@ -58,6 +61,24 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
         />
       )}
     </>
+  );
+}
+
+function UnsavedScans({ listId }: { listId: string }): ReactNode {
+  const words = useWords();
+  const { scanning } = useCarrel();
+  const unsaved = useStore(scanning.state).unsaved.filter((scan) => scan.listId === listId);
+  const last = unsaved.at(-1);
+  if (!last) return null;
+  const barcodes = unsaved.map(({ spellings }) => mainSpelling(spellings)).join(", ");
+  return (
+    <Notice
+      tone="bad"
+      text={words.t("scanner.notSaved", { barcodes })}
+      detail={words.problem(last.problem)}
+      action={{ label: words.t("common.retry"), onPress: () => void scanning.retryUnsaved(listId) }}
+      onDismiss={() => scanning.dismissUnsaved(listId)}
+    />
   );
 }
 

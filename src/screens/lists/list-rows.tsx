@@ -102,7 +102,7 @@ function AttentionHeading({ scanIds, edits }: { scanIds: string[]; edits: ListEd
   const count = scanIds.length;
   return (
     <View style={[layout.wrap, styles.attention]}>
-      <GroupLabel>{t("lists.attention", { count })}</GroupLabel>
+      <GroupLabel>{t("scanner.needAttention", { count })}</GroupLabel>
       <SlimButton
         guard={String(count)}
         testID="dismiss-all"

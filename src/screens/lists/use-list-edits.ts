@@ -14,7 +14,7 @@ export interface Report {
 export interface ListEdits {
   star: (scan: Mark) => void;
   remove: (scanIds: string[], report: string) => void;
-  restore: (removed: Removed) => void;
+  restore: (removed: Removed, report: string) => void;
   retry: () => void;
   tell: (report: Report | null) => void;
 }
@@ -35,8 +35,12 @@ export function useListEdits(listId: string): [ListEdits, Outcome] {
     star: ({ id, starred }) => save(setStar(lists, listId, id, !starred)),
     remove: (scanIds, text) =>
       save(removeScans(lists, listId, new Set(scanIds)).then((removed) => tell({ text, removed }))),
-    restore(removed) {
-      save(restoreScans(lists, listId, removed).then(() => tell(null)));
+    restore(removed, text) {
+      // The offer goes at once, so that it cannot be taken twice, and comes back if this fails.
+      tell(null);
+      const restoring = restoreScans(lists, listId, removed);
+      restoring.catch(() => tell({ text, removed }));
+      save(restoring);
     },
     retry: () => save(lists.waiting.retry(({ work }) => work.listId === listId)),
   };
