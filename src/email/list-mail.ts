@@ -5,7 +5,7 @@ import { mapInSlices } from "@/pacing/slices";
 /** Android hands the body to the mail app in a small buffer. The attachment has every row. */
 const PLAIN_ROWS = 50;
 const PLAIN_CELL_CHARACTERS = 200;
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 2000;
 
 function cellsOf({ title, callNumber, location, barcode }: ListCells): string[] {
   return [title, callNumber, location, barcode];

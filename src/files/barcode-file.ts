@@ -1,4 +1,4 @@
-import { hasSerialNumber, HEADINGS, plainText, readCell } from "@/files/cells";
+import { hasSerialNumber, HEADINGS, isFilled, plainText, readCell } from "@/files/cells";
 import type { PickedFile } from "@/files/picked-file";
 import { MAX_ROWS, readTable, type TableRow } from "@/files/table-file";
 import { mapInSlices } from "@/pacing/slices";
@@ -7,7 +7,7 @@ import { ProblemError } from "@/problems/problem";
 /** How many rows decide what the columns are. */
 const SURVEYED_ROWS = 60;
 const SAMPLES = 3;
-const ROWS_AT_ONCE = 1000;
+const ROWS_AT_ONCE = 2000;
 
 const TOTAL =
   /^(?:(?:grand|sub|sous)[ -]?)?(?:totals?|totaux|totales|totalt|sum|summa|suma|somme|count|yhteens.|razem|kokku)(?: (?:items|records|g.n.ral))?[ :=]*$/i;
@@ -48,7 +48,7 @@ export interface ReadColumn {
 }
 
 function widthOf({ cells }: TableRow): number {
-  return cells.filter((cell) => cell.trim() !== "").length;
+  return cells.filter(isFilled).length;
 }
 
 function isHeading(cell: string): boolean {

@@ -23,6 +23,10 @@ export function plainText(cell = ""): string {
     .trim();
 }
 
+export function isFilled(cell: string): boolean {
+  return cell.trim() !== "";
+}
+
 /** More digits in a row than a year, a count or a page number has. */
 export function hasSerialNumber(text: string): boolean {
   return /\d(?: ?\d){4}/.test(text);

@@ -21,7 +21,7 @@ export type ListCells = z.infer<typeof listCellsSchema>;
 export const MARK = "x";
 
 const COLUMNS = listCellsSchema.keyof().options;
-const ROWS_AT_ONCE = 250;
+const ROWS_AT_ONCE = 1000;
 
 /** papaparse's own pattern misses a formula behind a space, and one that holds a line break. */
 const FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;

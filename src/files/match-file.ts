@@ -9,7 +9,7 @@ import type { LibraryApi, Watch } from "@/library/library-api";
 import { breathe } from "@/pacing/slices";
 import { ProblemError } from "@/problems/problem";
 
-const ROWS_AT_ONCE = 600;
+const ROWS_AT_ONCE = 1200;
 
 /** `items` is empty for a barcode that the library does not know, and has several for a shared one. */
 export interface MatchedRow extends Match, Pick<FileRow, "number" | "starred" | "found"> {

@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import Papa from "papaparse";
-import { hasSerialNumber, HEADINGS, plainText, readCell } from "@/files/cells";
+import { hasSerialNumber, HEADINGS, isFilled, plainText, readCell } from "@/files/cells";
 import type { PickedFile } from "@/files/picked-file";
 import { breathe } from "@/pacing/slices";
 import { ProblemError } from "@/problems/problem";
@@ -12,6 +12,7 @@ const MAX_COLUMNS = 200;
 /** Twice a spreadsheet's longest cell. Without a bound, one open quote is read again and again. */
 const LONGEST_ROW = 65_536;
 const BYTES_AT_ONCE = 32_768;
+const SLICE_MS = 15;
 export const MAX_ROWS = 50_000;
 /** Titles, headings and totals, which do not count towards the limit. */
 const SPARE_ROWS = 2000;
@@ -37,7 +38,8 @@ function* piecesOf(bytes: Uint8Array): Generator<string> {
     const text = decoder.decode(bytes.subarray(at, at + BYTES_AT_ONCE), { stream: !isLast });
     const piece = endedInReturn && text.startsWith("\n") ? text.slice(1) : text;
     endedInReturn = text.endsWith("\r");
-    yield (isLast ? `${piece}\n` : piece).replace(/\r\n?/g, "\n").replace(/ {2,}/g, " ");
+    const lines = (isLast ? `${piece}\n` : piece).replaceAll("\r\n", "\n").replaceAll("\r", "\n");
+    yield lines.includes("  ") ? lines.replace(/ {2,}/g, " ") : lines;
   }
 }
 
@@ -54,6 +56,7 @@ function parse(text: string, delimiter: string): Papa.ParseResult<string[]> {
 }
 
 function isTelling(cell: string): boolean {
+  if (cell.length > 60) return false;
   const text = plainText(cell);
   return HEADINGS.barcode.test(text) || (/\d/.test(text) && readCell(text) !== null);
 }
@@ -93,6 +96,10 @@ function swallowsRows(cells: string[], delimiter: string): boolean {
   return cells.some((_, at) => found.filter((line) => line[at]).length > 1);
 }
 
+function hasSeveralLines(cell: string): boolean {
+  return cell.includes("\n") && cell.trim().includes("\n");
+}
+
 function strayQuote(row: number, text: string): ProblemError {
   const [line = ""] = text.trim().split("\n", 1);
   return new ProblemError("fileStrayQuote", { row, value: line.slice(0, 60) });
@@ -108,8 +115,13 @@ export async function readTable(file: PickedFile): Promise<TableRow[]> {
   let onItsSide = false;
   let number = 0;
   let rest = "";
-  for (const piece of piecesOf(await file.bytes())) {
-    if (number > 0 || rest !== "") await breathe();
+  const bytes = await file.bytes();
+  let breathedAt = Date.now();
+  for (const piece of piecesOf(bytes)) {
+    if (Date.now() - breathedAt > SLICE_MS) {
+      await breathe();
+      breathedAt = Date.now();
+    }
     if (delimiter === "" && piece.trim() !== "") {
       requireText(file.name, piece.slice(0, 4096));
       delimiter = delimiterOf(piece);
@@ -121,11 +133,12 @@ export async function readTable(file: PickedFile): Promise<TableRow[]> {
     const hasQuotes = text.includes('"');
     data.forEach((cells, index) => {
       number += 1;
-      const runOn = hasQuotes && cells.find((cell) => cell.trim().includes("\n"));
+      const runOn = hasQuotes && cells.find(hasSeveralLines);
       if (runOn && (malformed.has(index) || swallowsRows(cells, delimiter))) {
         throw strayQuote(number, runOn);
       }
-      if (cells.join("").trim() !== "") rows.push({ number, cells: cells.slice(0, MAX_COLUMNS) });
+      if (cells.length > MAX_COLUMNS) cells.length = MAX_COLUMNS;
+      if (cells.some(isFilled)) rows.push({ number, cells });
     });
     if (number > MAX_LINES || rows.length > MAX_ROWS + SPARE_ROWS) {
       throw new ProblemError("fileTooManyRows", { limit: MAX_ROWS });

@@ -11,7 +11,7 @@ import { mapInSlices } from "@/pacing/slices";
 import { ProblemError } from "@/problems/problem";
 import { newId } from "@/storage/id";
 
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 2500;
 
 type Naming = Pick<WorkList, "name" | "source">;
 
@@ -57,7 +57,7 @@ export async function importItems(
   items: readonly Item[],
 ): Promise<string> {
   const holders = new Map<string, number>();
-  const keys = await mapInSlices(items, ROWS_AT_ONCE * 4, ({ barcode }) => {
+  const keys = await mapInSlices(items, ROWS_AT_ONCE, ({ barcode }) => {
     const key = barcodeKey(barcode);
     holders.set(key, (holders.get(key) ?? 0) + 1);
     return key;
@@ -92,12 +92,12 @@ export async function importReviewFile(
   const wanted = new Set<string>();
   const skipped: Skipped[] = [];
   const records = await library.readReviewFile(file.id, watch);
-  await mapInSlices(records, ROWS_AT_ONCE * 10, (id, index) =>
+  await mapInSlices(records, ROWS_AT_ONCE, (id, index) =>
     id === "" ? skipped.push({ why: "unreadable", place: index + 1 }) : wanted.add(id),
   );
   requireFit(wanted.size);
   const items = await library.readItems([...wanted], watch);
-  await mapInSlices(items, ROWS_AT_ONCE * 10, ({ id }) => wanted.delete(id));
+  await mapInSlices(items, ROWS_AT_ONCE, ({ id }) => wanted.delete(id));
   for (const recordId of wanted) skipped.push({ why: "gone", recordId });
   if (watch.signal?.aborted) throw new ProblemError("cancelled");
   return importWhatIsLeft(store, { name: file.name, source: "reviewFile" }, items, skipped);

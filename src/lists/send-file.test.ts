@@ -46,13 +46,11 @@ it("writes a plain file of the entries' barcodes, and never an empty one", async
   const items = await phone.server.readItems([shortBarcode.id, noBarcode.id, plain.id]);
   const entries = items.map((item) => ({ item }));
   const unknown = [{ barcode: "NOPE1" }];
-  expect(await barcodeFile("Cart", { entries, unknown })).toMatchObject({
+  expect(barcodeFile("Cart", { entries, unknown })).toMatchObject({
     name: "Cart.txt",
     text: `0000451\r\n${plain.barcode}\r\n`,
   });
-  await expect(barcodeFile("Cart", { entries: [entries[1]], unknown })).rejects.toThrow(
-    "sendEmpty",
-  );
+  expect(() => barcodeFile("Cart", { entries: [entries[1]], unknown })).toThrow("sendEmpty");
 });
 
 describe.each(languageSchema.options)("a CSV file in %s", (language) => {

@@ -45,11 +45,9 @@ export async function csvFile(
 }
 
 /** For another program to read, so it holds the entries' barcodes and nothing else. */
-export async function barcodeFile(listName: string, { entries }: Outgoing): Promise<TextFile> {
-  const barcodes = new Set<string>();
-  await mapInSlices(entries, ROWS_AT_ONCE, ({ item }) => barcodes.add(item.barcode));
-  barcodes.delete("");
-  requireSome(barcodes.size);
-  const text = `${[...barcodes].join("\r\n")}\r\n`;
+export function barcodeFile(listName: string, { entries }: Outgoing): TextFile {
+  const barcodes = entries.map(({ item }) => item.barcode).filter(Boolean);
+  requireSome(barcodes.length);
+  const text = `${barcodes.join("\r\n")}\r\n`;
   return { name: fileName(listName, "txt"), mimeType: "text/plain", text };
 }

@@ -131,6 +131,7 @@ function PostedState({
           jobId={job.id}
           problem={job.problem}
           pendingLabel={t("email.queued")}
+          removeLabel={t("common.remove")}
         />
       ) : (
         <Notice tone="good" text={t("email.sent")} />

@@ -15,7 +15,7 @@ export function ShareSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
   const { t } = words;
   const { scope } = choice;
   const csv = useTask(async () => shareFile(await csvFile(list.name, scope, wordingOf(words))));
-  const plain = useTask(async () => shareFile(await barcodeFile(list.name, scope)));
+  const plain = useTask(() => shareFile(barcodeFile(list.name, scope)));
   const withoutBarcode = scope.entries.filter(({ item }) => item.barcode === "").length;
 
   const buttons = (

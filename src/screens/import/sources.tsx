@@ -62,7 +62,9 @@ export function PagingList(props: SourceProps & { onChangeBranch: () => void }):
 
   function importFrom(branchId: string): void {
     const name = `${t("home.paging")} ${words.date(new Date().toISOString())}`;
-    onImport(async (watch) => importPagingList(lists, name, await paging.reload(branchId, watch)));
+    onImport(async (watch) =>
+      importPagingList(lists, name, await paging.reload(branchId, watch, words.language)),
+    );
   }
   return (
     <WithBranch>
