@@ -203,3 +203,11 @@ export async function doubleTap(page, control, gapMs = 200) {
   await second;
   await page.touchscreen.tap(...spot);
 }
+
+/** The scanner's card gives this verdict on this record's book. */
+export async function expectCard(page, verdict, record) {
+  const escaped = [verdict, record.title].map((text) =>
+    text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&"),
+  );
+  await expect(byId(page, "scan-result")).toHaveText(new RegExp(`^${escaped.join(".*")}`));
+}

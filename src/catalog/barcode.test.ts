@@ -7,6 +7,7 @@ import {
   matchesFor,
   typedSpellings,
   whyUnknown,
+  withoutCheckCharacter,
 } from "@/catalog/barcode";
 
 const LABEL = "30234000517861";
@@ -19,6 +20,10 @@ it.each([
   ["*T51840*", ["*T51840*", "T51840"]],
   ["１２３", ["１２３", "123"]],
   ["AX12B", ["AX12B"]],
+  ["\"ç&(èààààà''&ç", ["\"ç&(èààààà''&ç", "39157000004419"]],
+  ["T(&!'à", ["T(&!'à", "T51840"]],
+  ["Qààà§(&B", ["Qààà§(&B", "A000651B", "000651"]],
+  ["QA-B", ["QA-B"]],
 ])("looks up %j as typed first, then cleaned", (typed, spellings) => {
   expect(typedSpellings(typed)).toEqual(spellings);
 });
@@ -84,4 +89,16 @@ it.each([
   [LABEL, "itemNotFound"],
 ])("explains an unknown %j as %s", (typed, why) => {
   expect(whyUnknown(mainSpelling(typedSpellings(typed)))).toBe(why);
+});
+
+it.each([
+  ["304253072042W", "304253072042"],
+  ["3ABCD00001234G", "3ABCD00001234"],
+  [LABEL, LABEL.slice(0, -1)],
+  ["304253072042X", null],
+  ["30234000517862", null],
+  // Its last character is right by mod 43, but nine would remain.
+  ["1234567892", null],
+])("takes the check character off %s only where it is verified", (barcode, rest) => {
+  expect(withoutCheckCharacter(barcode)).toBe(rest);
 });

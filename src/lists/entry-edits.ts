@@ -1,6 +1,8 @@
+import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
 import { insertEntry, readList, updateList } from "@/lists/list-tables";
 import { requireRoom } from "@/lists/scan";
+import { straysWithBarcode, straysWithId, waitingWithBarcode } from "@/lists/scan-index";
 import { byPosition, type Mark, type Removed } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 
@@ -58,7 +60,7 @@ export function removeScans(
   });
 }
 
-/** Puts removed scans back in their places. An item that was scanned again meanwhile stays as it is. */
+/** Puts removed scans back in their places. One that was scanned again meanwhile stays as it is. */
 export function restoreScans(store: ListStore, listId: string, removed: Removed): Promise<void> {
   return store.database.transact(async (transaction) => {
     await readList(transaction, store, listId);
@@ -72,8 +74,22 @@ export function restoreScans(store: ListStore, listId: string, removed: Removed)
     } else {
       for (const entry of entries) await insertEntry(transaction, table, entry);
     }
-    await transaction.append(store.strays(listId), removed.strays);
-    await store.waiting.add(transaction, removed.waiting);
+    const strays = await transaction.read(store.strays(listId));
+    const jobs = await transaction.read(store.waiting.table);
+    await transaction.append(
+      store.strays(listId),
+      removed.strays.filter(
+        ({ id, barcode }) =>
+          (barcode ? straysWithBarcode(strays, barcodeKey(barcode)) : straysWithId(strays, id))
+            .length === 0,
+      ),
+    );
+    await store.waiting.add(
+      transaction,
+      removed.waiting.filter(
+        ({ spellings }) => !waitingWithBarcode(jobs, listId, scanKey(spellings)),
+      ),
+    );
     await updateList(transaction, store, listId);
   });
 }

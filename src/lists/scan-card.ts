@@ -1,8 +1,9 @@
 import { looksLikePatronCard } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
 
+import { barcodeOf } from "@/lists/lines";
 import type { Outcome, Purpose, Undone } from "@/lists/purpose";
-import { barcodeOf, lineWithId, type ScanTables } from "@/lists/scan-index";
+import { lineWithId, type ScanTables } from "@/lists/scan-index";
 import { misplacementOf, type Misplacement } from "@/lists/shelf-check";
 import type { Card, Signal } from "@/lists/verdict";
 import type { Problem } from "@/problems/problem";

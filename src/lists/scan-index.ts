@@ -1,5 +1,5 @@
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
-import { latestLines, type Line, type ListContents } from "@/lists/lines";
+import type { Line } from "@/lists/lines";
 import type { Entry, Stray, WaitingScan } from "@/lists/work-list";
 import { rowIndex, type Rows } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
@@ -35,19 +35,4 @@ export function lineWithId({ entries, strays, jobs }: ScanTables, id: string): L
   if (stray) return { kind: "stray", scan: stray };
   const [job] = jobsWithScanId(jobs, id);
   return job && { kind: "waiting", scan: job.work, problem: job.problem };
-}
-
-export const waitingOfList = rowIndex<Job<WaitingScan>>(({ work }) => [work.listId]);
-
-export function barcodeOf(line: Line): string {
-  if (line.kind === "entry") return line.scan.item.barcode;
-  return line.kind === "stray" ? line.scan.barcode : line.scan.spellings[0];
-}
-
-export function needsAttention(line: Line): boolean {
-  return line.kind === "stray" || (line.kind === "waiting" && line.problem !== null);
-}
-
-export function unsettledLines(contents: ListContents): Line[] {
-  return latestLines(contents, Infinity).filter(({ kind }) => kind !== "entry");
 }

@@ -11,7 +11,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import { removeScans, restoreScans } from "@/lists/entry-edits";
-import { needsAttention, unsettledLines } from "@/lists/scan-index";
+import { needsAttention, unsettledLines } from "@/lists/lines";
 import type { Removed } from "@/lists/work-list";
 import { LineFacts } from "@/screens/lists/line-facts";
 import { layout } from "@/styles/layout";
