@@ -1,0 +1,124 @@
+import { NAMED } from "@/library/demo/demo-records";
+import {
+  barcodesOf,
+  byId,
+  doubleTap,
+  expectRows,
+  expectText,
+  goBack,
+  listOf,
+  newList,
+  openDemo,
+  openPaging,
+  press,
+  restart,
+  rowOf,
+  scan,
+  setDemo,
+  signIn,
+  tap,
+} from "./support/app";
+import { expect, test } from "./support/test";
+
+const { plain, second, third, pagedSingle, SHARED } = NAMED;
+const OFFLINE = "Act as if there is no connection";
+
+function removeButton(page, record) {
+  return rowOf(page, "job-row", record).getByRole("button", { name: "Remove" });
+}
+
+async function waitingScans(page, ...records) {
+  await openDemo(page);
+  await setDemo(page, OFFLINE);
+  await newList(page, "Stacks");
+  await scan(page, ...barcodesOf(...records));
+  await expectText(page, new RegExp(`${records.length} .*waiting`));
+}
+
+for (const gapMs of [150, 330]) {
+  test(`two taps on Remove, ${gapMs} ms apart, remove one job`, async ({ page }) => {
+    await waitingScans(page, plain, second, third);
+    await page.goto("/waiting");
+    await doubleTap(page, removeButton(page, plain.barcode), gapMs);
+    await removeButton(page, second.barcode).tap({ trial: true });
+    await expectRows(page, "job-row", barcodesOf(second, third));
+  });
+
+  test(`two taps on Sign out, ${gapMs} ms apart, only ask`, async ({ page }) => {
+    await openDemo(page);
+    await listOf(page, "Stacks", [plain.barcode]);
+    await page.goto("/settings");
+    await doubleTap(page, byId(page, "sign-out"), gapMs);
+    await byId(page, "confirm").tap({ trial: true });
+    await expect(page.getByRole("dialog")).toContainText("1 list will be deleted:Stacks");
+  });
+}
+
+test("a waiting pick shows its title, and once removed is never sent", async ({ page, sierra }) => {
+  await signIn(page, sierra);
+  await openPaging(page);
+  await page.context().setOffline(true);
+  await rowOf(page, "paging-row", pagedSingle).getByTestId("paging-check-in").click();
+  await goBack(page);
+  await press(page, "Waiting work");
+  await expectText(page, "Cannot reach server");
+  await removeButton(page, pagedSingle).click();
+  await expectText(page, "Nothing is waiting.");
+  await page.context().setOffline(false);
+  await restart(page);
+  await tap(page, "tile-paging");
+  await expect(rowOf(page, "paging-row", pagedSingle).getByTestId("paging-check-in")).toBeEnabled();
+  expect(sierra.sent(/^DELETE/)).toEqual([]);
+});
+
+test("a job that is on its way is not shown as removed", async ({ page, sierra }) => {
+  await signIn(page, sierra);
+  await tap(page, "tile-count-use");
+  sierra.fail("hang", { match: /^PUT/ });
+  await scan(page, plain.barcode);
+  await expect.poll(() => sierra.sent(/^PUT/).length).toBe(1);
+  await goBack(page);
+  await press(page, "Waiting work");
+  await removeButton(page, plain).click();
+  await expectText(page, "That was already on its way to the server, so it was not removed.");
+  await expectRows(page, "job-row", [plain]);
+});
+
+test("a use of a shared barcode is settled from Waiting work", async ({ page }) => {
+  await openDemo(page);
+  await tap(page, "tile-count-use");
+  await scan(page, SHARED.barcode);
+  await expect(byId(page, "item-choice").first()).toBeVisible();
+  await page.goto("/waiting");
+  await expect(byId(page, "job-row")).toContainText("Choose item");
+  await byId(page, "item-choice").first().click();
+  await expectText(page, "Nothing is waiting.");
+});
+
+test("a notice that comes moves no row", async ({ page, sierra }) => {
+  await signIn(page, sierra);
+  await newList(page, "Stacks");
+  sierra.fail("hang");
+  await scan(page, plain.barcode);
+  await expect.poll(() => sierra.sent(/items\/query/).length).toBeGreaterThan(0);
+  await page.clock.install();
+  await page.goto("/waiting");
+  await expectRows(page, "job-row", [plain.barcode]);
+  const before = await byId(page, "job-row").boundingBox();
+  await page.clock.fastForward(16_000);
+  await expectText(page, "Cannot reach server: it takes too long to answer.");
+  expect(await byId(page, "job-row").boundingBox()).toEqual(before);
+});
+
+test("Switch user says what is still unsent, and keeps it", async ({ page }) => {
+  await waitingScans(page, plain, second);
+  await page.goto("/settings");
+  await tap(page, "sign-out");
+  await page.getByRole("dialog").getByRole("button", { name: "Switch user" }).click();
+  await expect(page.getByRole("dialog")).toContainText("Some work is still waiting");
+  await expect(page.getByRole("dialog")).toContainText("Scans2 waiting");
+  await tap(page, "confirm");
+  await tap(page, "connect-demo");
+  await press(page, "Waiting work");
+  await expectRows(page, "job-row", barcodesOf(plain, second));
+});
