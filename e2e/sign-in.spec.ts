@@ -59,13 +59,21 @@ async function expectShut(page, paths) {
 test("no link leads to what the server's version bars", async ({ page }) => {
   await openDemo(page);
   await setDemo(page, "5.0", "tab");
-  await expectShut(page, ["/paging", "/paging/scan", "/inventory", "/inventory/new", "/inventory/1"]);
+  await expectShut(page, [
+    "/paging",
+    "/paging/scan",
+    "/inventory",
+    "/inventory/new",
+    "/inventory/1",
+  ]);
   await page.goto("/count-use");
   await expect(byId(page, "barcode-field")).toBeVisible();
 });
 
 test("no link leads to what the key has no role for", async ({ page, sierra }) => {
-  sierra.settings.roles = ALL_ROLES.filter((role) => !role.endsWith("Write"));
+  sierra.settings.roles = ALL_ROLES.filter(
+    (role) => !["Items_Write", "Patrons_Write"].includes(role),
+  );
   await signIn(page, sierra);
   await expectShut(page, ["/check-in", "/check-out", "/count-use"]);
 });

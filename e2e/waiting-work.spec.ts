@@ -20,7 +20,7 @@ import {
 } from "./support/app";
 import { expect, test } from "./support/test";
 
-const { plain, second, third, pagedSingle, SHARED } = NAMED;
+const { plain, second, third, pagedSingle, sharedFirst } = NAMED;
 const OFFLINE = "Act as if there is no connection";
 
 function removeButton(page, record) {
@@ -87,7 +87,7 @@ test("a job that is on its way is not shown as removed", async ({ page, sierra }
 test("a use of a shared barcode is settled from Waiting work", async ({ page }) => {
   await openDemo(page);
   await tap(page, "tile-count-use");
-  await scan(page, SHARED.barcode);
+  await scan(page, sharedFirst.barcode);
   await expect(byId(page, "item-choice").first()).toBeVisible();
   await page.goto("/waiting");
   await expect(byId(page, "job-row")).toContainText("Choose item");
