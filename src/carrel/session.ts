@@ -10,7 +10,7 @@ import { signInToSierra } from "@/library/sierra/sign-in";
 import { loadPreferences } from "@/preferences/preferences";
 import { problemOf, ProblemError, type Problem } from "@/problems/problem";
 import { claimStorage, type ClaimObstacle } from "@/storage/claim";
-import { eraseDatabase } from "@/storage/database";
+import { eraseDatabase, hasDatabase } from "@/storage/database";
 import { deviceStorage } from "@/storage/device-storage";
 import { watchNetwork } from "@/sync/network";
 import { demoLibrary, serverLibrary } from "@/carrel/libraries";
@@ -165,9 +165,9 @@ function prefixOf({ signedInTo, server }: Connection): string {
 
 /** Signing out begins by removing the database, which needs no free space, and ends with the connection. */
 async function wasSigningOut(connection: Connection): Promise<boolean> {
-  if (connection.signedInTo === null) return false;
-  const [head] = await deviceStorage.getMany([`${prefixOf(connection)}head`]);
-  return head === null;
+  return (
+    connection.signedInTo !== null && !(await hasDatabase(deviceStorage, prefixOf(connection)))
+  );
 }
 
 /** Safe to repeat, from wherever it was cut short. */

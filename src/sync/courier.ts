@@ -13,6 +13,9 @@ const PASSING: ReadonlySet<ProblemCode> = new Set([
   "readFailed",
 ]);
 
+/** The reply was lost on its way, or could not be saved. */
+const IN_DOUBT: ReadonlySet<ProblemCode> = new Set(["outcomeUnknown", "saveFailed"]);
+
 /** A batch that took longer would run into the timeout at twice the size. */
 const BRISK_MS = 5000;
 
@@ -29,7 +32,7 @@ export interface Depot<Work> {
   has(wanted: (id: string) => boolean): boolean;
   settle(delivered: Delivered<Work>[]): Promise<void>;
   fail(id: string, problem: Problem): Promise<void>;
-  release(unanswered: string[]): void;
+  release(inDoubt: string[]): void;
 }
 
 /** Takes a lane's jobs to the server, at a pace that the server can bear. */
@@ -147,8 +150,8 @@ export class Courier<Work> {
       for (const setback of undelivered) await this.judge(setback);
       if (delivered.length > unsaved.length) this.gotThrough();
     } finally {
-      const unanswered = undelivered.filter(({ problem }) => problem.code === "outcomeUnknown");
-      this.depot.release(unanswered.flatMap(({ batch }) => batch.map(({ id }) => id)));
+      const inDoubt = undelivered.filter(({ problem }) => IN_DOUBT.has(problem.code));
+      this.depot.release(inDoubt.flatMap(({ batch }) => batch.map(({ id }) => id)));
     }
 
     const outage = undelivered.find(({ problem }) => PASSING.has(problem.code));

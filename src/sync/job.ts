@@ -28,6 +28,8 @@ export interface LaneRules<Work> {
   readsOnly?: boolean;
   /** Runs again after an outage or a kill, so it must be safe to repeat. */
   send: (jobs: Batch<Work>) => Promise<Settle<Work>>;
+  /** Whether what the job has saved of an earlier try says that it may be done already. */
+  mayBeDone?: (work: Work) => boolean;
   /** Clears away what a job kept elsewhere, when staff remove it. */
   onRemove?: (transaction: Transaction, jobs: Job<Work>[]) => Promise<void> | void;
 }

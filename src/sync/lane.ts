@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { ProblemError, type Problem } from "@/problems/problem";
 import type { Database, Table, Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
-import type { Rows } from "@/storage/rows";
+import { rowFilter, type Rows } from "@/storage/rows";
 import { Courier, type Delivered, type Probe } from "@/sync/courier";
 import { isPending, jobSchema, type Batch, type Job, type LaneRules } from "@/sync/job";
 
@@ -22,9 +22,11 @@ export class Lane<Work> {
   /** The jobs that may be changing something on the server right now. */
   readonly underWay = createStore<{ ids: ReadonlySet<string> }>(() => ({ ids: new Set() }));
   private readonly courier: Courier<Work>;
-  /** Jobs that got no reply to a try, and so may have been carried out. */
-  private readonly unanswered = new Set<string>();
+  /** Jobs that a try may have carried out, though they are still pending. */
+  private readonly inDoubt = new Set<string>();
+  private readonly firstPending = rowFilter<Job<Work>>(isPending);
   private newcomers: string[] = [];
+  private lastRemoved: string | null = null;
 
   constructor(
     private readonly database: Database,
@@ -41,7 +43,7 @@ export class Lane<Work> {
         has: (wanted) => !!this.table.saved && this.next(this.table.saved, 1, wanted).length > 0,
         settle: (delivered) => this.settle(delivered),
         fail: (id, problem) => database.transact((within) => this.fail(within, id, problem)),
-        release: (unanswered) => this.release(unanswered),
+        release: (inDoubt) => this.release(inDoubt),
       },
       probe,
     );
@@ -81,18 +83,21 @@ export class Lane<Work> {
   }
 
   /**
-   * Removing a job tells staff that it was not carried out. So one that is under way stays, and
-   * throws `beingSent`; one whose reply was lost first fails with `mayBeSent`, for staff to read.
+   * Removing a job tells staff that it was not carried out. So one that is sent or under way
+   * throws `beingSent`; one that may be done already first fails with `mayBeSent`, for staff to read.
    */
   remove(id: string): Promise<void> {
     return this.database.transact(async (transaction) => {
-      if (this.underWay.getState().ids.has(id)) throw new ProblemError("beingSent");
-      if (this.unanswered.has(id)) {
-        await this.fail(transaction, id, { code: "mayBeSent", values: {} });
-      } else {
-        const removed = await this.take(transaction, new Set([id]));
-        await this.rules.onRemove?.(transaction, removed);
+      const job = await this.find(transaction, id);
+      const isSent = !job && !this.rules.readsOnly && id !== this.lastRemoved;
+      if (isSent || this.underWay.getState().ids.has(id)) throw new ProblemError("beingSent");
+      if (!job) return;
+      if (isPending(job) && (this.inDoubt.has(id) || this.rules.mayBeDone?.(job.work))) {
+        return this.fail(transaction, id, { code: "mayBeSent", values: {} });
       }
+      await this.take(transaction, new Set([id]));
+      await this.rules.onRemove?.(transaction, [job]);
+      this.lastRemoved = id;
     });
   }
 
@@ -115,6 +120,12 @@ export class Lane<Work> {
     this.courier.stop();
   }
 
+  private async find(transaction: Transaction, id: string): Promise<Job<Work> | undefined> {
+    let found: Job<Work> | undefined;
+    await transaction.editByKey(this.table, new Set([id]), (job) => (found = job));
+    return found;
+  }
+
   private edit(
     transaction: Transaction,
     choice: Choice<Work>,
@@ -127,14 +138,15 @@ export class Lane<Work> {
 
   private next(jobs: Rows<Job<Work>>, limit: number, wanted: (id: string) => boolean): Job<Work>[] {
     const { batchSize, atOnce = 1, newestFirst } = this.rules;
-    if (batchSize * atOnce === 1) return jobs.first(1, isPending).filter(({ id }) => wanted(id));
+    if (batchSize * atOnce === 1) return this.firstPending(jobs, 1).filter(({ id }) => wanted(id));
 
     const newest = (newestFirst ? jobs.last(NEWCOMERS) : [])
       .filter((job) => isPending(job) && wanted(job.id) && this.newcomers.includes(job.id))
       .slice(-limit);
-    const oldest = jobs.first(
+    const oldest = this.firstPending(
+      jobs,
       limit - newest.length,
-      (job) => isPending(job) && wanted(job.id) && !newest.includes(job),
+      (job) => wanted(job.id) && !newest.includes(job),
     );
     return [...oldest, ...newest];
   }
@@ -153,9 +165,9 @@ export class Lane<Work> {
     });
   }
 
-  private release(unanswered: string[]): void {
+  private release(inDoubt: string[]): void {
     if (this.rules.readsOnly) return;
-    for (const id of unanswered) this.unanswered.add(id);
+    for (const id of inDoubt) this.inDoubt.add(id);
     this.underWay.setState({ ids: new Set() });
   }
 
@@ -173,7 +185,7 @@ export class Lane<Work> {
   }
 
   private forget(ids: string[]): void {
-    for (const id of ids) this.unanswered.delete(id);
+    for (const id of ids) this.inDoubt.delete(id);
     this.courier.jobsLeft(ids);
   }
 }

@@ -27,7 +27,7 @@ export class Queue {
 
   constructor(
     private readonly database: Database,
-    private readonly probe: Probe = async () => {},
+    private readonly probe: Probe,
   ) {}
 
   addLane<Work>(rules: LaneRules<Work>): Lane<Work> {
