@@ -1,66 +1,95 @@
-import { createSierraLibrary } from "@/library/sierra/sierra-library";
-import { answerCall, API_PATH } from "../simulator/api";
-import { SierraError } from "../simulator/route";
-import { createState, CREDENTIALS } from "../simulator/state";
+import type { LibraryApi, Mail } from "@/library/library-api";
+import { pause } from "@/library/sierra/abortable";
+import { ProblemError } from "@/problems/problem";
+import { API_PATH, callPath, respond } from "../simulator/api";
+import { clientFor } from "../simulator/client";
+import { textOf } from "../simulator/faults";
+import type { LoggedRequest } from "../simulator/route";
+import { createState, type Settings } from "../simulator/state";
 
-const BASE_URL = `https://sierra.invalid${API_PATH}`;
-const TURNED_AWAY = { status: 429, body: { code: 138, name: "Rate exceeded for endpoint" } };
+export const CALM: Partial<Settings> = {
+  faultyItemIds: [],
+  blockedBarcodes: [],
+  readsFail: false,
+  msPerItem: 0,
+  delayMs: 0,
+  writeLimit: null,
+  rateLimitEvery: 0,
+};
+
+export function isWrite({ method }: LoggedRequest): boolean {
+  return method === "PUT" || method === "DELETE";
+}
 
 /**
  * The real Sierra client on the simulator's routes, joined by a stand-in for `fetch`. With no socket
- * and no timer between them, a seed gives the same order of events every time.
+ * between them, a seed gives the same order of events every time.
  */
 export class ModelServer {
   readonly state = createState({});
+  readonly requests: LoggedRequest[] = [];
   online = true;
   /** What becomes of the next write. */
   nextWrite: "answered" | "dropped" | "replyLost" = "answered";
   repliesLost = 0;
   tokensRefused = 0;
+  /** Told of each write and mail that the server has carried out. */
+  onWrite: (request: LoggedRequest) => void = () => {};
+  onMail: (mail: Mail) => void = () => {};
 
-  constructor(private readonly isPhoneDead: () => boolean) {
-    this.state.baseUrl = BASE_URL;
+  constructor(private readonly isPhoneDead: () => boolean = () => false) {
+    this.state.baseUrl = `https://sierra.invalid${API_PATH}`;
   }
 
-  client() {
-    const access = {
-      ...CREDENTIALS,
-      baseUrl: BASE_URL,
-      token: null,
-      onToken() {},
-      onSignedOut() {},
-      isOnline: () => this.online && !this.isPhoneDead(),
+  behave(settings: Partial<Settings>): void {
+    Object.assign(this.state.settings, settings);
+  }
+
+  /** Sierra sends no mail, so this one is given a way to. `hasEnded` cuts off an app that has closed. */
+  client(hasEnded: () => boolean = () => false): LibraryApi {
+    const isOnline = (): boolean => this.online && !this.isPhoneDead() && !hasEnded();
+    return {
+      ...clientFor(this.state, { isOnline }),
+      sendMail: async (mail) => {
+        if (!isOnline()) throw new ProblemError("unreachable");
+        const fate = this.takeFate();
+        if (fate !== "dropped") this.onMail(mail);
+        if (fate !== "answered") throw new ProblemError("outcomeUnknown");
+        await this.takeTime(this.state.settings.delayMs);
+      },
     };
-    return createSierraLibrary(access, this.state.settings.version);
   }
 
-  readonly fetch = async (url: string, init: RequestInit) => {
-    const { status, body } = this.isPhoneDead() ? TURNED_AWAY : this.carry(new URL(url), init);
-    return { status, text: async () => JSON.stringify(body) ?? "" };
+  readonly fetch = async (url: string, { method = "GET", headers, body, signal }: RequestInit) => {
+    const { pathname, searchParams } = new URL(url);
+    const request = {
+      method,
+      path: callPath(pathname) ?? pathname,
+      query: searchParams,
+      authorization: new Headers(headers).get("Authorization") ?? undefined,
+      body: typeof body === "string" ? body : "",
+    };
+    const fate = isWrite(request) ? this.takeFate() : "answered";
+    if (fate === "dropped" || this.isPhoneDead()) throw new TypeError("The connection broke.");
+
+    this.requests.push(request);
+    const reply = respond(this.state, request);
+    if (reply.status === 401) this.tokensRefused += 1;
+    if (isWrite(request) && reply.status < 300) this.onWrite(request);
+    if (fate === "replyLost") throw new TypeError("The connection broke.");
+    await this.takeTime(reply.delayMs, signal ?? undefined);
+    const text = textOf(reply) ?? "";
+    return { status: reply.status, headers: new Headers(reply.headers), text: async () => text };
   };
 
-  private carry(url: URL, init: RequestInit) {
-    if (init.method !== "PUT" || this.nextWrite === "answered") return this.answer(url, init);
-    if (this.nextWrite === "replyLost" && this.answer(url, init).status < 300)
-      this.repliesLost += 1;
+  private takeFate(): ModelServer["nextWrite"] {
+    const fate = this.nextWrite;
+    if (fate === "replyLost") this.repliesLost += 1;
     this.nextWrite = "answered";
-    throw new TypeError("The connection broke.");
+    return fate;
   }
 
-  private answer(url: URL, { method = "GET", headers, body }: RequestInit) {
-    try {
-      const answer = answerCall(this.state, {
-        method,
-        path: url.pathname.slice(`${API_PATH}/v6/`.length),
-        query: url.searchParams,
-        authorization: new Headers(headers).get("Authorization") ?? undefined,
-        body: typeof body === "string" ? body : "",
-      });
-      return { status: answer === undefined ? 204 : 200, body: answer };
-    } catch (error) {
-      if (!(error instanceof SierraError)) throw error;
-      if (error.body.httpStatus === 401) this.tokensRefused += 1;
-      return { status: error.body.httpStatus, body: error.body };
-    }
+  private async takeTime(ms: number, signal?: AbortSignal): Promise<void> {
+    if (ms > 0) await pause(ms, signal);
   }
 }

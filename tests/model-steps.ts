@@ -29,6 +29,16 @@ const WEIGHTS = {
   deleteEntries: 1,
   deleteList: 1,
   countUse: 6,
+  pickPage: 2,
+  scanStock: 3,
+  sendDates: 3,
+  undoStock: 2,
+  sendMail: 2,
+  removeJob: 3,
+  dealWithFailures: 1,
+  colleagueWorks: 1,
+  wait: 6,
+  serverChanges: 4,
   goOffline: 1,
   goOnline: 3,
   expireToken: 2,
@@ -48,7 +58,7 @@ export const stepsArbitrary = fc.array(
     pick: fc.noBias(fc.nat(9999)),
     pause: fc.oneof(fc.nat(20), fc.noBias(fc.nat(600))),
   }),
-  { minLength: 80, maxLength: 120 },
+  { minLength: 100, maxLength: 150 },
 );
 
 export type Step = { kind: string; list: string; pick: number; pause: number };
@@ -63,7 +73,8 @@ function barcodeOf(line: Line): string {
 /** Each list as the app shows it. Entries must be stored in scan order. */
 export async function shownLists({ lists, database }: Carrel) {
   const shown = [];
-  for (const { id, name } of (await database.load(lists.lists)).all) {
+  for (const { id, name, source } of (await database.load(lists.lists)).all) {
+    if (source === "inventory") continue;
     const contents = await contentsOf(lists, id);
     const positions = contents.entries.all.map(({ position }) => position);
     assert.deepEqual(
