@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import fc from "fast-check";
-import { mainSpelling, typedSpellings } from "@/catalog/barcode";
+import { typedSpellings } from "@/catalog/barcode";
 import { generatedBarcode } from "@/library/demo/generated-records";
 import { removeScans, setStar } from "@/lists/entry-edits";
-import { orderedLines, type Line } from "@/lists/lines";
+import { barcodeOf, entryLine, unsettledLines } from "@/lists/lines";
 import { createList, deleteList } from "@/lists/list-edits";
 import { moveEntries } from "@/lists/move";
 import { saveScan } from "@/lists/scan";
@@ -65,11 +65,6 @@ export type Step = { kind: string; list: string; pick: number; pause: number };
 
 export const UNKNOWN = "NOWHERE";
 
-function barcodeOf(line: Line): string {
-  if (line.kind === "waiting") return mainSpelling(line.scan.spellings);
-  return line.kind === "entry" ? line.scan.item.barcode : line.scan.barcode;
-}
-
 /** Each list as the app shows it. Entries must be stored in scan order. */
 export async function shownLists({ lists, database }: Carrel) {
   const shown = [];
@@ -82,7 +77,7 @@ export async function shownLists({ lists, database }: Carrel) {
       [...new Set(positions)].sort((a, b) => a - b),
       "entry order",
     );
-    const scans = orderedLines(contents, "scan")
+    const scans = [...contents.entries.all.map(entryLine), ...unsettledLines(contents)]
       .map((line) => ({ ...line.scan, kind: line.kind, barcode: barcodeOf(line) }))
       .sort((a, b) => a.position - b.position);
     shown.push({ id, name, scans });
