@@ -157,7 +157,8 @@ export class Courier<Work> {
     const outage = undelivered.find(({ problem }) => PASSING.has(problem.code));
     if (outage && !isTooBig(outage)) throw errorOf(outage.problem);
     if (outage) this.holdUp(outage.problem);
-    if (undelivered.length === 0 && Date.now() - began < BRISK_MS) {
+    const wasFull = round.some((batch) => batch.length === this.size);
+    if (wasFull && undelivered.length === 0 && Date.now() - began < BRISK_MS) {
       this.size = Math.min(this.size * 2, this.rules.batchSize);
     }
   }

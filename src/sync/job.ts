@@ -22,7 +22,7 @@ export interface LaneRules<Work> {
   batchSize: number;
   /** How many calls of `send` run side by side. Each succeeds or fails by itself. */
   atOnce?: number;
-  /** Jobs that were just added join the next batch, however long the backlog. */
+  /** Jobs that were just added go in the next batch, however long the backlog. */
   newestFirst?: boolean;
   /** Sending changes nothing on the server, so a job can be removed while it is under way. */
   readsOnly?: boolean;

@@ -26,6 +26,8 @@ export class Lane<Work> {
   private readonly inDoubt = new Set<string>();
   private readonly firstPending = rowFilter<Job<Work>>(isPending);
   private newcomers: string[] = [];
+  /** Somebody waits for the newest job, so it does not travel with a full batch, which is slow. */
+  private isAwaited = false;
   private lastRemoved: string | null = null;
 
   constructor(
@@ -56,6 +58,7 @@ export class Lane<Work> {
     await transaction.append(this.table, jobs);
     transaction.whenSaved.push(() => {
       this.newcomers = this.newcomers.concat(jobs.map(({ id }) => id)).slice(-NEWCOMERS);
+      this.isAwaited = jobs.length === 1 && !this.status.getState().holdUp;
       this.courier.jobAdded();
     });
     return jobs;
@@ -148,7 +151,8 @@ export class Lane<Work> {
       limit - newest.length,
       (job) => wanted(job.id) && !newest.includes(job),
     );
-    return [...oldest, ...newest];
+    const isFull = oldest.length + newest.length === limit;
+    return this.isAwaited && isFull && newest.length > 0 ? newest : [...oldest, ...newest];
   }
 
   /** A transaction, so that no job is both sent and removed. */
@@ -156,6 +160,7 @@ export class Lane<Work> {
     return this.database.transact(async (transaction) => {
       const { atOnce = 1, readsOnly } = this.rules;
       const jobs = this.next(await transaction.read(this.table), size * atOnce, wanted);
+      this.isAwaited = false;
       if (!readsOnly && jobs.length > 0) {
         this.underWay.setState({ ids: new Set(jobs.map(({ id }) => id)) });
       }

@@ -196,7 +196,7 @@ it("puts the jobs added last into the next batch of a backlog", async () => {
   await add([-2]);
   await pass(2000);
   expect(server.taken.slice(-2)).toEqual([-1, -2]);
-  expect(server.taken).toHaveLength(400);
+  expect(server.taken).toHaveLength(202);
 });
 
 it("saves the jobs that got through beside one that did not", async () => {
