@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { stateOf } from "@/library/demo/demo-collection";
 import { barcodesOf, DEMO_BRANCHES } from "@/library/demo/demo-record";
-import { bibById, itemById, USE_COUNT_LABEL } from "./records";
+import { bibById, hasItem, itemById, USE_COUNT_LABEL } from "./records";
 import {
   bodyOf,
   fieldPicker,
@@ -19,12 +19,18 @@ const ITEM_DEFAULTS =
   "updatedDate createdDate deleted bibIds location status volumes barcode callNumber".split(" ");
 const ITEM_EXTRAS = ["copyNo", "holdCount", "suppressed", "varFields", "fixedFields"];
 
+/** The most that a live server is known to take. */
+const MOST_OPERANDS = 100;
+
 const barcodeQuerySchema = z.strictObject({
   target: z.strictObject({
     record: z.strictObject({ type: z.literal("item") }),
     field: z.strictObject({ tag: z.literal("b") }),
   }),
-  expr: z.strictObject({ op: z.enum(["equals", "in"]), operands: z.array(z.string()).min(1) }),
+  expr: z.strictObject({
+    op: z.enum(["equals", "in"]),
+    operands: z.array(z.string()).min(1).max(MOST_OPERANDS),
+  }),
 });
 
 const updateSchema = z.strictObject({
@@ -83,7 +89,9 @@ export const CATALOG_ROUTES: Route[] = [
       if (!query.has("offset") || !query.has("limit")) throw new SierraError(105);
       const { operands } = bodyOf(request, barcodeQuerySchema).expr;
       const ids = new Set(operands.flatMap((barcode) => idsWithBarcode(state, barcode)));
-      const entries = pageOf(request, [...ids]).map((id) => ({ link: link(state, `items/${id}`) }));
+      const entries = pageOf(request, [...ids])
+        .slice(0, state.settings.queryCeiling)
+        .map((id) => ({ link: link(state, `items/${id}`) }));
       return { total: entries.length, start: Number(query.get("offset")), entries };
     },
   },
@@ -93,7 +101,7 @@ export const CATALOG_ROUTES: Route[] = [
     parameters: ["id", "bibIds", "locations", "deleted", "fields", "offset", "limit"],
     answer(request) {
       const { state } = request;
-      const ids = filteredIds(request) ?? askedIds(request);
+      const ids = filteredIds(request) ?? askedIds(request).filter((id) => hasItem(state, id));
       const records = pageOf(request, ids).flatMap<Json>((id) => itemById(state, id) ?? []);
       return listReply(request, records.map(itemPicker(request)));
     },
@@ -127,8 +135,9 @@ export const CATALOG_ROUTES: Route[] = [
       const { state } = request;
       const extras = state.settings.bibCallNumberField ? ["callNumber"] : [];
       const pick = fieldPicker(request, ["title", "author"], ["varFields", ...extras]);
-      const bibs = pageOf(request, askedIds(request)).flatMap<Json>(
-        (id) => bibById(state, id) ?? [],
+      const bibs = pageOf(
+        request,
+        askedIds(request).flatMap<Json>((id) => bibById(state, id) ?? []),
       );
       return listReply(request, bibs.map(pick));
     },

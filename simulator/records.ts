@@ -77,6 +77,10 @@ function itemJson({ settings }: State, record: DemoRecord): Json {
   };
 }
 
+export function hasItem({ extraItems, collection }: State, id: string): boolean {
+  return id === DELETED_ITEM_ID || extraItems.has(id) || collection.byId(id) !== undefined;
+}
+
 export function itemById(state: State, id: string): Json | undefined {
   if (id === DELETED_ITEM_ID) return { id, deleted: true, deletedDate: "2025-11-04" };
   const record = state.collection.byId(id);

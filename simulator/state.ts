@@ -54,6 +54,8 @@ export interface Settings {
   tokenInfo: boolean;
   wrongPasswordStatus: 400 | 401 | 403;
   pageCeiling: number;
+  /** A lower one for barcode queries alone. */
+  queryCeiling: number;
   emptyList: "404" | "200";
   barcodeSearchIgnoresCase: boolean;
   bibCallNumberField: boolean;
@@ -88,6 +90,7 @@ const DEFAULTS: Settings = {
   tokenInfo: true,
   wrongPasswordStatus: 400,
   pageCeiling: 2000,
+  queryCeiling: 2000,
   emptyList: "404",
   barcodeSearchIgnoresCase: true,
   bibCallNumberField: true,
@@ -120,7 +123,7 @@ export interface State {
 export function createState(settings: Partial<Settings>): State {
   return {
     settings: { ...structuredClone(DEFAULTS), ...settings },
-    baseUrl: "",
+    baseUrl: "https://sierra.invalid/iii/sierra-api",
     collection: new DemoCollection(),
     tokens: new Map(),
     extraItems: new Map(),

@@ -3,6 +3,7 @@ import { openDemoLibrary } from "@/library/demo/demo-library";
 import { MAIN, RIVERSIDE } from "@/library/demo/demo-record";
 import { DELETED_ITEM_ID, NAMED, NAMED_RECORDS, PATRONS } from "@/library/demo/demo-records";
 import { generatedBarcode } from "@/library/demo/generated-records";
+import { observedLibrary } from "@/library/observed-library";
 import { clientFor } from "../../simulator/client";
 import { startSimulator } from "../../simulator/simulator";
 
@@ -33,7 +34,7 @@ const OTHER_ANSWERS = {
   reviewFiles: "rejectsPaging",
   recordIds: "links",
   tokenInfo: false,
-  pageCeiling: 450,
+  pageCeiling: 50,
 };
 
 describe.each([
@@ -93,11 +94,57 @@ describe.each([
         barcode,
         title,
         callNumber: volume ? `${callNumber} ${volume}` : callNumber,
-        status: { kind: status === "libraryUseOnly" ? "other" : status },
+        status: { kind: status },
       })),
     );
-    expect((await itemOf(NAMED.onLoan)).status.words).toBeNull();
-    expect((await itemOf(NAMED.cannotCirculate)).status.words).toMatch(/use only/i);
+    expect(items.filter(({ status }) => status.words !== null)).toEqual([]);
+  });
+
+  test.each([
+    ["plain", { author: "Austen, Jane", loans: 16, lastLoanYear: 2014 }],
+    ["onHoldShelf", { author: "Le Guin, Ursula K.", holds: 1 }],
+    ["onLoan", { dueDate: "2027-03-23T08:00:00Z" }],
+    ["billed", { status: { kind: "billed" }, dueDate: NAMED.billed.dueDate }],
+    ["withHold", { status: { kind: "available" }, holds: 1 }],
+    ["withMessage", { message: NAMED.withMessage.message }],
+    ["boundWith", { title: "Common sense", moreTitles: 2 }],
+    ["twoBarcodes", { otherBarcodes: NAMED.twoBarcodes.otherBarcodes }],
+  ])("tells the facts of the %s item", async (name, facts) => {
+    expect(await itemOf(NAMED[name])).toMatchObject(facts);
+  });
+
+  test("leaves out what a record does not say, and all that it says of patrons", async () => {
+    const { id, barcode, title, callNumber } = NAMED.cannotCirculate;
+    expect(await itemOf(NAMED.cannotCirculate)).toStrictEqual({
+      id,
+      barcode,
+      title,
+      callNumber,
+      location: "Main reference",
+      status: { kind: "libraryUseOnly", words: null },
+      loans: 0,
+    });
+    const items = await library.readItems(NAMED_RECORDS.map((record) => record.id));
+    expect(items.flatMap(({ message }) => message ?? [])).toEqual([NAMED.withMessage.message]);
+    expect(JSON.stringify(items)).not.toContain("150032");
+  });
+
+  test("circulates by an item's second barcode, and gives back the record as it is", async () => {
+    const [second] = NAMED.twoBarcodes.otherBarcodes;
+    const [item] = (await library.findItems([second])).get(second);
+    await library.checkOut(PATRONS.clear.barcode, item, second);
+    const lent = await itemOf(item);
+    expect(lent).toMatchObject({ status: { kind: "onLoan" }, loans: item.loans + 1 });
+    const returned = await library.checkIn({ ...lent, holds: 3, message: "Stale" }, second);
+    expect(returned.item).toEqual({ ...item, loans: lent.loans, lastLoanYear: lent.lastLoanYear });
+  });
+
+  test("tells an observer of a new loan as the server would", async () => {
+    const learnt = [];
+    const observed = observedLibrary(library, (items) => learnt.push(...items));
+    await observed.checkOut(PATRONS.clear.barcode, await itemOf(NAMED.onHoldShelf));
+    await expect(observed.checkOut(PATRONS.blocked.barcode, learnt[0])).rejects.toThrow("refused");
+    expect(learnt).toEqual([await itemOf(NAMED.onHoldShelf)]);
   });
 
   test("lists branches, and the whole of a location", async () => {
@@ -200,12 +247,13 @@ describe.each([
     expect(await library.readPagingList("3")).toEqual([]);
   });
 
-  test("offers no copy that was lent after it was paged", async () => {
+  test("keeps apart a copy that was lent after it was paged", async () => {
     await library.checkOut(PATRONS.clear.barcode, await itemOf(NAMED.pagedSingle));
-    expect((await library.readPagingList(MAIN))[0]).toMatchObject({
-      title: "Kalevala",
-      copies: [],
-    });
+    const titles = await library.readPagingList(MAIN);
+    expect([titles[0], titles[4]]).toMatchObject([
+      { title: "Kalevala", copies: [], otherCopies: [{ id: NAMED.pagedSingle.id }] },
+      { copies: [], otherCopies: [{ id: NAMED.pagedButLent.id, title: "The name of the rose" }] },
+    ]);
   });
 
   test("is unreachable, never empty, with no connection", async () => {

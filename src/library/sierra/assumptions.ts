@@ -21,11 +21,14 @@ export const QUERY_SIZE = 100;
 export const PAGE_SIZE = 2000;
 /** The same for whole item records, which are slow to serve and to parse. */
 export const ITEM_PAGE_SIZE = 500;
-/**
- * Items, bibs and queries are taken to share one page ceiling, no lower than Sierra's default page.
- * So a page that is smaller than this, or than an earlier one, is whole.
- */
+/** No server is taken to cut a page below Sierra's default, so a single scan needs no second page. */
 export const LEAST_PAGE_CEILING = 50;
+
+/** A server that has answered a full query whole is taken to cut queries no sooner than items. */
+export function queryCeiling(mostLinks: number, mostItems: number): number {
+  return mostLinks >= QUERY_SIZE ? Math.max(mostLinks, mostItems) : mostLinks;
+}
+
 /** Taken to exist on every supported release. */
 export const API_VERSION = "v6";
 

@@ -1,12 +1,12 @@
 import {
   BATCH_SIZE,
   ITEM_PAGE_SIZE,
-  LEAST_PAGE_CEILING,
   PAGE_SIZE,
   QUERY_SIZE,
   recordIdOf,
 } from "@/library/sierra/assumptions";
 import { chunks, entriesOf, readPages } from "@/library/sierra/lists";
+import { PageCeilings, type ListPath } from "@/library/sierra/page-ceilings";
 import type { Reading } from "@/library/sierra/reading";
 import { bibsIn, itemsIn, type BibRecord, type ItemRecord } from "@/library/sierra/records";
 import type { Call } from "@/library/sierra/session";
@@ -19,7 +19,10 @@ interface Fields {
   wanted: [name: string, instead?: string][];
 }
 
-const ITEM: Fields = { always: "default,varFields", wanted: [["fixedFields"], ["holdCount"]] };
+const ITEM: Fields = {
+  always: "deleted,bibIds,location,status,barcode,callNumber,varFields",
+  wanted: [["fixedFields"], ["holdCount"]],
+};
 const ROUTING: Fields = { ...ITEM, wanted: [...ITEM.wanted, ["transitInfo"]] };
 const BIB: Fields = { always: "title,author", wanted: [["callNumber", "varFields"]] };
 
@@ -38,7 +41,7 @@ export function barcodeQuery(barcodes: string[]): object {
 /** Reads item and bib records, and learns which fields and how many rows this server gives. */
 export class RecordReads {
   private readonly rejected = new Set<string>();
-  private largestPage = LEAST_PAGE_CEILING;
+  private readonly ceilings = new PageCeilings();
 
   async items(reading: Reading, ids: string[]): Promise<ItemRecord[]> {
     return itemsIn(await this.byIds(reading, "items", ids, ITEM));
@@ -59,52 +62,60 @@ export class RecordReads {
       parse: itemsIn,
       limit: ITEM_PAGE_SIZE,
       send: (page) => this.send(reading, page, ITEM),
-      isLast: (rows, asked) => !this.mayBeCut(rows) && rows < asked,
+      isLast: (rows, asked) => {
+        this.ceilings.note("items", rows);
+        return rows < asked && !this.ceilings.mayBeCut("items", rows);
+      },
     });
     // A record that is added meanwhile shifts the pages, which repeats another.
     return [...new Map(records.map((record) => [record.id, record])).values()];
   }
 
   async byBarcodes(reading: Reading, barcodes: string[]): Promise<ItemRecord[]> {
-    const records: ItemRecord[][] = [];
+    const records: ItemRecord[] = [];
     const seen = new Set<string>();
-    let queries = [{ barcodes, offset: 0 }];
+    let queries = chunks(barcodes, QUERY_SIZE).map((batch) => ({ barcodes: batch, offset: 0 }));
     while (queries.length > 0) {
-      const pages = [];
-      for (const query of queries) pages.push(...(await this.query(reading, query)));
-      // A page of nothing new is from a server that ignores the offset.
-      const fresh = pages.filter(({ ids }) => ids.some((id) => !seen.has(id)));
-      const ids = fresh.flatMap((page) => page.ids).filter((id) => !seen.has(id));
-      for (const id of ids) seen.add(id);
-      // The records come first, since the size of their page often shows that no query was cut.
-      records.push(await this.items(reading, ids));
-      queries = fresh.filter((page) => this.mayBeCut(page.ids.length));
+      const ids: string[] = [];
+      const sequels = [];
+      for (const query of queries) {
+        const page = await this.query(reading, query.barcodes, query.offset);
+        ids.push(...page.filter((id) => !seen.has(id)));
+        // A later page of nothing new is from a server that ignores the offset.
+        if (query.offset === 0 || page.some((id) => !seen.has(id))) {
+          sequels.push({ ...query, offset: query.offset + page.length, rows: page.length });
+        }
+        for (const id of page) seen.add(id);
+      }
+      records.push(...(await this.items(reading, ids)));
+      queries = await this.inDoubt(reading, sequels, records);
     }
-    return records.flat();
+    return records;
   }
 
-  /** One page of ids for each query that these barcodes need, with the offset of its sequel. */
-  private async query(reading: Reading, asked: { barcodes: string[]; offset: number }) {
-    const { offset } = asked;
+  /** One query that is sure to fill a larger page costs less than the sequels of several. */
+  private async inDoubt<Page extends { rows: number }>(
+    reading: Reading,
+    pages: Page[],
+    found: ItemRecord[],
+  ): Promise<Page[]> {
+    const doubtful = pages.filter(({ rows }) => this.ceilings.mayBeCut("items/query", rows));
+    if (doubtful.length < 3 || doubtful.some(({ rows }) => rows >= QUERY_SIZE)) return doubtful;
+    const known = found.flatMap(({ barcodes }) => barcodes.slice(0, 1)).slice(0, QUERY_SIZE);
+    if (known.length > 0) await this.query(reading, known, 0);
+    return doubtful.filter(({ rows }) => this.ceilings.mayBeCut("items/query", rows));
+  }
+
+  private async query(reading: Reading, barcodes: string[], offset: number): Promise<string[]> {
     const path = "items/query";
-    const pages = [];
-    for (const barcodes of chunks(asked.barcodes, QUERY_SIZE)) {
-      const query = { limit: PAGE_SIZE, offset };
-      const call: Call = { method: "POST", path, query, body: barcodeQuery(barcodes) };
-      const links = await reading.step(path, 1, async () => entriesOf(await reading.send(call)));
-      const ids = links.map((entry) => recordIdOf(fieldsOf(entry).link) ?? "");
-      pages.push({ barcodes, ids, offset: offset + ids.length });
-    }
-    return pages;
+    const query = { limit: PAGE_SIZE, offset };
+    const call: Call = { method: "POST", path, query, body: barcodeQuery(barcodes) };
+    const links = await reading.step(path, 1, async () => entriesOf(await reading.send(call)));
+    this.ceilings.note(path, links.length);
+    return links.map((entry) => recordIdOf(fieldsOf(entry).link) ?? "");
   }
 
-  /** Sierra cuts a page at its ceiling and does not say so, and `total` counts only the page. */
-  private mayBeCut(rows: number): boolean {
-    this.largestPage = Math.max(this.largestPage, rows);
-    return rows === this.largestPage;
-  }
-
-  private async byIds(reading: Reading, path: string, ids: string[], fields: Fields) {
+  private async byIds(reading: Reading, path: ListPath, ids: string[], fields: Fields) {
     const pages: unknown[][] = [];
     let left = [...new Set(ids)].filter(isRecordId);
     while (left.length > 0) {
@@ -116,8 +127,9 @@ export class RecordReads {
         return { asked: rows, entries: entriesOf(reply) };
       });
       pages.push(entries);
+      this.ceilings.note(path, entries.length);
       left = waiting.slice(asked);
-      if (this.mayBeCut(entries.length) && entries.length < asked) {
+      if (entries.length < asked && this.ceilings.mayBeCut(path, entries.length)) {
         const given = new Set(entries.map((entry) => recordIdOf(fieldsOf(entry).id)));
         const cut = waiting.slice(0, asked).filter((id) => !given.has(id));
         if (cut.length < asked) left = [...cut, ...left];

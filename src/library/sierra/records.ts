@@ -2,9 +2,9 @@
 import type { Item, ItemStatus, Routing } from "@/catalog/item";
 import { barcodeKey } from "@/catalog/same-barcode";
 import { isSystemNote, recordIdOf, routingFrom } from "@/library/sierra/assumptions";
+import { authorOf, fieldTexts, tidy, withoutMarks } from "@/library/sierra/record-texts";
 import { fieldsOf, rowsOf, textOf } from "@/library/sierra/shapes";
 
-const MAX_TEXT = 300;
 const TOTAL_LOANS = "76";
 const LAST_LOAN = "78";
 
@@ -43,41 +43,14 @@ export interface BibRecord {
   callNumber: string;
 }
 
-function tidy(text: string): string {
-  const spaced = /\s\s|[^\S ]/.test(text) ? text.replace(/\s+/g, " ").trim() : text.trim();
-  if (spaced.length <= MAX_TEXT) return spaced;
-  // The cut must not leave half of a two-unit character.
-  return spaced.slice(0, MAX_TEXT).replace(/[\uD800-\uDBFF]$/, "");
-}
-
-function withoutMarks(text: string | undefined): string {
-  if (text === undefined) return "";
-  return tidy(text.includes("|") ? text.replace(/\s*\|.?/g, " ") : text);
-}
-
-function fieldTexts(varFields: unknown, tag: string): string[] {
-  const texts: string[] = [];
-  for (const row of rowsOf(varFields)) {
-    const field = fieldsOf(row);
-    if (field.fieldTag !== tag) continue;
-    const text =
-      textOf(field.content) ??
-      rowsOf(field.subfields)
-        .flatMap((part) => textOf(fieldsOf(part).content) ?? [])
-        .join(" ");
-    if (text !== "") texts.push(text);
-  }
-  return texts;
-}
-
 function callNumberOf({ callNumber, varFields }: Record<string, unknown>): string {
   return withoutMarks(textOf(callNumber)) || withoutMarks(fieldTexts(varFields, "c")[0]);
 }
 
 function barcodesOf({ barcode, varFields }: Record<string, unknown>): string[] {
   const first = textOf(barcode);
-  const others = fieldTexts(varFields, "b").filter((text) => text !== first);
-  const all = first === undefined ? others : [first, ...others];
+  const all = fieldTexts(varFields, "b");
+  if (first !== undefined && first !== all[0]) all.unshift(first);
   if (all.length < 2) return all;
   const keys = all.map(barcodeKey);
   return all.filter((text, index) => keys.indexOf(barcodeKey(text)) === index);
@@ -126,13 +99,6 @@ function toItemRecord(id: string, fields: Record<string, unknown>): ItemRecord {
 
 function isIsoDate(text: string): boolean {
   return text[4] === "-" && !Number.isNaN(Date.parse(text));
-}
-
-/** MARC leaves a comma or a full stop at the end of a name. An initial keeps its own. */
-function authorOf(value: unknown): string {
-  const name = tidy(textOf(value) ?? "");
-  const isClosed = name.endsWith(",") || (name.endsWith(".") && !/[ .]/.test(name.at(-3) ?? " "));
-  return isClosed ? name.slice(0, -1) : name;
 }
 
 function toBibRecord(id: string, fields: Record<string, unknown>): BibRecord {

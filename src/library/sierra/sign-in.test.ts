@@ -1,6 +1,8 @@
 import { afterEach, beforeEach, expect, test } from "vitest";
+import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { signInToSierra } from "@/library/sierra/sign-in";
 import { sierraTokenSchema } from "@/library/sierra/token";
+import { clientFor } from "../../../simulator/client";
 import { startSimulator } from "../../../simulator/simulator";
 import { ALL_ROLES, CREDENTIALS, SECOND_LOGIN } from "../../../simulator/state";
 
@@ -38,6 +40,37 @@ test.each([
   expect(Object.keys(profile.barriers)).toEqual(barred);
 });
 
+test.each([{ about: "noRelease" }, { about: "absent" }, { version: "unknown" }])(
+  "a Sierra that names no release (%j) has every feature open",
+  async (settings) => {
+    Object.assign(sierra.settings, settings);
+    const open = { version: "", barriers: {} };
+    expect((await signIn()).profile).toEqual(open);
+    expect(await clientFor(sierra).readProfile()).toEqual(open);
+  },
+);
+
+test("with no release known, an old server's own refusal speaks", async () => {
+  Object.assign(sierra.settings, { about: "absent", version: "5.1" });
+  const library = clientFor(sierra);
+  await library.readProfile();
+  const [item] = await library.readItems([NAMED.plain.id]);
+  await expect(library.checkOut(PATRONS.clear.barcode, item)).rejects.toThrow("refused");
+});
+
+test.each([
+  [
+    "https://Sierra.example.org/iii/",
+    { code: "redirected", values: { host: "sierra.example.org" } },
+  ],
+  ["/login", { code: "notLibrarySystem" }],
+  ["https://library.example.org@other.example/", { code: "notLibrarySystem" }],
+])("a redirect to %s is %j, and gets no secret", async (Location, problem) => {
+  sierra.fail({ status: 302, headers: { Location } });
+  await expect(signIn()).rejects.toMatchObject({ problem });
+  expect(sierra.requests.filter(({ authorization }) => authorization)).toEqual([]);
+});
+
 test("a missing role bars the features that need it, unless the server will not tell", async () => {
   sierra.settings.roles = without("Items_Write");
   const barrier = { kind: "role", role: "Items_Write" };
@@ -67,7 +100,11 @@ test.each([400, 401, 403])("a password refused with %i is tried once", async (st
 test("an old release or another kind of site gets no secret", async () => {
   await expect(signIn({ baseUrl: `${sierra.address}/blog` })).rejects.toThrow("notLibrarySystem");
   sierra.settings.version = "4.3";
-  await expect(signIn()).rejects.toThrow("versionUnsupported");
+  await expect(signIn()).rejects.toMatchObject({
+    problem: { code: "versionUnsupported", values: { version: "4.3", needed: "5.0" } },
+  });
+  sierra.fail({ status: 401, body: { code: 401, name: "Another API" } }, { times: 2 });
+  await expect(signIn()).rejects.toThrow("notLibrarySystem");
   sierra.fail("wifiPage");
   await expect(signIn()).rejects.toThrow("notLibrarySystem");
   expect(sierra.requests.filter(({ authorization }) => authorization)).toEqual([]);
@@ -86,14 +123,11 @@ test.each([
   await expect(signIn()).rejects.toThrow("unreachable");
 });
 
-test.each([/about/, /POST token/, /info/, /validate/])(
-  "follows no redirect at %s",
-  async (match) => {
-    const elsewhere = await startSimulator();
-    sierra.fail({ status: 307, headers: { Location: `${elsewhere.baseUrl}/about` } }, { match });
-    const failure = await signIn().catch((error) => error.message);
-    await elsewhere.close();
-    expect(failure).toMatch(/unreachable|notLibrarySystem/);
-    expect(elsewhere.requests).toEqual([]);
-  },
-);
+test.each([/^/, /POST token/, /info/, /validate/])("follows no redirect at %s", async (match) => {
+  const elsewhere = await startSimulator();
+  sierra.fail({ status: 307, headers: { Location: `${elsewhere.baseUrl}/about` } }, { match });
+  const failure = await signIn().catch((error) => error.message);
+  await elsewhere.close();
+  expect(failure).toMatch(/unreachable|redirected/);
+  expect(elsewhere.requests).toEqual([]);
+});
