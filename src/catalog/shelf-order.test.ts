@@ -1,6 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { inShelfOrder, shelfKey, shelfRange } from "@/catalog/shelf-order";
+import { spellerFor } from "@/catalog/shelf-alphabet";
+import { fullKey } from "@/catalog/shelf-key";
+import { byShelfInSlices, inShelfOrder, shelfKey, shelfRange } from "@/catalog/shelf-order";
+import { shortcutFor } from "@/catalog/shelf-shortcut";
 
 const SHELVES = {
   "LC classes": ["G70", "G155", "G155.5", "G155.55", "G155.6", "G1019", "GA9", "GV3"],
@@ -27,6 +30,34 @@ const SHELVES = {
   words: ["FIC DE LUCA", "FIC DEAN", "FIC ÉNARD", "FIC EVANS", "FIC ŁOZ", "FIC MUN", "FIC ТОЛ"],
   "numbers among words": ["BOX 2 FOLDER 9", "BOX 2 FOLDER 10", "BOX 11", "CD-9", "CD-10"],
   documents: ["D 5.2:M 8", "D 5.2:M 31", "D 5.2/3:A 1", "D 5.9:4", "D 5.12:1"],
+  "names that look like labels": ["843 ALA", "843 COP 1998", "843 VOL 2001", "843 ZOL"],
+  "UDC's dots": ["811.111 B", "811.112.2 A", "811.112.28 A", "811.112.5 A", "811.12 A"],
+  "UDC's auxiliaries": [
+    "82 Z",
+    "82-1 A",
+    "82-31 A",
+    "82-4 A",
+    "82.09 A",
+    "94(47) A",
+    "94(480) A",
+    "94(5) A",
+  ],
+  "hyphens between whole numbers": ["2019-9", "2019-10", "BOX 2-9", "BOX 2-10"],
+  "Roman volumes": [
+    "D20 .C3 v.III",
+    "D20 .C3 vol. iv",
+    "D20 .C3 v.5",
+    "D20 .C3 v.IX",
+    "D20 .C3 v.XLIX",
+    "D20 .C3 v.C",
+  ],
+  "Roman volumes after words": [
+    "R DUM tome V",
+    "R DUM tome IX",
+    "R PRO t.VIII",
+    "R PRO t.IX",
+    "R PRO t.10",
+  ],
   "no call number": ["ZZ9", "Ω", ""],
 };
 
@@ -85,6 +116,103 @@ describe("shelf order", () => {
   });
 });
 
+const ALPHABETS = {
+  en: "ÀÅÄÉÑÖØÜŁŠ",
+  ca: "ÀÇÉÈÍÏÓÒÚÜ",
+  es: "ÁÉÍÑÓÚÜ",
+  fr: "ÀÂÇÉÈÊËÎÏÔÙÛÜŸŒÆ",
+  "fr-CA": "ÀÂÇÉÈÊËÎÏÔÙÛÜŸŒÆ",
+  fi: "ÅÄÖŠŽÉÜÆØ",
+  pl: "ĄĆĘŁŃÓŚŹŻÉÖ",
+  et: "ŠŽÕÄÖÜÉ",
+  sv: "ÅÄÖÉÜÆØ",
+};
+
+describe("a language's alphabet", () => {
+  test.each(Object.entries(ALPHABETS))("in %s is Unicode's", (language, letters) => {
+    const { compare } = new Intl.Collator(language, { sensitivity: "base" });
+    const names = [...("ABCDEFGHIJKLMNOPQRSTUVWXYZ" + letters)].flatMap((letter) => [
+      `${letter}AB`,
+      `${letter}ZB`,
+      `K${letter}B`,
+    ]);
+    for (const written of [
+      (name) => `84.2 ${name}`,
+      (name) => `R ${name}`.normalize("NFD").toLowerCase(),
+    ]) {
+      const rows = names.map((name) => ({ name, callNumber: written(name) }));
+      expect(inShelfOrder(rows, language).map(({ name }) => name)).toEqual(
+        [...names].sort(compare),
+      );
+    }
+  });
+
+  test("orders cutters too", () => {
+    const shelf = ["891 L9", "891 Ł21", "891 Ł3", "891 M1"].map((callNumber) => ({ callNumber }));
+    expect(inShelfOrder([...shelf].reverse(), "pl")).toEqual(shelf);
+  });
+
+  test.each([
+    ["fi", "84.2 A", "84.2 B", ["84.2 AHO", "84.2 BYR"], ["84.2 ÄIJ", "84.2 ÅKE"]],
+    ["fi", "84.2 V", "84.2 Ö", ["84.2 VIR", "84.2 ÄIJ", "84.2 ÖHM"], ["84.2 OJA"]],
+    ["sv", "Hc A", "Hc Z", ["Hc Zorn"], ["Hc Åberg"]],
+    ["es", "N A", "N N", ["N NUÑ", "N NZE"], ["N ÑAN"]],
+    ["et", "P S", "P Z", ["P ŠOL", "P ZWE"], ["P ŽUK", "P TAM"]],
+  ])("in %s bounds %s to %s", (language, start, end, inside, outside) => {
+    expect([...inside, ...outside].filter(shelfRange(start, end, language))).toEqual(inside);
+  });
+});
+
+describe("the quick ways", () => {
+  test.each(["en", "fi", "et"])("give the full key in %s", (language) => {
+    const spell = spellerFor(language);
+    const shortcut = shortcutFor(spell);
+    const start = fc.constantFrom(
+      "QA76",
+      "Z 9.5",
+      "005.13",
+      "821.134.2",
+      "REF 823",
+      "D 5.2",
+      "12345",
+      "FIC",
+      "VOL",
+    );
+    const part = fc.constantFrom(
+      ..." .A1| V2|.Z34| .C5|X|V| V| 1998| 19985| 2| MOR| ÄIJ| ZOŁ| VOL| TOME| IV| v.2| v.IX| no| c. 3|.|:|'|\u0308|-3|²| ".split(
+        "|",
+      ),
+    );
+    fc.assert(
+      fc.property(start, fc.array(part, { minLength: 1, maxLength: 5 }), (first, parts) => {
+        const callNumber = first + parts.join("");
+        const key = shortcut(callNumber);
+        fc.pre(key !== null);
+        expect(key).toBe(fullKey(spell(callNumber)));
+      }),
+      { seed: 1, numRuns: 1500 },
+    );
+  });
+
+  test("sort as comparing the keys does, in slices too", async () => {
+    const callNumbers = fc.sample(fc.stringMatching(/^(P[RS]?[12]{1,2}( \.A[12]{1,9})?)?$/), {
+      seed: 1,
+      numRuns: 8000,
+    });
+    const rows = callNumbers.map((callNumber, id) => ({
+      callNumber,
+      id,
+      key: shelfKey(callNumber),
+    }));
+    const ids = [...rows]
+      .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+      .map(({ id }) => id);
+    expect(inShelfOrder(rows).map(({ id }) => id)).toEqual(ids);
+    const sliced = await byShelfInSlices(rows, (row) => row.callNumber, "en");
+    expect(sliced.map(({ id }) => id)).toEqual(ids);
+  });
+});
+
 describe("a range", () => {
   test.each([
     [
@@ -96,6 +224,7 @@ describe("a range", () => {
     ["A", "P", ["AC1", "P99", "PZ7 .A1"], ["Q1", "599", ""]],
     ["PR", "PS", ["PR1", "PS3545 .I3"], ["P90", "PQ9999", "PT1"]],
     ["500", "599", ["500", "599.9 ABC"], ["499.99", "600", "55", "REF 510"]],
+    ["PG", "PR4", ["PG3326", "PR4 .A1", "PR4.5"], ["PR5", "PR40", "PR4034 .P7"]],
     ["000", "099", ["001.9", "099"], ["100"]],
     ["641", "641.5", ["641 BET", "641.594"], ["640.9", "641.6"]],
     ["FIC A", "FIC M", ["FIC ADA", "FIC MUN"], ["FIC NAB", "FIC"]],
@@ -115,6 +244,7 @@ describe("a range", () => {
     ["B713", "B72"],
     ["641.59", "641.555"],
     ["FIC M", "FIC A"],
+    ["500", "59"],
   ])("from %s back to %s is refused", (start, end) => {
     expect(() => shelfRange(start, end)).toThrow("rangeBackwards");
   });
