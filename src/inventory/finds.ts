@@ -1,14 +1,9 @@
 import { barcodeKey, bestMatch, itemKeys } from "@/catalog/same-barcode";
-import type { Expected } from "@/inventory/expected";
+import { unpaddedKey, type Expected } from "@/inventory/expected";
 import type { Line } from "@/lists/lines";
 import type { Rows } from "@/storage/rows";
 
 // The one rule for which expected row a scan finds.
-
-/** A spreadsheet drops a number's leading zeros, so a shelf list may say 451 for 0000451. */
-export function unpaddedKey(barcode: string): string {
-  return barcodeKey(barcode).replace(/^0+(?=\d+$)/, "");
-}
 
 const NONE: readonly Expected[] = [];
 
@@ -34,14 +29,11 @@ function indexBy(keysOf: (row: Expected) => readonly string[]): (rows: Rows<Expe
 }
 
 const byItem = indexBy(({ item }) => (item ? [item.id] : []));
-const byBarcode = indexBy(({ barcode, item }) => (item ? itemKeys(item) : [barcodeKey(barcode)]));
+const byBarcode = indexBy(({ item }) => (item ? itemKeys(item) : []));
 const uncatalogued = indexBy(({ barcode, item }) => (item ? [] : [unpaddedKey(barcode)]));
 
 function uncataloguedWith(expected: Rows<Expected>, key: string): readonly Expected[] | undefined {
-  const holders = uncatalogued(expected).get(unpaddedKey(key));
-  if (!holders) return undefined;
-  const exact = holders.filter(({ barcode }) => barcodeKey(barcode) === key);
-  return exact.length > 0 ? exact : holders;
+  return uncatalogued(expected).get(unpaddedKey(key));
 }
 
 /**

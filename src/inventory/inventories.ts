@@ -1,27 +1,21 @@
 import { z } from "zod";
 import { expectedSchema, type Expected } from "@/inventory/expected";
-import type { InventoryResult } from "@/inventory/result";
+import { datesOf, stampsOfList, stampSchema, stampsOfScans, type Stamp } from "@/inventory/dates";
+import { inventoryResult, type InventoryResult } from "@/inventory/result";
 import type { LibraryApi } from "@/library/library-api";
 import { addList } from "@/lists/list-edits";
 import type { ListStore } from "@/lists/list-store";
-import { listPrefix } from "@/lists/list-tables";
+import { importItems } from "@/lists/import";
+import { waitingOfList } from "@/lists/lines";
+import { listPrefix, readList } from "@/lists/list-tables";
 import { freeName } from "@/lists/names";
-import { MAX_ENTRIES } from "@/lists/work-list";
+import { MAX_ENTRIES, type Removed } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
-import type { Table } from "@/storage/database";
+import type { Table, Transaction } from "@/storage/database";
 import type { Lane } from "@/sync/lane";
 import type { Queue } from "@/sync/queue";
 
-const STAMPS_AT_ONCE = 20;
-
-const stampSchema = z.object({
-  listId: z.string(),
-  itemId: z.string(),
-  title: z.string(),
-  at: z.string(),
-});
-
-export type Stamp = z.infer<typeof stampSchema>;
+const STAMPS_AT_ONCE = 3;
 
 /** An inventory is a list, which holds its scans, and the items that were expected. */
 export class Inventories {
@@ -41,17 +35,20 @@ export class Inventories {
     this.lane = queue.addLane({
       name: "stamps",
       schema: stampSchema,
-      batchSize: STAMPS_AT_ONCE,
-      send: async (batch) => {
-        await Promise.all(batch.map(({ work }) => library.stampInventory(work.itemId, work.at)));
-        return async (transaction, jobs) => {
-          const listIds = new Set((await transaction.read(store.lists)).all.map(({ id }) => id));
-          for (const { work } of jobs.filter((job) => listIds.has(job.work.listId))) {
-            await transaction.append(this.stamped(work.listId), [work.itemId]);
-          }
+      batchSize: 1,
+      atOnce: STAMPS_AT_ONCE,
+      send: async ([{ work }]) => {
+        await library.stampInventory(work.itemId, work.at);
+        // A date that was withdrawn on its way has been sent all the same.
+        return async (transaction) => {
+          const list = (await transaction.read(store.lists)).find(({ id }) => id === work.listId);
+          if (list) await transaction.append(this.stamped(list.id), [work.itemId]);
         };
       },
     });
+    store.removalListeners.add((transaction, listId, removed) =>
+      this.withdraw(transaction, listId, removed),
+    );
   }
 
   /** Returns the id of the inventory's list. */
@@ -68,18 +65,38 @@ export class Inventories {
   }
 
   /** Queues the date of its scan for each found item that has not been sent. Nothing else changes. */
-  send(listId: string, { found }: InventoryResult): Promise<void> {
-    return this.store.database.transact(async (transaction) => {
-      const handled = new Set((await transaction.read(this.stamped(listId))).all);
-      for (const { work } of (await transaction.read(this.lane.table)).all) {
-        if (work.listId === listId) handled.add(work.itemId);
-      }
-      const stamps = found.flatMap(({ item, scannedAt }) =>
-        item && scannedAt && !handled.has(item.id)
-          ? [{ listId, itemId: item.id, title: item.title, at: scannedAt }]
-          : [],
-      );
-      await this.lane.add(transaction, stamps);
+  send(listId: string): Promise<void> {
+    const { store } = this;
+    return store.database.transact(async (transaction) => {
+      const list = await readList(transaction, store, listId);
+      const { found } = inventoryResult(await transaction.read(this.expected(listId)), {
+        entries: await transaction.read(store.entries(listId)),
+        strays: await transaction.read(store.strays(listId)),
+        waiting: waitingOfList(await transaction.read(store.waiting.table), listId),
+      });
+      const sent = await transaction.read(this.stamped(listId));
+      const { unsent } = datesOf(list, found, sent, await transaction.read(this.lane.table));
+      await this.lane.add(transaction, unsent);
     });
+  }
+
+  /** Makes a list of the possibly missing items, and returns its id. */
+  listMissing(name: string, { missing }: InventoryResult): Promise<string> {
+    const items = missing.map(({ item }) => item).filter((item) => item !== null);
+    return importItems(this.store, { name, source: "file" }, items);
+  }
+
+  /** A waiting date goes with the scan that it is the date of. */
+  private async withdraw(
+    transaction: Transaction,
+    listId: string,
+    removed: Removed | null,
+  ): Promise<void> {
+    const jobs = stampsOfList(await transaction.read(this.lane.table), listId);
+    if (jobs.length === 0) return;
+    const withdrawn = removed
+      ? stampsOfScans(jobs, await transaction.read(this.expected(listId)), removed)
+      : jobs;
+    await this.lane.take(transaction, new Set(withdrawn.map(({ id }) => id)));
   }
 }

@@ -1,14 +1,16 @@
-import { mainSpelling } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
+import { barcodeKey } from "@/catalog/same-barcode";
 import type { Expected } from "@/inventory/expected";
-import type { ListContents } from "@/lists/lines";
+import { candidatesFor, stillToFind } from "@/inventory/finds";
+import { barcodeOf, entryLine, unsettledLines, type Line, type ListContents } from "@/lists/lines";
+import type { Rows } from "@/storage/rows";
 
-interface ResultRow {
+export interface ResultRow {
   id: string;
   barcode: string;
   item: Item | null;
-  /** What is known of a row that has no item. */
-  note: "waiting" | "unknown" | "shared";
+  /** Why the library has not named the row's item. Null when it has. */
+  note: "waiting" | "unknown" | "shared" | null;
   scannedAt: string | null;
 }
 
@@ -18,44 +20,60 @@ export interface InventoryResult {
   unexpected: ResultRow[];
 }
 
-/** Scans that still wait are matched by barcode, so the result is right with no connection too. */
-export function inventoryResult(
-  expected: readonly Expected[],
-  { entries, strays, waiting }: ListContents,
-): InventoryResult {
-  const byItem = new Map<string | undefined, Expected>();
-  const byBarcode = new Map<string, Expected | null>();
-  for (const row of expected) {
-    const barcode = row.barcode.toUpperCase();
-    if (row.item) byItem.set(row.item.id, row);
-    byBarcode.set(barcode, byBarcode.has(barcode) ? null : row);
-  }
+function noteOn(line: Line, isShared: boolean): ResultRow["note"] {
+  if (line.kind === "entry") return null;
+  if (isShared) return "shared";
+  if (line.kind === "waiting") return "waiting";
+  return line.scan.candidates.length > 0 ? "shared" : "unknown";
+}
 
+function rowOf(line: Line, match?: Expected, isShared = false): ResultRow {
+  return {
+    id: line.scan.id,
+    barcode: barcodeOf(line),
+    item: line.kind === "entry" ? line.scan.item : (match?.item ?? null),
+    note: noteOn(line, isShared),
+    scannedAt: line.scan.addedAt,
+  };
+}
+
+/** Each book stands in one group, once, however often and in whatever spelling it was scanned. */
+export function inventoryResult(expected: Rows<Expected>, contents: ListContents): InventoryResult {
   const found = new Map<Expected, ResultRow>();
   const unexpected: ResultRow[] = [];
-  function place(row: ResultRow, match: Expected | null | undefined): void {
-    if (!match) unexpected.push(row);
-    else if (!found.has(match)) found.set(match, { ...row, item: row.item ?? match.item });
-  }
+  const undecided: [Line, readonly Expected[]][] = [];
+  const unnamed = new Map<string, Line>();
 
-  for (const { id, item, addedAt } of entries.all) {
-    const listed = byBarcode.get(item.barcode.toUpperCase());
-    const match = byItem.get(item.id) ?? (listed?.item ? null : listed);
-    place({ id, barcode: item.barcode, item, note: "unknown", scannedAt: addedAt }, match);
+  function place(line: Line): void {
+    const candidates = candidatesFor(expected, line);
+    const match = candidates[0];
+    if (!match) {
+      if (line.kind === "entry") unexpected.push(rowOf(line));
+      else unnamed.set(barcodeKey(barcodeOf(line)), line);
+    } else if (candidates.length > 1) undecided.push([line, candidates]);
+    else if (!found.has(match)) found.set(match, rowOf(line, match));
   }
-  for (const { id, barcode, candidates, addedAt } of strays.all) {
-    const note = candidates.length > 0 ? "shared" : "unknown";
-    const listed = byBarcode.get(barcode.toUpperCase());
-    place({ id, barcode, item: null, note, scannedAt: addedAt }, listed?.item ? null : listed);
-  }
-  for (const { id, spellings, addedAt } of waiting.map((job) => job.work)) {
-    const match = spellings.map((spelling) => byBarcode.get(spelling.toUpperCase())).find(Boolean);
-    const barcode = mainSpelling(spellings);
-    place({ id, barcode, item: null, note: "waiting", scannedAt: addedAt }, match);
-  }
+  contents.entries.all.forEach((entry) => place(entryLine(entry)));
+  unsettledLines(contents).forEach(place);
 
-  const missing = expected.flatMap((row, index): ResultRow[] =>
-    found.has(row) ? [] : [{ ...row, id: `expected-${index}`, note: "unknown", scannedAt: null }],
-  );
-  return { found: [...found.values()], missing, unexpected };
+  for (const [line, candidates] of undecided) {
+    const match = stillToFind(candidates, (row) => found.has(row));
+    if (match) found.set(match, rowOf(line, match, true));
+  }
+  if (unnamed.size > 0) unexpected.forEach(({ barcode }) => unnamed.delete(barcodeKey(barcode)));
+  unnamed.forEach((line) => unexpected.push(rowOf(line)));
+
+  const missing: ResultRow[] = [];
+  expected.all.forEach((row, index) => {
+    if (found.has(row)) return;
+    const { barcode, item } = row;
+    missing.push({
+      id: `expected-${index}`,
+      barcode,
+      item,
+      note: item ? null : "unknown",
+      scannedAt: null,
+    });
+  });
+  return { found: Array.from(found.values()), missing, unexpected };
 }

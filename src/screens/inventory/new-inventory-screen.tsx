@@ -1,7 +1,10 @@
 import { router } from "expo-router";
-import FileText from "lucide-react-native/icons/file-text";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { useCarrel } from "@/carrel/use-carrel";
+import { FileImportSheet, useFileImport } from "@/components/file-import";
 import { Button } from "@/components/ui/button";
 import { Card, Row } from "@/components/ui/card";
 import { Field, VERBATIM } from "@/components/ui/field";
@@ -9,89 +12,87 @@ import { Failure } from "@/components/ui/notice";
 import { ProgressLine } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { useTask } from "@/components/use-task";
-import { pickFile } from "@/files/pick-file";
 import { useWords } from "@/i18n/use-words";
-import { expectedInSpan, expectedOnShelfList, type Expected } from "@/inventory/expected";
-import { readShelfList, type ShelfColumn } from "@/inventory/shelf-list";
-import type { Place, Watch } from "@/library/library-api";
-import { ColumnSheet, LocationSheet } from "@/screens/inventory/start-sheets";
+import {
+  expectedInSpan,
+  expectedOnShelfList,
+  spanName,
+  type ShelfSpan,
+} from "@/inventory/expected";
+import { useAwake } from "@/scanning/use-awake";
+import { LocationSheet } from "@/screens/inventory/location-sheet";
 import { layout } from "@/styles/layout";
-import { useCarrel } from "@/carrel/use-carrel";
+import { iconSize, useColors } from "@/styles/theme";
 
-interface Plan {
-  name: string;
-  read: (watch: Watch) => Promise<Expected[]>;
+/** The result goes under the scanner, so that back leads to it. */
+function openScanner(listId: string): void {
+  router.replace(`/inventory/${listId}`);
+  router.push(`/lists/${listId}/scan`);
 }
 
 export function NewInventoryScreen(): ReactNode {
   const words = useWords();
-  const { t } = words;
+  const { t, language } = words;
+  const colors = useColors();
   const { library, inventories } = useCarrel();
-  const [place, setPlace] = useState<Place>({ code: "", name: "" });
-  const [rangeStart, setRangeStart] = useState("");
-  const [rangeEnd, setRangeEnd] = useState("");
+  const [span, setSpan] = useState<ShelfSpan>({ locationCode: "", rangeStart: "", rangeEnd: "" });
+  const [placeName, setPlaceName] = useState("");
   const [choosingPlace, setChoosingPlace] = useState(false);
 
   const starting = useTask(
-    async ({ name, read }: Plan, watch) => inventories.start(name, await read(watch)),
-    (id) => {
-      router.replace(`/inventory/${id}`);
-      router.push(`/lists/${id}/scan`);
-    },
+    async (asked: ShelfSpan, watch) =>
+      inventories.start(
+        spanName(placeName || asked.locationCode, asked),
+        await expectedInSpan(library, asked, language, watch),
+      ),
+    openScanner,
   );
-  const picking = useTask(
-    async () => {
-      const file = await pickFile();
-      return file && { name: file.name, ...(await readShelfList(file)) };
-    },
-    (file) => {
-      if (file?.columns.length === 1 && file.columns[0])
-        startFromColumn(file.name, file.columns[0]);
-    },
+  const file = useFileImport(
+    async ({ name, rows }) => inventories.start(name, await expectedOnShelfList(rows, language)),
+    openScanner,
   );
+  useAwake(starting.running);
 
-  function startFromColumn(name: string, column: ShelfColumn): void {
-    picking.cancel();
-    starting.run({ name, read: (watch) => expectedOnShelfList(library, column.barcodes(), watch) });
+  /** A start that failed, or is still reading, was for what the form said before. */
+  function change(part: Partial<ShelfSpan>, name = placeName): void {
+    starting.cancel();
+    setSpan({ ...span, ...part });
+    setPlaceName(name);
   }
 
-  function startFromRange(): void {
-    const span = {
-      locationCode: place.code.trim(),
-      rangeStart: rangeStart.trim(),
-      rangeEnd: rangeEnd.trim(),
-    };
-    const range = span.rangeStart || span.rangeEnd ? ` ${span.rangeStart}–${span.rangeEnd}` : "";
-    picking.cancel();
-    starting.run({
-      name: (place.name || span.locationCode) + range,
-      read: (watch) => expectedInSpan(library, span, watch),
-    });
-  }
-
-  const file = picking.result;
+  const { problem } = starting;
+  const rangeProblem = problem?.code === "rangeBackwards" ? problem : null;
   const sheet = choosingPlace ? (
-    <LocationSheet onChoose={setPlace} onClose={() => setChoosingPlace(false)} />
+    <LocationSheet
+      onChoose={({ code, name }) => change({ locationCode: code }, name)}
+      onClose={() => setChoosingPlace(false)}
+    />
   ) : (
-    file &&
-    file.columns.length > 1 && (
-      <ColumnSheet
-        columns={file.columns}
-        onChoose={(column) => startFromColumn(file.name, column)}
-        onClose={picking.cancel}
-      />
-    )
+    file.isOpen && <FileImportSheet file={file} />
   );
-  const busy = starting.running || picking.running;
+  const footer = (
+    <View style={[layout.fill, layout.stack]}>
+      <Failure problem={rangeProblem ? null : problem} />
+      {starting.running && <ProgressLine progress={starting.progress} onCancel={starting.cancel} />}
+      <Button
+        testID="inventory-start"
+        look="accent"
+        label={t("inventory.start")}
+        disabled={starting.running || file.busy || span.locationCode.trim() === ""}
+        onPress={() => starting.run(span)}
+      />
+    </View>
+  );
 
   return (
-    <Screen scroll title={t("inventory.new")} sheet={sheet}>
+    <Screen scroll title={t("inventory.new")} footer={footer} sheet={sheet}>
       <View style={layout.stack}>
         <Card>
           <Row
             testID="inventory-location"
             label={t("inventory.location")}
-            detail={place.name || t("inventory.chooseLocation")}
+            detail={placeName || t("inventory.chooseLocation")}
+            leading={<MapPin size={iconSize.normal} color={colors.muted} />}
             mark="opens"
             onPress={() => setChoosingPlace(true)}
           />
@@ -101,16 +102,16 @@ export function NewInventoryScreen(): ReactNode {
           mono
           testID="inventory-code"
           label={t("inventory.locationCode")}
-          value={place.code}
-          onChangeText={(code) => setPlace({ code, name: "" })}
+          value={span.locationCode}
+          onChangeText={(locationCode) => change({ locationCode }, "")}
         />
         <Field
           {...VERBATIM}
           mono
           testID="range-start"
           label={t("inventory.rangeStart")}
-          value={rangeStart}
-          onChangeText={setRangeStart}
+          value={span.rangeStart}
+          onChangeText={(rangeStart) => change({ rangeStart })}
         />
         <Field
           {...VERBATIM}
@@ -118,28 +119,24 @@ export function NewInventoryScreen(): ReactNode {
           testID="range-end"
           label={t("inventory.rangeEnd")}
           help={t("inventory.rangeHelp")}
-          value={rangeEnd}
-          onChangeText={setRangeEnd}
+          error={rangeProblem && words.problem(rangeProblem)}
+          value={span.rangeEnd}
+          onChangeText={(rangeEnd) => change({ rangeEnd })}
         />
-        <Failure problem={picking.problem ?? starting.problem} />
-        {starting.running && (
-          <ProgressLine progress={starting.progress} onCancel={starting.cancel} />
-        )}
-        <Button
-          testID="inventory-start"
-          look="accent"
-          label={t("inventory.start")}
-          disabled={busy || place.code.trim() === ""}
-          onPress={startFromRange}
-        />
-        <Button
-          testID="shelf-list"
-          icon={FileText}
-          label={t("inventory.importShelfList")}
-          disabled={starting.running}
-          busy={picking.running}
-          onPress={() => picking.run()}
-        />
+      </View>
+      <View style={layout.stack}>
+        <Failure problem={file.problem} />
+        <Card help={t("inventory.expectedHelp")}>
+          <Row
+            testID="shelf-list"
+            label={t("inventory.importShelfList")}
+            detail={file.busy ? t("common.loading") : undefined}
+            leading={<FileSpreadsheet size={iconSize.normal} color={colors.muted} />}
+            mark="opens"
+            disabled={starting.running || file.busy}
+            onPress={file.pick}
+          />
+        </Card>
       </View>
     </Screen>
   );
