@@ -42,7 +42,7 @@ export const texts = {
       rangeHelp:
         "Deixa-les totes dues buides per a tota la localització. L’última inclou les seves subdivisions, i els números es llegeixen sencers: 599 inclou 599.9, i PR4 inclou PR4 .A1 però no PR40.",
       expectedHelp:
-        "No s’esperen els exemplars en préstec, en trànsit, al prestatge de reserves, facturats, declarats retornats o perduts i pagats.",
+        "No s’esperen els exemplars en préstec, en trànsit, per recollir, facturats, declarats retornats o perduts i pagats.",
       expected: {
         one: "%{count} exemplar esperat",
         other: "%{count} exemplars esperats",
@@ -76,7 +76,7 @@ export const texts = {
       rangeHelp:
         "Deja ambas vacías para toda la ubicación. La última incluye sus subdivisiones, y los números se leen enteros: 599 incluye 599.9, y PR4 incluye PR4 .A1 pero no PR40.",
       expectedHelp:
-        "No se esperan los ejemplares prestados, en tránsito, en el estante de reservas, facturados, declarados devueltos o perdidos y pagados.",
+        "No se esperan los ejemplares prestados, en tránsito, para recoger, facturados, declarados devueltos o perdidos y pagados.",
       expected: {
         one: "%{count} ejemplar esperado",
         other: "%{count} ejemplares esperados",
@@ -187,7 +187,7 @@ export const texts = {
       rangeHelp:
         "Zostaw oba pola puste, aby objąć całą lokalizację. Ostatnia sygnatura obejmuje swoje poddziały, a liczby czyta się w całości: 599 obejmuje 599.9, a PR4 obejmuje PR4 .A1, ale nie PR40.",
       expectedHelp:
-        "Nie są oczekiwane egzemplarze wypożyczone, w drodze, na półce rezerwacji, z wystawionym rachunkiem, zgłoszone jako zwrócone ani zagubione i opłacone.",
+        "Nie są oczekiwane egzemplarze wypożyczone, w drodze, do odbioru, z wystawionym rachunkiem, zgłoszone jako zwrócone ani zagubione i opłacone.",
       expected: {
         one: "%{count} oczekiwany egzemplarz",
         few: "%{count} oczekiwane egzemplarze",
@@ -228,7 +228,7 @@ export const texts = {
       rangeHelp:
         "Kogu asukoha jaoks jäta mõlemad tühjaks. Viimane hõlmab oma alajaotusi ja arve loetakse tervikuna: 599 hõlmab kohaviita 599.9 ning PR4 kohaviita PR4 .A1, kuid mitte PR40.",
       expectedHelp:
-        "Riiulisse ei oodata eksemplare, mis on laenutatud, teel, reserveeringute riiulis, arvega nõutud, väidetavalt tagastatud või kadunud ja tasutud.",
+        "Riiulisse ei oodata eksemplare, mis on laenutatud, teel, ooteriiulil, arvega nõutud, väidetavalt tagastatud või kadunud ja tasutud.",
       expected: {
         one: "%{count} oodatud eksemplar",
         other: "%{count} oodatud eksemplari",
@@ -261,7 +261,7 @@ export const texts = {
       rangeHelp:
         "Lämna båda tomma för hela placeringen. Den sista omfattar sina underavdelningar, och tal läses hela: 599 omfattar 599.9, och PR4 omfattar PR4 .A1 men inte PR40.",
       expectedHelp:
-        "Exemplar som är utlånade, under transport, på reservationshyllan, fakturerade, uppges återlämnade eller är förkomna och betalda väntas inte.",
+        "Exemplar som är utlånade, under transport, att hämta, fakturerade, uppges återlämnade eller är förkomna och betalda väntas inte.",
       expected: {
         one: "%{count} väntat exemplar",
         other: "%{count} väntade exemplar",
