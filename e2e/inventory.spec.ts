@@ -109,5 +109,5 @@ test("the result leads to an unknown scan, and deleting it withdraws its waiting
   await tap(page, "confirm");
   await expectText(page, "No inventories yet. Start one below.");
   await page.goto("/waiting");
-  await expect(byId(page, "waiting-row")).toHaveCount(0);
+  await expect(byId(page, "job-row")).toHaveCount(0);
 });

@@ -83,7 +83,7 @@ export class Inventories {
   /** Makes a list of the possibly missing items, and returns its id. */
   listMissing(name: string, { missing }: InventoryResult): Promise<string> {
     const items = missing.map(({ item }) => item).filter((item) => item !== null);
-    return importItems(this.store, { name, source: "file" }, items);
+    return importItems(this.store, { name, source: "missing" }, items);
   }
 
   /** A waiting date goes with the scan that it is the date of. */

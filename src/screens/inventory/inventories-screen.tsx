@@ -75,7 +75,10 @@ function InventoryRow({ list, onMenu }: { list: ListSummary; onMenu: () => void 
             <View style={layout.facts}>
               <Text size="small" muted>{`${counts} · ${date(createdAt)}`}</Text>
               {attentionCount > 0 && (
-                <Pill tone="warning" label={t("lists.attention", { count: attentionCount })} />
+                <Pill
+                  tone="warning"
+                  label={t("scanner.needAttention", { count: attentionCount })}
+                />
               )}
             </View>
           </View>
