@@ -15,6 +15,8 @@ export const layout = StyleSheet.create({
     columnGap: space.sm,
     rowGap: 2,
   },
+  /** Only its children take touches. A browser honours this in no style of `themed`. */
+  seeThrough: { pointerEvents: "box-none" },
   lines: { gap: 2 },
   tight: { gap: space.xs },
   stack: { gap: space.md },

@@ -13,10 +13,12 @@ export const DISABLED_OPACITY = 0.5;
 export type Tone = "neutral" | "good" | "warning" | "bad" | "info";
 
 const light = {
+  isDark: false,
   page: "#fffefc",
   card: "#faf8f4",
   raised: "#f4f1ec",
   hairline: "#d1d1d8",
+  track: "#e4dfd4",
   outline: "#85858f",
   text: "#26262b",
   muted: "#55555e",
@@ -26,6 +28,7 @@ const light = {
   onDanger: "#ffffff",
   pressed: "rgba(38, 38, 43, 0.1)",
   backdrop: "rgba(20, 20, 24, 0.5)",
+  floating: "0 2px 12px rgba(20, 20, 24, 0.28)",
   camera: "#141418",
   knob: "#ffffff",
   ink: { neutral: "#55555e", good: "#17622f", warning: "#7a4a00", bad: "#a3201a", info: "#1c5499" },
@@ -41,10 +44,12 @@ const light = {
 export type Colors = typeof light;
 
 const dark: Colors = {
+  isDark: true,
   page: "#1e1e23",
   card: "#25262c",
   raised: "#32343b",
   hairline: "#414149",
+  track: "#3b3d43",
   outline: "#7c7c87",
   text: "#f4f4f6",
   muted: "#b6b6bf",
@@ -54,6 +59,7 @@ const dark: Colors = {
   onDanger: "#14141a",
   pressed: "rgba(244, 244, 246, 0.12)",
   backdrop: "rgba(0, 0, 0, 0.6)",
+  floating: "0 0 0 1px #414149, 0 2px 14px rgba(0, 0, 0, 0.7)",
   camera: "#101013",
   knob: "#f4f4f6",
   ink: { neutral: "#c4c4cc", good: "#8fdca4", warning: "#f5c96b", bad: "#ffaaa3", info: "#a5cbfa" },
@@ -65,6 +71,11 @@ const dark: Colors = {
     info: "#22344c",
   },
 };
+
+/** For the app's root, which hands them down in Paper's theme. */
+export function useSystemColors(): Colors {
+  return useColorScheme() === "dark" ? dark : light;
+}
 
 export function useColors(): Colors {
   return useColorScheme() === "dark" ? dark : light;

@@ -2,11 +2,12 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { Switch } from "react-native-paper";
+import { Divider, List, Card as PaperCard, Switch } from "react-native-paper";
+import { TapCatch } from "@/components/ui/press-guard";
 import { Text } from "@/components/ui/text";
-import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { useTouch, type TouchableProps } from "@/components/ui/touchable";
 import { layout } from "@/styles/layout";
-import { iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
+import { fontSize, iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
 
 interface CardProps {
   label?: string;
@@ -21,15 +22,18 @@ export function Card({ label, help, role, children }: CardProps): ReactNode {
   return (
     <View style={styles.section}>
       {label && <GroupLabel>{label}</GroupLabel>}
-      <View role={role} aria-label={role && label} style={styles.card}>
-        {Children.toArray(children)
-          .filter(isValidElement)
-          .map((child, index) => (
-            <View key={child.key} style={index > 0 && styles.divided}>
-              {child}
-            </View>
-          ))}
-      </View>
+      <PaperCard mode="outlined" style={styles.card}>
+        <View role={role} aria-label={role && label} style={styles.rows}>
+          {Children.toArray(children)
+            .filter(isValidElement)
+            .map((child, index) => (
+              <View key={child.key}>
+                {index > 0 && <Divider bold />}
+                {child}
+              </View>
+            ))}
+        </View>
+      </PaperCard>
       {help && (
         <Text size="small" muted>
           {help}
@@ -55,25 +59,48 @@ interface RowProps extends Omit<TouchableProps, "children"> {
   mark?: "opens" | "chosen" | null;
 }
 
-export function Row({ label, detail, leading, mark, ...props }: RowProps): ReactNode {
+export function Row(props: RowProps): ReactNode {
+  const styles = useStyles();
+  if (props.onPress) return <PressableRow {...props} />;
+  // A screen reader would call Paper's row dimmed when it has nothing to press.
+  return (
+    <View testID={props.testID} style={styles.row}>
+      {props.leading}
+      <View style={[layout.fill, layout.lines]}>
+        <Text size="large">{props.label}</Text>
+        {props.detail ? <Text muted>{props.detail}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+function PressableRow({ label, detail, leading, mark, ...props }: RowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const content = (
+  const touch = useTouch({ ...props, style: styles.bare });
+  const trailing = (
     <>
-      {leading}
-      <View style={[layout.fill, layout.lines]}>
-        <Text size="large">{label}</Text>
-        {detail ? <Text muted>{detail}</Text> : null}
-      </View>
       {mark === "opens" && <ChevronRight size={iconSize.normal} color={colors.muted} />}
       {mark === "chosen" && <Check size={iconSize.normal} color={colors.text} />}
+      {touch.disabled && <TapCatch />}
     </>
   );
-  if (!props.onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...props} style={styles.row}>
-      {content}
-    </Touchable>
+    <List.Item
+      {...touch}
+      title={label}
+      titleNumberOfLines={0}
+      titleMaxFontSizeMultiplier={2}
+      titleStyle={styles.title}
+      description={detail}
+      descriptionNumberOfLines={0}
+      descriptionMaxFontSizeMultiplier={2}
+      descriptionStyle={styles.detail}
+      containerStyle={styles.row}
+      contentStyle={[layout.fill, layout.lines, styles.words]}
+      left={() => leading}
+      right={() => trailing}
+    />
   );
 }
 
@@ -110,13 +137,15 @@ export function SwitchRow({
   label,
   value,
   onChange,
-}: Required<Omit<ChoiceProps<boolean>, "options">>): ReactNode {
+  leading,
+}: Required<Omit<ChoiceProps<boolean>, "options">> & Pick<RowProps, "leading">): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   // React Native Web colours the knob of a switch that is on through a prop of its own.
   const knob = { thumbColor: colors.knob, activeThumbColor: colors.knob };
   return (
     <View style={styles.row}>
+      {leading}
       <Text size="large" style={layout.fill} onPress={() => onChange(!value)}>
         {label}
       </Text>
@@ -132,22 +161,21 @@ export function SwitchRow({
   );
 }
 
-const useStyles = themed((colors) => ({
+const useStyles = themed(() => ({
   section: { gap: space.sm },
-  card: {
-    backgroundColor: colors.card,
-    borderColor: colors.hairline,
-    borderWidth: 1,
-    borderRadius: radius.control,
-    overflow: "hidden",
-  },
-  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  card: { borderRadius: radius.control },
+  rows: { borderRadius: radius.control, overflow: "hidden" },
   row: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    minHeight: TOUCH + space.sm,
+    minHeight: TOUCH + space.xs,
+    marginVertical: 0,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
   },
+  bare: { paddingVertical: 0, paddingRight: 0 },
+  words: { paddingLeft: 0 },
+  title: { fontSize: fontSize.large },
+  detail: { fontSize: fontSize.body },
 }));

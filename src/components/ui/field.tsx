@@ -1,28 +1,27 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { HelperText, TextInput as PaperInput } from "react-native-paper";
 import { Text } from "@/components/ui/text";
 import { font, fontSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
 
 interface InputProps extends TextInputProps {
   label: string;
   mono?: boolean;
-  invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
-/** A bare box, named for screen readers. */
-export function Input({ label, mono, invalid, style, ...props }: InputProps): ReactNode {
+/** A bare box, named for screen readers. Paper's would draw itself again at each of a scanner's keys. */
+export function Input({ label, mono, style, ...props }: InputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
     <TextInput
       aria-label={label}
-      aria-invalid={invalid}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}
       cursorColor={colors.text}
       {...props}
-      style={[styles.input, mono && styles.mono, invalid && styles.invalid, style]}
+      style={[styles.input, mono && styles.mono, style]}
     />
   );
 }
@@ -30,28 +29,42 @@ export function Input({ label, mono, invalid, style, ...props }: InputProps): Re
 /** For what must arrive exactly as typed. */
 export const VERBATIM = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
 
-interface FieldProps extends InputProps {
+interface FieldProps extends Omit<InputProps, "cursorColor" | "selectionColor"> {
   help?: string;
   error?: string | null;
 }
 
-export function Field({ help, error, ...props }: FieldProps): ReactNode {
+/** The label stands above the box, since Paper's floating one is cut to a line. */
+export function Field({ label, help, error, mono, style, ...props }: FieldProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
+  const helper = { padding: "none", maxFontSizeMultiplier: 2 } as const;
   return (
     <View style={styles.field}>
       <Text size="small" face="medium" muted>
-        {props.label}
+        {label}
       </Text>
-      <Input {...props} invalid={Boolean(error)} />
+      <PaperInput
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        maxFontSizeMultiplier={2}
+        activeOutlineColor={colors.muted}
+        selectionColor={colors.accent}
+        {...props}
+        style={styles.box}
+        contentStyle={[styles.text, mono && styles.mono, style]}
+      />
       {error ? (
-        <Text role="alert" tone="bad">
+        <HelperText {...helper} type="error" role="alert" style={styles.error}>
           {error}
-        </Text>
+        </HelperText>
       ) : null}
       {help && (
-        <Text size="small" muted>
+        <HelperText {...helper} type="info" style={styles.help}>
           {help}
-        </Text>
+        </HelperText>
       )}
     </View>
   );
@@ -74,5 +87,15 @@ const useStyles = themed((colors) => ({
     fontSize: fontSize.large,
   },
   mono: { fontFamily: font.mono },
-  invalid: { borderColor: colors.ink.bad },
+  box: { height: TOUCH, backgroundColor: colors.card },
+  // Paper fixes the height, which large text outgrows.
+  text: {
+    height: "auto",
+    minHeight: TOUCH,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+  },
+  help: { fontSize: fontSize.small, paddingVertical: 0 },
+  error: { fontSize: fontSize.body, paddingVertical: 0 },
 }));

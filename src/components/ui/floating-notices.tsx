@@ -1,7 +1,7 @@
 import { createContext, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { layout } from "@/styles/layout";
-import { space, themed } from "@/styles/theme";
+import { radius, space, themed } from "@/styles/theme";
 
 /** How much of a list's end the notices cover. It scrolls that much further. */
 export const NoticeHeight = createContext(0);
@@ -16,25 +16,40 @@ export function FloatingNotices({
 }): ReactNode {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
+  const shown = height > 0;
   return (
     <View style={layout.fill}>
-      <NoticeHeight value={height}>{children}</NoticeHeight>
-      <View
-        style={[layout.rail, styles.notices]}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      >
-        {notices}
+      <NoticeHeight value={shown ? height + space.sm : 0}>{children}</NoticeHeight>
+      <View style={[layout.rail, layout.seeThrough, styles.place]}>
+        <View
+          testID="floating-notices"
+          style={[styles.panel, shown && styles.floating]}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+          <ScrollView
+            tabIndex={shown ? 0 : undefined}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            style={styles.scroller}
+            contentContainerStyle={layout.lines}
+          >
+            {notices}
+          </ScrollView>
+        </View>
       </View>
     </View>
   );
 }
 
-const useStyles = themed(() => ({
-  notices: {
+const useStyles = themed((colors) => ({
+  place: {
     position: "absolute",
+    top: "35%",
     bottom: space.sm,
-    gap: space.xs,
+    justifyContent: "flex-end",
     paddingHorizontal: space.sm,
-    pointerEvents: "box-none",
   },
+  panel: { flexShrink: 1, borderRadius: radius.control, backgroundColor: colors.page },
+  floating: { boxShadow: colors.floating },
+  scroller: { flexGrow: 0, borderRadius: radius.control },
 }));

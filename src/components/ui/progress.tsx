@@ -37,8 +37,8 @@ export function ProgressLine({ progress, label, onCancel }: Props): ReactNode {
   );
 }
 
-const useStyles = themed((colors) => ({
+const useStyles = themed(() => ({
   line: { flex: 1, gap: space.sm },
   track: { height: space.xs },
-  bar: { height: space.xs, borderRadius: space.xs, backgroundColor: colors.hairline },
+  bar: { height: space.xs, borderRadius: space.xs },
 }));

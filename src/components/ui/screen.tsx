@@ -3,9 +3,10 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { createContext, use, useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { Appbar, Divider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, type IconButtonProps } from "@/components/ui/button";
-import { FloatingNotices } from "@/components/ui/floating-notices";
+import { FloatingNotices, NoticeHeight } from "@/components/ui/floating-notices";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
 import { layout } from "@/styles/layout";
@@ -48,13 +49,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const covered = sheet ? { "aria-hidden": true, inert: true } : null;
 
   const body = scroll ? (
-    <KeyboardAwareScrollView
-      bottomOffset={TOUCH * 2}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.rail, styles.page]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <Page>{children}</Page>
   ) : (
     <View style={[layout.fill, layout.rail]}>{children}</View>
   );
@@ -73,8 +68,8 @@ export function Screen(props: ScreenProps): ReactNode {
           collapsable={false}
           style={[layout.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
-          <View style={styles.header}>
-            <View style={[layout.rail, styles.bar, !onBack && styles.barAlone]}>
+          <View style={layout.rail}>
+            <Appbar style={[styles.bar, !onBack && styles.barAlone]}>
               {onBack && <IconButton icon={ArrowLeft} label={t("common.back")} onPress={onBack} />}
               {inTitle ?? (
                 <Text role="heading" size="large" numberOfLines={2} style={styles.title}>
@@ -85,8 +80,9 @@ export function Screen(props: ScreenProps): ReactNode {
               {actions.map((action) => (
                 <IconButton key={action.label} {...action} />
               ))}
-            </View>
+            </Appbar>
           </View>
+          <Divider bold />
           {banner && (
             <Text size="small" muted style={styles.demo}>
               {banner}
@@ -94,7 +90,8 @@ export function Screen(props: ScreenProps): ReactNode {
           )}
           <FloatingNotices notices={notices}>{body}</FloatingNotices>
           {footer && (
-            <View style={styles.footer}>
+            <View>
+              <Divider bold />
               <View style={[layout.rail, layout.wrap, layout.listRow]}>{footer}</View>
             </View>
           )}
@@ -103,6 +100,19 @@ export function Screen(props: ScreenProps): ReactNode {
       {sheet}
       {Boolean(sheet || props.onBack) && <NoSwipeBack />}
     </View>
+  );
+}
+
+function Page({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = space.lg + use(NoticeHeight);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={TOUCH * 2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.rail, useStyles().page, { paddingBottom }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -118,16 +128,10 @@ function NoSwipeBack(): null {
 
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: TOUCH + space.sm,
-    paddingHorizontal: space.xs,
-  },
+  // Paper fixes the height, which a title on two lines of large text outgrows.
+  bar: { height: null, minHeight: TOUCH + space.xs, backgroundColor: colors.page },
   title: { flex: 1, minWidth: 0 },
   barAlone: { paddingLeft: space.lg },
   demo: { flexShrink: 0, textAlign: "center", paddingVertical: 2, backgroundColor: colors.raised },
   page: { padding: space.lg, gap: space.xl },
-  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -10,7 +10,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { IconButton } from "@/components/ui/button";
 import { onBackKey } from "@/components/ui/back-key";
 import { focusedField } from "@/components/ui/focused-field";
-import { shieldLastTap } from "@/components/ui/press-guard";
+import { shieldLastTap, usePress } from "@/components/ui/press-guard";
 import { SheetBody } from "@/components/ui/sheet-body";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
@@ -50,7 +50,12 @@ export function Sheet({
   const keepsKeys = use(KeysStayBelow);
   // A field that the sheet covers would keep the keyboard and its keys.
   useLayoutEffect(() => (keepsKeys ? undefined : focusedField()?.blur()), [keepsKeys]);
-  useLayoutEffect(shieldLastTap, [title]);
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, [title]);
+  // It is never disabled, so that it takes every tap.
+  const { disabled: _, ...backdrop } = usePress(onClose, true, holdsWork);
   useAnnouncement(title);
 
   return (
@@ -63,13 +68,13 @@ export function Sheet({
       style={StyleSheet.absoluteFill}
     >
       <Pressable
+        {...backdrop}
+        testID="sheet-backdrop"
         aria-hidden
         tabIndex={-1}
-        disabled={holdsWork}
-        onPress={onClose}
         style={styles.backdrop}
       />
-      <View style={[layout.fill, layout.rail, styles.stage, { marginBottom: keyboard }]}>
+      <View style={[layout.fill, layout.rail, layout.seeThrough, { marginBottom: keyboard }]}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -110,7 +115,6 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 
 const useStyles = themed((colors) => ({
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
-  stage: { pointerEvents: "box-none" },
   background: {
     backgroundColor: colors.page,
     borderTopLeftRadius: radius.surface,

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { layout } from "@/styles/layout";
 import { radius, space, themed } from "@/styles/theme";
 
 interface Props<Value> {
@@ -10,6 +11,7 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Paper's segmented buttons cut their labels to one line. */
 export function Tabs<Value>({ options, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -20,16 +22,18 @@ export function Tabs<Value>({ options, value, onChange }: Props<Value>): ReactNo
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.tab, option.value === value && styles.chosen]}
+          style={[styles.tab, option.figure !== undefined && layout.grow]}
         >
-          {option.figure && (
-            <Text size="large" face="medium" style={styles.label}>
-              {option.figure}
+          <View style={[styles.face, option.value === value && styles.chosen]}>
+            {option.figure && (
+              <Text size="large" face="medium" style={styles.label}>
+                {option.figure}
+              </Text>
+            )}
+            <Text muted={option.value !== value} style={styles.label}>
+              {option.label}
             </Text>
-          )}
-          <Text muted={option.value !== value} style={styles.label}>
-            {option.label}
-          </Text>
+          </View>
         </Touchable>
       ))}
     </View>
@@ -37,24 +41,18 @@ export function Tabs<Value>({ options, value, onChange }: Props<Value>): ReactNo
 }
 
 const useStyles = themed((colors) => ({
-  tabs: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    flexGrow: 1,
-    flexShrink: 1,
-    borderRadius: radius.control,
-    backgroundColor: colors.raised,
-  },
-  tab: {
+  tabs: { flexDirection: "row", flexWrap: "wrap", flexGrow: 1, flexShrink: 1 },
+  // A thumb gets the whole height, and the eye a slimmer shape.
+  tab: { maxWidth: "100%", paddingVertical: space.xs, borderRadius: radius.control },
+  face: {
     flexGrow: 1,
     justifyContent: "center",
-    maxWidth: "100%",
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: "transparent",
   },
-  chosen: { backgroundColor: colors.page, borderColor: colors.outline },
+  chosen: { backgroundColor: colors.raised, borderColor: colors.hairline },
   label: { textAlign: "center" },
 }));

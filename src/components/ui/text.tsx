@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Text as PlainText, type TextProps } from "react-native";
+import type { TextProps } from "react-native";
+import { Text as PaperText } from "react-native-paper";
 import { font, fontSize, useColors, type Tone } from "@/styles/theme";
 
 interface Props extends TextProps {
@@ -15,16 +16,19 @@ export function Text({
   muted,
   tone,
   style,
+  children,
   ...props
 }: Props): ReactNode {
   const colors = useColors();
   const plain = muted ? colors.muted : colors.text;
   const color = tone ? colors.ink[tone] : plain;
   return (
-    <PlainText
+    <PaperText
       maxFontSizeMultiplier={2}
       {...props}
       style={[{ color, fontFamily: font[face], fontSize: fontSize[size], flexShrink: 1 }, style]}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }

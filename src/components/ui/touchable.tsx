@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { AccessibilityProps, StyleProp, ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
-import { usePress, type Guard } from "@/components/ui/press-guard";
+import { TapCatch, usePress, type Guard } from "@/components/ui/press-guard";
 import { DISABLED_OPACITY, TOUCH, useColors } from "@/styles/theme";
 
 export interface TouchableProps extends AccessibilityProps {
@@ -18,30 +18,32 @@ const THUMB_SIZED = { minHeight: TOUCH, minWidth: TOUCH };
 /** React Native Web would tell of a finger only after 50 ms. */
 const AT_ONCE = { delayPressIn: 0 };
 
-/** Whatever can be tapped: big enough for a thumb, and it shows that it was pressed. */
-export function Touchable({
-  style,
-  children,
-  onPress,
-  guard,
-  ...props
-}: TouchableProps): ReactNode {
+/** What makes any of Paper's pressables ours: the guard, a thumb's size and the colour of a press. */
+export function useTouch({ style, onPress, guard, ...props }: Omit<TouchableProps, "children">) {
   const { pressed } = useColors();
-  const { resting, ...press } = usePress(onPress, guard);
+  const press = usePress(onPress, guard, props.disabled);
+  return {
+    role: "button" as const,
+    borderless: true,
+    rippleColor: pressed,
+    underlayColor: pressed,
+    ...props,
+    ...press,
+    ...AT_ONCE,
+    style: [THUMB_SIZED, props.disabled && { opacity: DISABLED_OPACITY }, style],
+  };
+}
+
+/** Whatever can be tapped: big enough for a thumb, and it shows that it was pressed. */
+export function Touchable({ children, ...props }: TouchableProps): ReactNode {
+  const touch = useTouch(props);
   return (
-    <TouchableRipple
-      role="button"
-      borderless
-      rippleColor={pressed}
-      underlayColor={pressed}
-      {...props}
-      {...press}
-      {...AT_ONCE}
-      disabled={props.disabled || resting}
-      style={[THUMB_SIZED, props.disabled && { opacity: DISABLED_OPACITY }, style]}
-    >
+    <TouchableRipple {...touch}>
       {/* Paper takes exactly one child. */}
-      <>{children}</>
+      <>
+        {children}
+        {touch.disabled && <TapCatch />}
+      </>
     </TouchableRipple>
   );
 }

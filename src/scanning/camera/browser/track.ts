@@ -1,6 +1,6 @@
 import type { CameraState, ZoomStep } from "@/scanning/camera/camera-props";
 
-// Torch and zoom are in the Image Capture standard, which TypeScript's DOM types leave out.
+// These are in the capture standards, but TypeScript's DOM types leave them out.
 declare global {
   interface MediaTrackCapabilities {
     torch?: boolean;
@@ -9,10 +9,17 @@ declare global {
   interface MediaTrackConstraintSet {
     torch?: boolean;
     zoom?: number;
+    resizeMode?: "none";
   }
 }
 
-const PICTURE: MediaTrackConstraints = { facingMode: "environment", width: 1280, height: 720 };
+/** The camera's own size nearest to this. Left to itself, a browser would cut an upright picture square. */
+const PICTURE: MediaTrackConstraints = {
+  facingMode: "environment",
+  width: 1280,
+  height: 720,
+  resizeMode: "none",
+};
 const MAGNIFICATION: Record<ZoomStep, number> = { 0: 1, 1: 1.6, 2: 2.7 };
 
 /** The back camera where there is one. It stops with `signal`, even if that came while opening. */
