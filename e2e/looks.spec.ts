@@ -23,6 +23,75 @@ function findFaultyTexts() {
   return faulty;
 }
 
+/**
+ * Texts whose top or bottom is cut off by a box that does not scroll, or that lie under something
+ * else. What a scroller has moved out of view is not cut, and neither is what a floating notice
+ * covers in a scroller. A text that ends in dots is judged by the lines that it shows.
+ */
+function findCutTexts() {
+  const SLACK = 3;
+
+  function shownPart(node) {
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const clamped = getComputedStyle(node).textOverflow === "ellipsis";
+    let { top, bottom, left, right } = (clamped ? node : range).getBoundingClientRect();
+    let scrolls = false;
+    for (let box = node; box; box = box.parentElement) {
+      const { overflowY } = getComputedStyle(box);
+      if (overflowY === "visible") continue;
+      const edge = box.getBoundingClientRect();
+      const hides = top < edge.top - SLACK || bottom > edge.bottom + SLACK;
+      const isScroller = overflowY === "auto" || overflowY === "scroll";
+      if (hides && !isScroller) return { cut: true };
+      // A scroller squeezed below a line of its text can never show it.
+      if (isScroller && edge.height < parseFloat(getComputedStyle(node).fontSize))
+        return { cut: true };
+      scrolls ||= isScroller;
+      [top, bottom] = [Math.max(top, edge.top), Math.min(bottom, edge.bottom)];
+      [left, right] = [Math.max(left, edge.left), Math.min(right, edge.right)];
+      if (bottom - top < 2 * SLACK || right <= left) return null;
+    }
+    return { top, bottom, left, right, scrolls };
+  }
+
+  function isCovered(node, { top, bottom, left, right, scrolls }) {
+    const inset = Math.min(parseFloat(getComputedStyle(node).fontSize), bottom - top) / 3;
+    return [top + inset, bottom - inset].some((y) => {
+      const above = document.elementFromPoint((left + right) / 2, y);
+      if (!above) return true;
+      if (above.contains(node) || node.contains(above)) return false;
+      if (above.closest("[data-testid=tap-catch]")) return false;
+      return !(scrolls && above.closest("[data-testid=floating-notices]"));
+    });
+  }
+
+  const faulty = [];
+  for (const node of document.querySelectorAll("[dir=auto]:not(input, textarea)")) {
+    const hidden = !node.checkVisibility({ opacityProperty: true, visibilityProperty: true });
+    if (hidden || !node.textContent.trim() || node.closest("[inert], [aria-hidden=true]")) continue;
+    const part = shownPart(node);
+    if (part?.cut) faulty.push(`cut: ${node.textContent}`);
+    else if (part && isCovered(node, part)) faulty.push(`covered: ${node.textContent}`);
+  }
+  return faulty;
+}
+
+async function findFaults(page) {
+  return [...(await page.evaluate(findFaultyTexts)), ...(await page.evaluate(findCutTexts))];
+}
+
+test("the clipping check finds a text that is cut or covered, but not one that scrolls", async ({
+  page,
+}) => {
+  await page.setContent(`<!doctype html><body style="font-size: 20px">
+    <div style="height: 12px; overflow: hidden"><div dir="auto">Halved</div></div>
+    <div style="height: 30px; overflow: auto"><div dir="auto">One</div><div dir="auto">Two</div></div>
+    <div dir="auto">Below</div>
+    <button style="position: relative; top: -14px; width: 100%; height: 30px"></button>`);
+  expect(await findFaults(page)).toEqual(["cut: Halved", "covered: Below"]);
+});
+
 for (const colorScheme of ["light", "dark"]) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
@@ -39,18 +108,22 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
-for (const locale of ["fi", "pl"]) {
+for (const [locale, percent] of [
+  ["en", 100],
+  ["fi", 200],
+  ["pl", 200],
+]) {
   test.describe(locale, () => {
-    test.use({ locale, viewport: { width: 360, height: 720 } });
+    test.use({ locale, viewport: { width: 360, height: 640 } });
 
-    test("no text is cut off or untranslated on a small phone with text at 200%", async ({
+    test(`no text is cut off, covered or untranslated on a small phone with text at ${percent}%`, async ({
       page,
     }) => {
-      await doubleText(page);
+      if (percent === 200) await doubleText(page);
       await tour(page, "/", locale, async (name) => {
         await expect
           .configure({ soft: true })
-          .poll(() => page.evaluate(findFaultyTexts), { message: name, timeout: 3000 })
+          .poll(() => findFaults(page), { message: name, timeout: 3000 })
           .toEqual([]);
       });
     });

@@ -10,12 +10,14 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("a press on Undo acts on its own book, though a scan lands during it", async ({ page }) => {
-  await byId(page, "scan-undo").click({ trial: true });
-  await byId(page, "scan-undo").hover();
-  await page.mouse.down();
+  await byId(page, "scan-undo").tap({ trial: true });
+  const { x, y } = await byId(page, "scan-undo").boundingBox();
+  const finger = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: x + 20, y: y + 20 }];
+  await finger.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });
   await scan(page, NAMED.second.barcode);
   await expect(byId(page, "scan-count")).toHaveText("2");
-  await page.mouse.up();
+  await finger.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await expect(byId(page, "scan-count")).toHaveText("1");
   await goBack(page);
   await expect(byId(page, "entry-row")).toContainText(NAMED.second.barcode);

@@ -13,7 +13,7 @@ jest.mock(
 const HIDDEN = { includeHiddenElements: true };
 const SPOT = { pageX: 100, pageY: 300 };
 
-beforeEach(() => jest.useFakeTimers());
+jest.useFakeTimers();
 afterEach(() => wait(1000));
 
 function wait(ms) {

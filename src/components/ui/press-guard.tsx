@@ -27,11 +27,11 @@ function spotOf(event: GestureResponderEvent | undefined): Spot | null {
 }
 
 function noteTap(spot: Spot | null): void {
-  lastTap = spot && { ...spot, at: Date.now() };
+  lastTap = spot && { ...spot, at: performance.now() };
 }
 
 export function shieldLastTap(): void {
-  const left = lastTap ? lastTap.at + REST_MS - Date.now() : 0;
+  const left = lastTap ? lastTap.at + REST_MS - performance.now() : 0;
   if (left <= 0) return;
   useShield.setState({ spot: lastTap });
   clearTimeout(lowering);
