@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { openBarcodeFile, readColumn } from "@/files/barcode-file";
 import { listCsv } from "@/files/list-csv";
+import { matchFile } from "@/files/match-file";
 import { fileOf } from "../../tests/support/file";
 
 const A = "35012000071230";
@@ -13,7 +14,7 @@ async function read(content) {
 }
 
 async function barcodesOf(content) {
-  return [...new Set((await read(content)).rows.map(({ barcode }) => barcode))];
+  return [...new Set((await read(content)).flatMap(({ barcodes }) => barcodes))];
 }
 
 function refusal(code, values = {}) {
@@ -86,8 +87,8 @@ describe("finds the barcodes", () => {
     );
     const expected = lines.map((_, index) => [index + 2, `${100_000 + index}`]);
     for (let shift = 0; shift < 20; shift += 1) {
-      const { rows } = await read([`Title${"s".repeat(shift)},Barcode`, ...lines].join("\r\n"));
-      expect(rows.map(({ number, barcode }) => [number, barcode])).toEqual(expected);
+      const rows = await read([`Title${"s".repeat(shift)},Barcode`, ...lines].join("\r\n"));
+      expect(rows.map(({ number, barcodes }) => [number, ...barcodes])).toEqual(expected);
     }
   });
 
@@ -130,7 +131,9 @@ test("names every row that gave no barcode", async () => {
     ",Ada",
     "2,Total",
   ];
-  expect((await read(lines.join("\n"))).skipped).toEqual([
+  const file = await openBarcodeFile(fileOf(lines.join("\n")));
+  const { skipped } = await matchFile({ findItems: async () => new Map() }, file, file.column, {});
+  expect(skipped).toEqual([
     { number: 1, text: "Shelf 12", why: "noBarcode" },
     { number: 3, text: "ask at desk · Emma", why: "noBarcode" },
     { number: 6, text: "Ada", why: "noBarcode" },
@@ -146,7 +149,10 @@ describe("asks which column", () => {
       { index: 0, heading: "Record", samples: ["i1000234x"] },
       { index: 2, heading: "Label", samples: [B] },
     ]);
-    expect((await readColumn(file, file.columns[1])).rows).toMatchObject([{ barcode: B }]);
+    expect(await readColumn(file, file.columns[1])).toMatchObject([
+      { barcodes: [] },
+      { barcodes: [B] },
+    ]);
   });
 
   test.each([

@@ -2,19 +2,32 @@ import { looksLikePatronCard, typedSpellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
 import { matchScans, type Match } from "@/catalog/match-scans";
 import { barcodeKey } from "@/catalog/same-barcode";
-import { readColumn } from "@/files/barcode-file";
-import type { BarcodeFile, Column, FileRow, SkippedRow } from "@/files/barcode-file";
-import { plainText } from "@/files/cells";
+import { readColumn, type BarcodeFile, type Column, type FileRow } from "@/files/barcode-file";
+import { isFilled, plainText } from "@/files/cells";
 import type { LibraryApi, Watch } from "@/library/library-api";
 import { breathe } from "@/pacing/slices";
 import { ProblemError } from "@/problems/problem";
 
 const ROWS_AT_ONCE = 1200;
 
+/** The headings of the app's own CSV. A dot stands for a letter that an old encoding garbles. */
+const STAR = /^(?:star|starred|estrella|.toile|t.hti|gwiazdka|t.rn|stj.rna)$/i;
+const FOUND = /^(?:found|trobat|encontrado|trouv.|l.ytynyt|znaleziono|leitud|hittad)$/i;
+const NOT_MARKED = /^(?:|0|-|false|n|no|non|ei|nie|nej)$/i;
+
 /** `items` is empty for a barcode that the library does not know, and has several for a shared one. */
-export interface MatchedRow extends Match, Pick<FileRow, "number" | "starred" | "found"> {
+export interface MatchedRow extends Match {
+  number: number;
+  starred: boolean;
+  found: boolean;
   /** Also where the row names one of the items by its title. */
   isShared: boolean;
+}
+
+interface SkippedRow {
+  number: number;
+  text: string;
+  why: "noBarcode" | "repeated" | "patronCard";
 }
 
 export interface MatchedFile {
@@ -32,6 +45,11 @@ function namedIn({ cells }: FileRow, items: Item[]): Item[] {
   return named.length === 1 ? named : items;
 }
 
+function markUnder(words: RegExp, { headings }: BarcodeFile): (row: FileRow) => boolean {
+  const index = headings?.cells.findIndex((heading) => words.test(heading)) ?? -1;
+  return ({ cells }) => index >= 0 && !NOT_MARKED.test(plainText(cells[index]));
+}
+
 /** Asks the library for the barcodes in one column of a file. */
 export async function matchFile(
   library: Pick<LibraryApi, "findItems">,
@@ -39,11 +57,16 @@ export async function matchFile(
   column: Column,
   { signal, onProgress }: Watch,
 ): Promise<MatchedFile> {
-  const { rows, skipped } = await readColumn(file, column);
+  const rows = await readColumn(file, column);
+  const isStarred = markUnder(STAR, file);
+  const isFound = markUnder(FOUND, file);
+  const skipped: SkippedRow[] = [];
   const distinct = new Map<string, MatchedRow>();
 
   function add(row: FileRow, match: Match): void {
-    const { number, starred, found } = row;
+    const { number } = row;
+    const starred = isStarred(row);
+    const found = isFound(row);
     const { barcode } = match;
     const items = namedIn(row, match.items);
     const key = items.map(({ id }) => id).join() || `? ${barcodeKey(barcode)}`;
@@ -75,10 +98,18 @@ export async function matchFile(
     if (signal?.aborted) throw new ProblemError("cancelled");
     const part = rows.slice(done, done + ROWS_AT_ONCE);
     const matches = await matchScans(
-      part.map(({ barcode }) => typedSpellings(barcode)),
+      part.flatMap(({ barcodes }) => barcodes.map(typedSpellings)),
       (barcodes) => library.findItems(barcodes, { signal, background: true }),
     );
-    part.forEach((row, at) => add(row, matches[at] ?? { barcode: row.barcode, items: [] }));
+    let next = 0;
+    for (const row of part) {
+      const { number, cells, barcodes } = row;
+      for (const match of matches.slice(next, next + barcodes.length)) add(row, match);
+      next += barcodes.length;
+      if (barcodes.length > 0) continue;
+      const text = cells.filter(isFilled).join(" · ").replace(/\s+/g, " ").slice(0, 80);
+      skipped.push({ number, text, why: "noBarcode" });
+    }
   }
   return { name: file.name, rows: [...distinct.values()], skipped };
 }
