@@ -41,13 +41,9 @@ const updateSchema = z.strictObject({
 });
 
 function itemPicker(request: Request): (record: Json) => Json {
-  const { transitInfo, rejectedFields } = request.state.settings;
+  const { transitInfo } = request.state.settings;
   const extras = transitInfo === "rejected" ? ITEM_EXTRAS : [...ITEM_EXTRAS, "transitInfo"];
-  return fieldPicker(
-    request,
-    ITEM_DEFAULTS,
-    extras.filter((name) => !rejectedFields.includes(name)),
-  );
+  return fieldPicker(request, ITEM_DEFAULTS, extras);
 }
 
 /** The reply's order is the server's own, not the order asked. */

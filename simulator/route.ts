@@ -82,14 +82,16 @@ export function listReply({ state, query }: Request, entries: unknown[]): Json {
 
 /** Cuts records down to the `fields` parameter, and rejects a name that it does not know. */
 export function fieldPicker(
-  { query }: Request,
+  { state, query }: Request,
   defaults: string[],
   others: string[],
 ): (record: Json) => Json {
   const names = (query.get("fields") ?? "default")
     .split(",")
     .flatMap((name) => (name === "default" ? defaults : name));
-  const unknown = names.find((name) => !["id", ...defaults, ...others].includes(name));
+  const known = ["id", ...defaults, ...others];
+  const { rejectedFields } = state.settings;
+  const unknown = names.find((name) => !known.includes(name) || rejectedFields.includes(name));
   if (unknown) throw new SierraError(108, { description: `Invalid field: ${unknown}` });
   return (record) =>
     record.deleted ? record : Object.fromEntries(["id", ...names].map((n) => [n, record[n]]));

@@ -48,7 +48,7 @@ export interface Settings {
 
   // Switches for what the reference leaves open. No position is known to be Sierra's.
   about: "release" | "noRelease" | "absent";
-  /** Of an item's optional fields, such as `holdCount`. */
+  /** Names that give 400 in `fields`, such as `holdCount`. */
   rejectedFields: string[];
   itemsByBib: boolean;
   tokenInfo: boolean;

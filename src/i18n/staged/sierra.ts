@@ -24,7 +24,7 @@ export const texts = {
       redirectedUnseen:
         "Aquesta adreça redirigeix a una altra. Obre-la en una pestanya nova i escriu l’adreça on arribis.",
       certificateRefused:
-        "Aquest dispositiu no confia en el certificat del servidor. Comprova l’adreça, la data del dispositiu i si la Wi-Fi demana iniciar sessió, o consulta l’administrador.",
+        "Aquest dispositiu no confia en el certificat del servidor. Comprova l’adreça, la data del dispositiu i si la wifi demana iniciar la sessió, o consulta l’administrador.",
     },
   },
   es: {
@@ -50,7 +50,7 @@ export const texts = {
       redirectedUnseen:
         "Cette adresse redirige vers une autre. Ouvrez-la dans un nouvel onglet et saisissez l’adresse d’arrivée.",
       certificateRefused:
-        "Cet appareil ne fait pas confiance au certificat du serveur. Vérifiez l’adresse, la date de l’appareil et si le Wi-Fi demande une connexion, ou contactez votre administrateur.",
+        "Cet appareil ne fait pas confiance au certificat du serveur. Vérifiez l’adresse, la date de l’appareil et si le Wi-Fi demande de vous identifier, ou contactez votre administrateur.",
     },
   },
   "fr-CA": {},
@@ -90,7 +90,7 @@ export const texts = {
       redirectedUnseen:
         "See aadress suunab teisele aadressile. Ava see uuel vahekaardil ja sisesta aadress, kuhu jõuad.",
       certificateRefused:
-        "See seade ei usalda serveri sertifikaati. Kontrolli aadressi, seadme kuupäeva ja seda, kas Wi-Fi nõuab sisselogimist, või küsi administraatorilt.",
+        "See seade ei usalda serveri sertifikaati. Kontrolli aadressi, seadme kuupäeva ja seda, kas WiFi nõuab sisselogimist, või küsi administraatorilt.",
     },
   },
   sv: {

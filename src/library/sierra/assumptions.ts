@@ -19,7 +19,7 @@ export const BATCH_SIZE = 200;
 export const QUERY_SIZE = 100;
 /** Rows asked for at a time. A lower ceiling loses nothing: long lists are read until they end. */
 export const PAGE_SIZE = 2000;
-/** The same for whole item records, which are slow to serve and to parse. */
+/** The same for item records and paging entries, which are slow to serve and to parse. */
 export const ITEM_PAGE_SIZE = 500;
 /** No server is taken to cut a page below Sierra's default, so a single scan needs no second page. */
 export const LEAST_PAGE_CEILING = 50;
@@ -31,6 +31,8 @@ export function queryCeiling(mostLinks: number, mostItems: number): number {
 
 /** Taken to exist on every supported release. */
 export const API_VERSION = "v6";
+/** For a token that comes without one. A call that then gets 401 is taken to have done nothing. */
+export const USUAL_LIFETIME_S = 3600;
 
 /** The permission that shows a role, for sites that group permissions under names of their own. */
 export const ROLE_PERMISSIONS = {
@@ -88,7 +90,10 @@ export function isKeyRefusal(reply: Reply): boolean {
   return status === 401 ? !page : fault !== undefined && (status === 400 || status === 403);
 }
 
-/** Only a 204 is known to mean a right password. Whatever else Sierra itself says means no. */
+/**
+ * Only a 204 is known to mean a right password. Whatever else Sierra itself says means no. Logins
+ * are taken to ignore case, so one person's lists open however the login is typed.
+ */
 export function isLoginRefusal(reply: Reply): boolean {
   const { status, page, fault } = reply;
   if (isRateLimit(reply) || status > 500 || fault?.code === FAULT.internal) return false;

@@ -8,7 +8,7 @@ import type { RecordReads } from "@/library/sierra/record-reads";
 import { toItem, type ItemRecord } from "@/library/sierra/records";
 import type { Session } from "@/library/sierra/session";
 
-export async function withTitles(
+async function withTitles(
   reads: RecordReads,
   reading: Reading,
   records: ItemRecord[],

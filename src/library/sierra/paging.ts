@@ -3,6 +3,7 @@ import type { Item } from "@/catalog/item";
 import type { PagedTitle, Watch } from "@/library/library-api";
 import {
   holdingsFilter,
+  ITEM_PAGE_SIZE,
   pagingEntrySchema,
   pagingReportQuery,
   recordIdSchema,
@@ -35,11 +36,11 @@ async function readNewestReport(reading: Reading, branchId: string): Promise<Pag
   return readPages(
     reading,
     { path, query: pagingReportQuery(branchId) },
-    { parse: (entries) => readable(pagingEntrySchema, entries) },
+    { parse: (entries) => readable(pagingEntrySchema, entries), limit: ITEM_PAGE_SIZE },
   );
 }
 
-/** The branch's copies of these titles. A server that refuses to tell leaves the report's own. */
+/** The branch's copies of these titles. Where the server will not tell, the report's own must do. */
 async function readHoldings(
   reads: RecordReads,
   reading: Reading,
@@ -54,7 +55,8 @@ async function readHoldings(
       reads.filtered(reading, holdingsFilter(batch, locations)),
     );
   } catch (error) {
-    if (problemOf(error).code === "refused") return [];
+    const { code } = problemOf(error);
+    if (code === "refused" || code === "serverFault") return [];
     throw error;
   }
 }

@@ -80,6 +80,16 @@ test("a read that is under way outlasts a short outage", async () => {
   expect((await timed(library.readItems(IDS, { onProgress: breakOff }))).value).toHaveLength(2000);
 });
 
+test("a watched look-up outlasts one query that is never answered", async () => {
+  const { library, fetch } = serve();
+  function stall({ done }) {
+    if (done === 400) fetch.mockReturnValueOnce(new Promise(() => {}));
+  }
+  const barcodes = IDS.map((_, n) => generatedBarcode(n));
+  const { value, ms } = await timed(library.findItems(barcodes, { onProgress: stall }));
+  expect([value.size, ms]).toEqual([2000, 15_000]);
+});
+
 test("waits as long as the server asks", async () => {
   const { library, settings, fetch } = serve({ rateLimitEvery: 1, retryAfterS: 40 });
   setTimeout(() => (settings.rateLimitEvery = 0), 1000);

@@ -65,7 +65,8 @@ export class Reading {
         const problem = problemOf(error);
         if (problem.values.cause === "timeout") {
           timeouts += 1;
-          if (!this.manner.isPatient || rows === 1 || timeouts > TIMEOUTS_BORNE) this.giveUp(error);
+          const mayPass = rows > 1 || this.wasAnswered;
+          if (!this.manner.isPatient || !mayPass || timeouts > TIMEOUTS_BORNE) this.giveUp(error);
           this.sizes.set(path, Math.ceil(rows / 4));
         } else {
           const pauseMs = this.pauseAfter(problem, waitedMs) ?? this.giveUp(error);

@@ -24,7 +24,7 @@ const ITEM: Fields = {
   wanted: [["fixedFields"], ["holdCount"]],
 };
 const ROUTING: Fields = { ...ITEM, wanted: [...ITEM.wanted, ["transitInfo"]] };
-const BIB: Fields = { always: "title,author", wanted: [["callNumber", "varFields"]] };
+const BIB: Fields = { always: "title", wanted: [["author"], ["callNumber", "varFields"]] };
 
 /** Anything else in an id list could be read as a range, or spoil the whole call. */
 export function isRecordId(id: string): boolean {
@@ -153,7 +153,7 @@ export class RecordReads {
     const bare = await sendWith([]);
     if (bare.status === 400) return bare;
     for (const name of names) {
-      if (names.length === 1 || (await sendWith([name])).status === 400) this.rejected.add(name);
+      if ((await sendWith([name])).status === 400) this.rejected.add(name);
     }
     const taken = names.filter((name) => !this.rejected.has(name));
     return taken.length > 0 ? sendWith(taken) : bare;

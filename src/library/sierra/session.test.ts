@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { generatedId } from "@/library/demo/generated-records";
@@ -200,6 +201,7 @@ test("a rate limit says so, and for how long where the server does", async () =>
 
 test("few requests run at once, long reads leave room, and a cancel ends them", async () => {
   const controller = new AbortController();
+  setMaxListeners(30, controller.signal);
   const watch = { signal: controller.signal };
   const ids = Array.from({ length: 10_000 }, (_, n) => generatedId(n));
   sierra.fail("hang", { match: /GET items/ });

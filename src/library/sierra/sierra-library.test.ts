@@ -101,7 +101,7 @@ test.each([
   [[], { holds: 1, loans: NAMED.withHold.loans }],
   [["holdCount"], { holds: undefined, loans: NAMED.withHold.loans }],
   [["fixedFields"], { holds: 1, loans: undefined }],
-  [["fixedFields", "holdCount"], { holds: undefined, loans: undefined }],
+  [["fixedFields", "holdCount", "author"], { holds: undefined, loans: undefined }],
 ])("a server that rejects %j gives the rest, in three requests a scan", async (fields, facts) => {
   Object.assign(sierra.settings, { rejectedFields: fields, pageCeiling: 50 });
   const { barcode, title } = NAMED.withHold;

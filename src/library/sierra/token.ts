@@ -1,14 +1,12 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { z } from "zod";
-import { API_VERSION, isKeyRefusal } from "@/library/sierra/assumptions";
+import { API_VERSION, isKeyRefusal, USUAL_LIFETIME_S } from "@/library/sierra/assumptions";
 import { outage } from "@/library/sierra/replies";
 import { send } from "@/library/sierra/transport";
 
 export const sierraTokenSchema = z.object({ value: z.string(), expiresAt: z.string() });
 
 export type SierraToken = z.infer<typeof sierraTokenSchema>;
-
-const USUAL_LIFETIME_S = 3600;
 
 const grantSchema = z.object({
   access_token: z.string().min(1),

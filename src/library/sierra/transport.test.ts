@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { afterEach, expect, test, vi } from "vitest";
 import { NAMED } from "@/library/demo/demo-records";
 import { signInToSierra } from "@/library/sierra/sign-in";
@@ -39,6 +40,7 @@ test.each(["unreachable", "cancelled"])(
   async (code) => {
     const { fetch, library } = await connected({ timeoutMs: 300 });
     const controller = new AbortController();
+    setMaxListeners(30, controller.signal);
     const reads = Array.from({ length: 6 }, () => {
       fetch.mockResolvedValueOnce(new Response(new ReadableStream()));
       return library.readItems([id], { signal: controller.signal }).catch((error) => error.message);
