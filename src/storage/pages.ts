@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Chunk } from "@/storage/chunks";
+import type { Chunk, Chunks } from "@/storage/chunks";
 import { talliesSchema, type Tallies } from "@/storage/head";
 import { parseJson } from "@/storage/json";
 
@@ -20,7 +20,9 @@ const summarySchema = z.object({
   tallies: talliesSchema,
 });
 
-const pageSchema = z.array(z.union([summarySchema.extend({ slot: z.number() }), z.number()]));
+const pageSchema = z.compile(
+  z.array(z.union([z.object({ slot: z.number(), summary: summarySchema }), z.number()])),
+);
 
 type Summary = z.infer<typeof summarySchema>;
 
@@ -55,24 +57,22 @@ export function summarise<Row>(rows: Chunk<Row>, digest: Digest<Row>): Summary {
 /** Null when the page cannot be read. */
 export function parsePage<Row>(text: string | null | undefined): Part<Row>[] | null {
   const listed = parseJson(pageSchema, text);
-  return (
-    listed &&
-    listed.map((part) => {
-      if (typeof part === "number") return { slot: part };
-      const { slot, ...summary } = part;
-      return { slot, summary };
-    })
-  );
+  return listed?.map((part) => (typeof part === "number" ? { slot: part } : part)) ?? null;
 }
 
 export function pageText(parts: readonly Part<unknown>[], summarised: boolean): string {
-  return JSON.stringify(
-    parts.map(({ slot, summary }) => (summarised ? { slot, ...summary } : slot)),
-  );
+  return JSON.stringify(parts.map(({ slot, summary }) => (summarised ? { slot, summary } : slot)));
 }
 
 export function partsOf<Row>(pages: readonly Page<Row>[]): Part<Row>[] {
   return Array<Part<Row>>().concat(...pages.map((page) => page.parts));
+}
+
+/** Of a table that has been read. */
+export function chunksOf<Row>(pages: readonly Page<Row>[]): Chunks<Row> {
+  return partsOf(pages)
+    .map(({ rows }) => rows ?? [])
+    .filter(({ length }) => length > 0);
 }
 
 export function slotsOf(pages: readonly Page<unknown>[]): number[] {

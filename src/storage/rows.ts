@@ -6,7 +6,11 @@ export class Rows<Row> {
   private joined: readonly Row[] | undefined;
 
   /** Only `storage/` looks at the chunks. */
-  constructor(readonly chunks: Chunks<Row>) {
+  constructor(
+    readonly chunks: Chunks<Row>,
+    /** Shared with the rows that it came from, so that their indexes can be handed on. */
+    readonly lineage: object = {},
+  ) {
     this.size = countRows(chunks);
   }
 
@@ -53,10 +57,45 @@ function perChunk<Row, Value>(work: (chunk: Chunk<Row>) => Value): (chunk: Chunk
   };
 }
 
-/** Makes a look-up of the rows with a key. After a change, only the changed rows are indexed again. */
+/** Which chunks hold each key. It follows a table from one `Rows` to the next. */
+class ChunkFinder<Row> {
+  readonly holders = new Map<string, Chunk<Row>[]>();
+  private chunks: Chunks<Row> = [];
+
+  constructor(private readonly keysOf: (row: Row) => readonly string[]) {}
+
+  moveTo(chunks: Chunks<Row>): void {
+    if (chunks === this.chunks) return;
+    const [before, after] = [new Set(this.chunks), new Set(chunks)];
+    for (const chunk of this.chunks) if (!after.has(chunk)) this.forget(chunk);
+    for (const chunk of chunks) if (!before.has(chunk)) this.learn(chunk);
+    this.chunks = chunks;
+  }
+
+  private learn(chunk: Chunk<Row>): void {
+    const alone = [chunk];
+    for (const row of chunk) {
+      for (const key of this.keysOf(row)) {
+        const known = this.holders.get(key);
+        if (known?.at(-1) !== chunk) this.holders.set(key, known ? known.concat(alone) : alone);
+      }
+    }
+  }
+
+  private forget(chunk: Chunk<Row>): void {
+    for (const key of new Set(chunk.flatMap((row) => this.keysOf(row)))) {
+      const others = this.holders.get(key)?.filter((other) => other !== chunk);
+      if (others?.length) this.holders.set(key, others);
+      else this.holders.delete(key);
+    }
+  }
+}
+
+/** Makes a look-up of the rows with a key, in the table's order. After a change, only the changed rows are indexed again. */
 export function rowIndex<Row>(
   keysOf: (row: Row) => readonly string[],
 ): (rows: Rows<Row>, key: string) => Row[] {
+  const finders = new WeakMap<object, ChunkFinder<Row>>();
   const indexOf = perChunk((chunk: Chunk<Row>) => {
     const index = new Map<string, Row[]>();
     for (const row of chunk) {
@@ -69,12 +108,12 @@ export function rowIndex<Row>(
     return index;
   });
   return (rows, key) => {
-    const found: Row[] = [];
-    for (const chunk of rows.chunks) {
-      const holders = indexOf(chunk).get(key);
-      if (holders) found.push(...holders);
-    }
-    return found;
+    const finder = finders.get(rows.lineage) ?? new ChunkFinder(keysOf);
+    finders.set(rows.lineage, finder);
+    finder.moveTo(rows.chunks);
+    const holders = finder.holders.get(key) ?? [];
+    const inOrder = holders.length > 1 ? rows.chunks : holders;
+    return Array<Row>().concat(...inOrder.map((chunk) => indexOf(chunk).get(key) ?? []));
   };
 }
 

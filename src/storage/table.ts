@@ -4,7 +4,7 @@ import { breathe } from "@/pacing/slices";
 import type { ChunkStore, Revision, Write } from "@/storage/chunk-store";
 import type { Chunk } from "@/storage/chunks";
 import { parseJson } from "@/storage/json";
-import { holdersOf, pageText, paginate, parsePage, partsOf } from "@/storage/pages";
+import { chunksOf, holdersOf, pageText, paginate, parsePage, partsOf } from "@/storage/pages";
 import { slotsOf, summarise, totalsOf, type Digest, type Page, type Part } from "@/storage/pages";
 import { Rows } from "@/storage/rows";
 
@@ -87,7 +87,7 @@ export class Table<Row> {
     if (this.draft instanceof Rows) return this.draft;
     const saved = await this.load();
     if (!this.draft) return saved;
-    this.draft = new Rows(partsOf(this.plan()).map(({ rows }) => rows ?? []));
+    this.draft = new Rows(chunksOf(this.plan()), saved.lineage);
     return this.draft;
   }
 
@@ -143,7 +143,7 @@ export class Table<Row> {
       this.saved = this.draft;
       this.unsure = false;
     } else if (this.draft && this.saved) {
-      this.saved = new Rows(partsOf(pages).map(({ rows }) => rows ?? []));
+      this.saved = new Rows(chunksOf(pages), this.saved.lineage);
     }
   }
 
@@ -200,8 +200,7 @@ export class Table<Row> {
     if (this.saved) return this.saved;
     await this.readChunks(() => partsOf(this.pages ?? []));
     if (this.unsure) this.mend();
-    const chunks = partsOf(this.pages ?? []).map(({ rows }) => rows ?? []);
-    const saved = new Rows(chunks.filter(({ length }) => length > 0));
+    const saved = new Rows(chunksOf(this.pages ?? []));
     this.saved = saved;
     this.onLoaded();
     return saved;

@@ -95,7 +95,7 @@ export class Transaction {
     const before = await this.read(table);
     const after = await change(before.chunks);
     if (after === before.chunks) return;
-    table.draft = new Rows(after);
+    table.draft = new Rows(after, before.lineage);
     this.growth += table.draft.size - before.size;
     this.changed.add(table);
   }
