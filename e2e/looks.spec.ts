@@ -3,6 +3,7 @@ import { expect, test } from "./support/test";
 import { doubleText, tour } from "./support/tour";
 
 test.describe.configure({ timeout: 600_000 });
+test.use({ actionTimeout: 30_000 });
 
 /** Texts that stick out of the screen's sides or out of their own box, or that have no translation. */
 function findFaultyTexts() {

@@ -3,11 +3,13 @@ import { useState, type ReactNode } from "react";
 import { Failure } from "@/components/ui/notice";
 import { ProgressLine } from "@/components/ui/progress";
 import type { Progress, Watch } from "@/library/library-api";
-import { problemOf } from "@/problems/problem";
+import { problemOf, type Problem } from "@/problems/problem";
 
-interface ServerRead<Result> {
+export interface ServerRead<Result> {
   result: Result | undefined;
   reading: boolean;
+  progress: Progress | null;
+  problem: Problem | null;
   /** Its progress while it runs, or its failure with a retry button. */
   state: ReactNode;
   reread: () => void;
@@ -31,5 +33,12 @@ export function useServerRead<Result>(
   ) : (
     <Failure problem={query.error && problemOf(query.error)} onRetry={reread} />
   );
-  return { result: query.data, reading: query.isFetching, state, reread };
+  return {
+    result: query.data,
+    reading: query.isFetching,
+    progress,
+    problem: query.error && problemOf(query.error),
+    state,
+    reread,
+  };
 }

@@ -45,11 +45,6 @@ export class ReadGate {
     return sighting.accepted ? text : null;
   }
 
-  /** Notes that a label is in view without scanning it, so that a pause does not repeat a scan. */
-  watch(read: CameraRead, now: number): void {
-    this.see(labelKey(read), now);
-  }
-
   private see(text: string, now: number): Sighting {
     for (const [other, sighting] of this.inView) {
       if (now - sighting.lastSeen >= OUT_OF_VIEW_MS) {
