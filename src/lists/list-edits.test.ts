@@ -1,8 +1,12 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { NAMED } from "@/library/demo/demo-records";
-import { createList, deleteList, renameList } from "@/lists/list-edits";
+import { setStar } from "@/lists/entry-edits";
+import { markFound } from "@/lists/find";
+import { createList, deleteList, renameList, restartFinding, saveView } from "@/lists/list-edits";
+import { markSent } from "@/lists/list-tables";
 import { checkName, freeName } from "@/lists/names";
+import { summariesOf } from "@/lists/summaries";
 import { storedLayout } from "../../tests/support/disk";
 import { openPhone, PREFIX } from "../../tests/support/phone";
 
@@ -40,4 +44,43 @@ it("deletes all of a list, also one that has not been opened", async () => {
   await phone.restart();
   const { tables, leftovers } = storedLayout(phone.disk, PREFIX);
   expect([tables, leftovers]).toEqual([{}, []]);
+});
+
+it.each(["\u200b", "\u200d \u2060", "\u3164", "\u2800", "\u0301", "\u00ad\ufe0f"])(
+  "takes no name without a visible character: %j",
+  (name) => expect(() => checkName(name)).toThrow("nameEmpty"),
+);
+
+it("takes no name that only an invisible character sets apart", () => {
+  expect(() => checkName("Ca\u200brt", ["cart"])).toThrow("nameTaken");
+});
+
+it("says that a sent list has changed after a scan, but not after a star, a new name or a view", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", NAMED.plain);
+  await phone.database.transact((transaction) => markSent(transaction, phone.lists, list, "14"));
+  await setStar(phone.lists, list, (await phone.entries(list))[0].id, true);
+  await renameList(phone.lists, list, "Trolley");
+  await saveView(phone.lists, list, { order: "shelf" });
+  expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(false);
+  await phone.scan(list, NAMED.second);
+  expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(true);
+});
+
+it("counts a list's stars, finds, waiting and unknown scans without opening it", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", NAMED.plain, NAMED.second, "NOPE");
+  const [first, second] = await phone.entries(list);
+  await setStar(phone.lists, list, first.id, true);
+  await markFound(phone.lists, list, second.item);
+  phone.conditions.reachable = false;
+  await phone.scan(list, NAMED.third);
+  await phone.restart();
+  expect(summariesOf(phone.lists)).toMatchObject([
+    { itemCount: 2, starredCount: 1, foundCount: 1, waitingCount: 1, attentionCount: 1 },
+  ]);
+  expect(phone.lists.entries(list).saved).toBeNull();
+
+  await restartFinding(phone.lists, list);
+  expect(summariesOf(phone.lists)).toMatchObject([{ starredCount: 1, foundCount: 0 }]);
 });

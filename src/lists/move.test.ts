@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { NAMED } from "@/library/demo/demo-records";
 import { setStar } from "@/lists/entry-edits";
+import { addList } from "@/lists/list-edits";
 import { moveEntries } from "@/lists/move";
 import { openPhone } from "../../tests/support/phone";
 
@@ -43,4 +44,37 @@ it("skips what the target has, and does not double what waits there", async () =
   await phone.reconnect();
   expect(await phone.titles(a)).toEqual([second.title]);
   expect(await phone.titles(b)).toEqual([second, plain, third, missing].map(({ title }) => title));
+});
+
+it("moves nothing into or out of an inventory", async () => {
+  const { phone, a, ids } = await withListA();
+  const stock = await phone.database.transact((transaction) =>
+    addList(transaction, phone.lists, "inventory", () => "Stock"),
+  );
+  await phone.scan(stock, NAMED.shelfFirst);
+  const scanned = new Set((await phone.entries(stock)).map(({ id }) => id));
+  await expect(
+    moveEntries(phone.lists, a, new Set(ids), { kind: "existing", listId: stock }),
+  ).rejects.toThrow("inventoryMove");
+  await expect(
+    moveEntries(phone.lists, stock, scanned, { kind: "new", name: "D" }),
+  ).rejects.toThrow("inventoryMove");
+  expect(await phone.titles(stock)).toEqual([NAMED.shelfFirst.title]);
+  expect(await phone.rows(phone.lists.lists)).toHaveLength(2);
+});
+
+it("keeps an entry's check-in, but not its find or its spot on the shelf", async () => {
+  const { phone, a, ids } = await withListA();
+  const marks = {
+    checkedInAt: "2027-01-01",
+    foundAt: "2027-01-02",
+    shelfSpot: { pass: 1, turn: 0 },
+  };
+  await phone.database.transact((transaction) =>
+    transaction.edit(phone.lists.entries(a), (entry) => ({ ...entry, ...marks })),
+  );
+  await moveEntries(phone.lists, a, new Set([ids[0]]), { kind: "new", name: "D" });
+  const [, d] = await phone.rows(phone.lists.lists);
+  const [{ checkedInAt, foundAt, shelfSpot }] = await phone.entries(d.id);
+  expect([checkedInAt, foundAt, shelfSpot]).toEqual(["2027-01-01", undefined, undefined]);
 });

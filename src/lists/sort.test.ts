@@ -12,7 +12,10 @@ const LISTS = [
   createdAt: "2026-01-01",
   serverReviewFileId: null,
   nextPosition: 0,
+  starredCount: 0,
+  foundCount: 0,
   waitingCount: 0,
+  attentionCount: 0,
 }));
 
 it.each([

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import { NAMED } from "@/library/demo/demo-records";
 import { enter, fill, find, listOf, newList, openDemo, press, restart } from "./support/app";
 import { see, setConnected, tap, until } from "./support/app";
@@ -16,6 +17,7 @@ test("a list with its star is still there after a restart", async () => {
   await newList("Weeding");
   await enter(plain, second);
   expect(await find("scan-count")).toHaveTextContent("2");
+  await press("Back");
   await press(`Star ${second.title}`);
 
   await restart();
@@ -104,4 +106,63 @@ test("a list's items are checked in", async () => {
   await see("2 items will be checked in.");
   await tap("confirm");
   expect(await see("Checked in 2 of 2")).toBeOnTheScreen();
+});
+
+test("the first scan is two taps from Home, and its list is then a recent one", async () => {
+  await tap("home-new-list");
+  await tap("name-submit");
+  await enter(plain, "NOPE");
+  await restart();
+  expect(await find("recent-list")).toHaveTextContent(/^Scans .*1 item1 needs attention$/);
+  await tap("attention-open");
+  await tap("dismiss-all");
+  await see("Dismissed 1 scan.");
+  await tap("restore");
+  expect(await find("unknown-row")).toHaveTextContent(/^NOPE/);
+});
+
+test("a pull refreshes the list, which then says when it was read", async () => {
+  await listOf("Cart", plain);
+  expect(screen.queryByTestId("list-read")).toBeNull();
+  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+  expect(await find("list-read")).toHaveTextContent(/^Last read /);
+});
+
+test("an entry's details open offline, and it is removed and restored", async () => {
+  await listOf("Cart", plain, second);
+  await setConnected(false);
+  await press(new RegExp(`^${second.title}`));
+  await see("Showing saved details. Cannot reach server");
+  expect(await find("item-sheet")).toHaveTextContent(new RegExp(`Record number${second.id}`));
+  await tap("item-remove");
+  await expectEntries(plain);
+  await tap("restore");
+  await expectEntries(plain, second);
+});
+
+test("a list is searched, and reopens in shelf order", async () => {
+  await listOf("Cart", second, plain, third);
+  await tap("list-order");
+  await tap("search-open");
+  await fill("list-search", "anos");
+  await expectEntries(third);
+  expect(await find("list-count")).toHaveTextContent("1 of 3");
+
+  await restart();
+  await tap("recent-list");
+  expect(await find("location-heading")).toHaveTextContent("Main 2nd floor");
+  expect(await find("entry-row")).toHaveTextContent(new RegExp(`^${third.callNumber}`));
+});
+
+test("a list filters by what Find items has found, and starts over", async () => {
+  await listOf("Pull", plain, second);
+  await tap("find-items");
+  await enter(second);
+  await press("Back");
+  await press("Remaining", "tab");
+  await expectEntries(plain);
+  await tap("list-menu");
+  await press("Start finding over", "menuitem");
+  await tap("confirm");
+  await expectEntries(plain, second);
 });
