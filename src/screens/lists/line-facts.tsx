@@ -25,7 +25,7 @@ function StrayPill({ stray: { barcode, candidates } }: { stray: Stray }): ReactN
 }
 
 /** Tells staff where on the shelf to look for the book. */
-function ScannedAfter({ stray: { after, afterCallNumber } }: { stray: Stray }): ReactNode {
+export function ScannedAfter({ stray: { after, afterCallNumber } }: { stray: Stray }): ReactNode {
   const { t } = useWords();
   return (
     <View style={layout.facts}>
