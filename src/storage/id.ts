@@ -1,7 +1,9 @@
+const LAUNCH = Date.now().toString(36);
+
 let issued = 0;
 
 /** Unique on this device. Ids are stored with every entry, so they are shorter than a UUID. */
 export function newId(): string {
   issued += 1;
-  return `${Date.now().toString(36)}-${issued.toString(36)}`;
+  return `${LAUNCH}-${issued.toString(36)}`;
 }

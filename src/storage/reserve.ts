@@ -1,9 +1,8 @@
 import type { KeyValue } from "@/storage/key-value";
 import { get, put, saveFailed } from "@/storage/slots";
 
-const LENGTH = 48_000;
-
-let ballast = "";
+/** About 50 KB. A browser compresses what it stores, so blanks would hold no room. */
+const RANDOM_NUMBERS = 2600;
 
 /** Room that is kept taken, so that it can be given up when a deletion needs some to be saved. */
 export class Reserve {
@@ -23,8 +22,7 @@ export class Reserve {
   async fill(): Promise<void> {
     try {
       if (await this.isHeld()) return;
-      // A browser compresses what it stores, so blanks would hold no room.
-      while (ballast.length < LENGTH) ballast += Math.random().toString(36);
+      const ballast = Array.from({ length: RANDOM_NUMBERS }, Math.random);
       await put(this.storage, [[this.key, JSON.stringify(ballast)]]);
       this.held = true;
     } catch {

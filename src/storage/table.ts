@@ -11,6 +11,9 @@ import { Rows } from "@/storage/rows";
 /** A long table is read this many chunks at a time, and breathes between. */
 const CHUNKS_PER_READ = 25;
 
+/** Compiling a schema takes as long as checking this many rows without it. */
+const ROWS_WORTH_COMPILING = 500;
+
 /** All the rows that a transaction has made of a table, or only the chunks that it changed. */
 export type Draft<Row> = Rows<Row> | Map<Part<Row>, Chunk<Row>>;
 
@@ -235,7 +238,8 @@ export class Table<Row> {
 
   /** A row that cannot be read takes no other with it. */
   private parseChunk(part: Part<Row>, text: string | null | undefined): void {
-    this.chunkSchema ??= z.compile(z.array(this.schema));
+    const isLong = this.count() > ROWS_WORTH_COMPILING;
+    this.chunkSchema ??= isLong ? z.compile(z.array(this.schema)) : z.array(this.schema);
     part.rows = parseJson(this.chunkSchema, text) ?? undefined;
     if (!part.rows) {
       const parsed = parseJson(z.array(z.unknown()), text)?.map((row) =>
