@@ -35,7 +35,7 @@ export const texts = {
     send: { holds: { one: "It holds %{count} item.", other: "It holds %{count} items." } },
     share: {
       title: "Share file",
-      part: "Only these %{shown} of %{total}",
+      part: "Only %{shown} of %{total}",
       whole: { one: "The whole list: %{count} item", other: "The whole list: %{count} items" },
       unknownLeftOut: {
         one: "%{count} unknown barcode is not included.",
@@ -341,7 +341,7 @@ export const texts = {
     send: { holds: { one: "Siinä on %{count} nide.", other: "Siinä on %{count} nidettä." } },
     share: {
       title: "Jaa tiedosto",
-      part: "Vain nämä %{shown}/%{total}",
+      part: "Vain %{shown}/%{total}",
       whole: { one: "Koko lista: %{count} nide", other: "Koko lista: %{count} nidettä" },
       unknownLeftOut: {
         one: "%{count} tuntematon viivakoodi ei ole mukana.",
@@ -512,7 +512,7 @@ export const texts = {
     },
     share: {
       title: "Jaga faili",
-      part: "Ainult need %{shown}/%{total}",
+      part: "Ainult %{shown}/%{total}",
       whole: {
         one: "Kogu nimekiri: %{count} eksemplar",
         other: "Kogu nimekiri: %{count} eksemplari",
