@@ -11,7 +11,7 @@ export function isLent({ status, dueDate }: Item): boolean {
   return status.kind === "onLoan" || dueDate !== undefined;
 }
 
-export function isSameStanding(one: Item, other: Item): boolean {
+function isSameStanding(one: Item, other: Item): boolean {
   return (
     one.status.kind === other.status.kind &&
     one.dueDate === other.dueDate &&

@@ -14,8 +14,6 @@ import type { Database, Transaction } from "@/storage/database";
 import type { Job, Lane, Settle } from "@/sync/lane";
 import type { Queue } from "@/sync/queue";
 
-export type { Use };
-
 /** In-library use: each scan is one, sent through the queue in order. */
 export class UseCounter {
   readonly lane: Lane<Use>;
@@ -34,6 +32,7 @@ export class UseCounter {
       name: "uses",
       schema: useSchema,
       batchSize: 1,
+      mayBeDone: (use) => use.countBefore !== null,
       send: ([job]) => this.send(job),
     });
     this.lane.status.subscribe(() => this.tellWaiting());
@@ -76,7 +75,7 @@ export class UseCounter {
       if (!job) return;
       const { spellings, scans = 1 } = job.work;
       if (scans > 1) await this.lane.amend(transaction, jobId, { scans: scans - 1 });
-      else await this.lane.take(transaction, ({ id }) => id === jobId);
+      else await this.lane.take(transaction, new Set([jobId]));
       const use = { spellings, candidates: [item], countBefore: null };
       await this.enqueue(transaction, use, beginAction(spellings));
     });
@@ -85,7 +84,7 @@ export class UseCounter {
   /** Staff have decided that a use whose outcome is unknown was not counted. */
   countAnyway(jobId: string): Promise<void> {
     return this.database.transact(async (transaction) => {
-      for (const { work } of await this.lane.take(transaction, ({ id }) => id === jobId)) {
+      for (const { work } of await this.lane.take(transaction, new Set([jobId]))) {
         await this.enqueue(
           transaction,
           { ...work, countBefore: null },

@@ -37,6 +37,7 @@ export class Paging {
       name: "picks",
       schema: pickSchema,
       batchSize: 1,
+      mayBeDone: (pick) => pick.tried === true,
       send: ([job]) => this.send(job),
     });
   }

@@ -1,8 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { enter, fill, find, listOf, openDemo, pass, press, restart } from "./support/app";
-import { see, storedText, tap, until } from "./support/app";
+import { announced, see, setConnected, storedText, tap, until } from "./support/app";
 import { device } from "./support/device";
 import { show } from "./support/stream";
 
@@ -35,6 +36,50 @@ test("count use asks before it counts the same item again", async () => {
   expect(await see("In-library uses: 9")).toBeOnTheScreen();
 });
 
+function verdictSounds() {
+  return device.sounds.filter((sound) => sound !== "read");
+}
+
+test("each result of check out sounds once", async () => {
+  await tap("tile-check-out");
+  await enter(PATRONS.clear, plain, NAMED.cannotCirculate);
+  await see("This item cannot circulate");
+  expect(verdictSounds()).toEqual(["added", "added", "failed"]);
+});
+
+test("each result of count use sounds once, and a card is refused aloud", async () => {
+  await tap("tile-count-use");
+  await enter(plain, plain, "NOPE", NAMED.sharedFirst, NAMED.sharedFirst);
+  await setConnected(false);
+  await enter(second, PATRONS.clear);
+  expect(announced().at(-1)).toMatch(/^That looks like a patron's card/);
+  await setConnected(true);
+  await see("In-library uses: 8");
+  expect(verdictSounds().join()).toBe("added,duplicate,failed,attention,duplicate,waiting,failed");
+  expect(await storedText()).not.toContain(PATRONS.clear.barcode);
+});
+
+test("the screen stays awake during a list check-in", async () => {
+  await listOf("Cart", plain);
+  await tap("select");
+  await tap("select-all");
+  await press("Check in");
+  await see("1 item will be checked in.");
+  // The demo library stores the check-in, so holding the storage holds the run.
+  let release;
+  const held = new Promise<void>((resolve) => (release = resolve));
+  const write = jest.mocked(AsyncStorage.multiSet);
+  const store = write.getMockImplementation();
+  write.mockImplementationOnce((pairs) => held.then(() => store?.(pairs)));
+  expect(device.awakeTags.size).toBe(0);
+  await tap("confirm");
+  await see("Stop");
+  expect(device.awakeTags.size).toBe(1);
+  release();
+  await see("Done");
+  expect(device.awakeTags.size).toBe(0);
+});
+
 test("a paged item is picked by its label", async () => {
   await tap("tile-paging");
   await press(/^Main/);
@@ -42,6 +87,8 @@ test("a paged item is picked by its label", async () => {
   await tap("paging-scan");
   await show("codabar", [pagedSingle.barcode]);
   await see("Synced");
+  await enter(pagedSingle, plain);
+  expect(verdictSounds()).toEqual(["added", "duplicate", "failed"]);
   await press("Back");
   expect(await see("1 of 4 picked")).toBeOnTheScreen();
 });
@@ -76,6 +123,7 @@ test.each(["utf8", "utf16le"])("an inventory starts from a picked %s file", asyn
   await tap("tile-inventory");
   await tap("new-inventory");
   await tap("shelf-list");
+  await tap("file-confirm");
   await takeInventory();
 });
 

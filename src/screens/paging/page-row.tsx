@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useCarrel } from "@/carrel/use-carrel";
 import { routingText } from "@/components/action-log";
 import { ItemFacts } from "@/components/item-facts";
@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
 import { isOpen, type PageRow } from "@/paging/page";
 import { layout } from "@/styles/layout";
-import { space, TOUCH } from "@/styles/theme";
+import { space, themed, TOUCH } from "@/styles/theme";
 
 interface Props {
   row: PageRow;
@@ -22,6 +22,7 @@ interface Props {
 
 /** Open, pending and synced rows are equally high, so that a pick moves no other row. */
 export function PageRowView({ row, place, onPick, onTakeBack }: Props): ReactNode {
+  const styles = useStyles();
   const words = useWords();
   const { t } = words;
   const { lane } = useCarrel().paging;
@@ -80,8 +81,14 @@ export function PageRowView({ row, place, onPick, onTakeBack }: Props): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+const useStyles = themed((colors) => ({
+  // The line tells which title a button belongs to.
+  row: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   strip: { minHeight: TOUCH + space.xs },
   state: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-});
+}));
