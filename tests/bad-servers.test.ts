@@ -5,7 +5,6 @@ import { importReviewFile } from "@/lists/import";
 import { createList } from "@/lists/list-edits";
 import { saveScan } from "@/lists/scan";
 import { ModelClock } from "./model-clock";
-import { sendDates } from "./model-errands";
 import { CALM, isWrite, ModelServer } from "./model-server";
 import { Disk } from "./support/disk";
 
@@ -55,7 +54,7 @@ async function openShift() {
     await scan(listId, count);
     await until(() => entries(listId) === count, 1000);
     server.behave(settings);
-    await sendDates(carrel, listId);
+    await inventories.send(listId);
     return () => database.count(inventories.stamped(listId));
   }
   return { ...carrel, clock, server, scan, entries, until, backlog, dates };

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import type { Carrel } from "@/carrel/carrel";
-import { inventoryResult } from "@/inventory/result";
 import { generatedBarcode, generatedById, generatedId } from "@/library/demo/generated-records";
 import type { Mail } from "@/library/library-api";
 import { removeScans } from "@/lists/entry-edits";
@@ -12,7 +11,6 @@ import type { LoggedRequest } from "../simulator/route";
 import type { ModelServer } from "./model-server";
 import { contentsOf } from "./support/contents";
 
-export const INVENTORY = "Inventory";
 const USED_ITEMS = 3;
 const FIRST_STOCKED = 200;
 const BRANCH = { id: "1", name: "Main Library" };
@@ -26,12 +24,6 @@ interface Host {
   server: ModelServer;
   /** Whether the save worked. It throws any failure but the disk's. */
   saved(save: Promise<unknown>): Promise<boolean>;
-}
-
-export function sendDates({ inventories, lists, database }: Carrel, listId: string): Promise<void> {
-  return Promise.all([database.load(inventories.expected(listId)), contentsOf(lists, listId)]).then(
-    ([expected, contents]) => inventories.send(listId, inventoryResult(expected.all, contents)),
-  );
 }
 
 function named<Work>(lane: Lane<Work>, keyOf: (work: Work) => string) {
@@ -71,7 +63,7 @@ export class Errands {
       barcode: item.barcode,
       item,
     }));
-    this.inventoryId = await inventories.start(INVENTORY, expected);
+    this.inventoryId = await inventories.start("Stock", expected);
   }
 
   /** Something that this shift writes to, for the server to choke on. */
@@ -114,7 +106,7 @@ export class Errands {
     const stillWaiting = waiting.map(({ work }) => this.byBarcode(work.spellings[0]).id);
     for (const id of stillWaiting) this.promise(`date ${id}`, "either");
     const keys = entries.all.map(({ item }) => `date ${item.id}`);
-    await this.ask(keys, () => sendDates(this.host.carrel, this.inventoryId));
+    await this.ask(keys, () => this.host.carrel.inventories.send(this.inventoryId));
   }
 
   /** A date that is under way arrives all the same. No other may, once its scan is undone. */

@@ -1,3 +1,4 @@
+import Languages from "lucide-react-native/icons/languages";
 import Server from "lucide-react-native/icons/server";
 import { useState, type ReactNode } from "react";
 import { Image, View, type TextInputProps } from "react-native";
@@ -77,9 +78,15 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
   const keyHelp = t(
     keepsCredentials(form.address, savedFor) ? "connect.keySaved" : "connect.keyHelp",
   );
+  // The row for it may be below the fold, and whoever needs it cannot read the way there.
+  const language = {
+    icon: Languages,
+    label: t("settings.language"),
+    onPress: () => setChoosingLanguage(true),
+  };
   const sheet = choosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />;
   return (
-    <Screen scroll title={t("connect.title")} onBack={null} sheet={sheet}>
+    <Screen scroll title={t("connect.title")} onBack={null} actions={[language]} sheet={sheet}>
       <View style={styles.masthead}>
         <Image aria-hidden source={mark} style={styles.mark} />
         <View style={[layout.fill, layout.lines]}>

@@ -81,6 +81,9 @@ function JobRow(props: JobLine & { save: (saving: Promise<unknown>) => void }): 
   const listName = useSaved(() => lists.lists.saved?.find(({ id }) => id === listId)?.name);
   const question = use ? questionOf(use) : null;
   const { id, problem } = job;
+  const facts = [!problem && t("sync.pending"), title && barcode, listName]
+    .filter(Boolean)
+    .join(" · ");
 
   return (
     <>
@@ -97,13 +100,7 @@ function JobRow(props: JobLine & { save: (saving: Promise<unknown>) => void }): 
             </Text>
             <View style={layout.facts}>
               {problem && !question && <Pill tone="bad" label={t("sync.failed")} />}
-              {!problem && <Text muted>{t("sync.pending")}</Text>}
-              {title && barcode ? (
-                <Text face="mono" muted>
-                  {barcode}
-                </Text>
-              ) : null}
-              {listName && <Text muted>{listName}</Text>}
+              {facts !== "" && <Text muted>{facts}</Text>}
             </View>
           </View>
           {problem && !question && (

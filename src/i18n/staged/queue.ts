@@ -17,7 +17,7 @@ export const texts = {
       changeServer: "Change server",
     },
     settings: {
-      switchUserHelp: "Keeps your lists and the server's set-up",
+      switchUserHelp: "Keeps your lists and the server's settings",
       switchUnsentTitle: "Some work is still waiting",
       switchUnsentBody: "It stays on this device, and is sent only when you sign in here again.",
       signOutHelp: "Deletes your data from this device",

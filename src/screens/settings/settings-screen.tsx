@@ -1,10 +1,12 @@
 import Constants from "expo-constants";
+import Barcode from "lucide-react-native/icons/barcode";
 import Info from "lucide-react-native/icons/info";
 import LogOut from "lucide-react-native/icons/log-out";
 import Server from "lucide-react-native/icons/server";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import User from "lucide-react-native/icons/user";
 import Users from "lucide-react-native/icons/users";
+import Volume from "lucide-react-native/icons/volume-2";
 import { useState, type ReactNode } from "react";
 import { leave } from "@/carrel/session";
 import { useSignedIn } from "@/carrel/use-carrel";
@@ -91,6 +93,7 @@ export function SettingsScreen(): ReactNode {
       <Card label={t("settings.general")}>
         <LanguageRow onPress={() => setOpen("language")} />
         <SwitchRow
+          leading={<RowIcon icon={Volume} />}
           label={t("settings.scanSound")}
           value={scanSound}
           onChange={(on) => setPreferences({ scanSound: on })}
@@ -100,6 +103,7 @@ export function SettingsScreen(): ReactNode {
         {EXTRA_SYMBOLOGIES.map(({ symbology, name }) => (
           <SwitchRow
             key={symbology}
+            leading={<RowIcon icon={Barcode} />}
             label={name}
             value={extraSymbologies.includes(symbology)}
             onChange={(on) => {
