@@ -1,4 +1,10 @@
+import { openCarrel } from "@/carrel/carrel";
+import { openDemoLibrary } from "@/library/demo/demo-library";
 import { NAMED } from "@/library/demo/demo-records";
+import { generatedBarcode } from "@/library/demo/generated-records";
+import { createList } from "@/lists/list-edits";
+import { saveScan } from "@/lists/scan";
+import { Disk } from "../tests/support/disk";
 import {
   barcodesOf,
   byId,
@@ -121,4 +127,59 @@ test("Switch user says what is still unsent, and keeps it", async ({ page }) => 
   await tap(page, "connect-demo");
   await press(page, "Waiting work");
   await expectRows(page, "job-row", barcodesOf(plain, second));
+});
+
+/** What the demo has stored after so many scans with no connection. */
+async function storedBacklog(count) {
+  const disk = new Disk([
+    ["connection", JSON.stringify({ signedInTo: "demo", server: null })],
+    ["preferences", JSON.stringify({ demoOffline: true })],
+  ]);
+  const library = await openDemoLibrary({
+    storage: new Disk(),
+    storageKey: "demo",
+    conditions: () => ({ reachable: false }),
+  });
+  const carrel = await openCarrel(disk, "demo/", library);
+  const listId = await createList(carrel.lists, "Stacks");
+  for (let n = 0; n < count; n += 1) await saveScan(carrel.lists, listId, [generatedBarcode(n)]);
+  await carrel.close();
+  return [...disk.values];
+}
+
+test("5,000 jobs are drawn a screen at a time, and drain with the screen awake", async ({
+  page,
+}) => {
+  test.slow();
+  await page.addInitScript(() => {
+    window.locks = { taken: 0, released: 0 };
+    navigator.wakeLock.request = async () => {
+      window.locks.taken += 1;
+      return { release: async () => void (window.locks.released += 1) };
+    };
+  });
+  await page.goto("/");
+  await expect(byId(page, "connect-demo")).toBeVisible();
+  await page.evaluate(
+    async (pairs) => {
+      const opening = indexedDB.open("library-inventory-worklist");
+      await new Promise((resolve) => opening.addEventListener("success", resolve));
+      const writing = opening.result.transaction("values", "readwrite");
+      for (const [key, value] of pairs) writing.objectStore("values").put(value, key);
+      await new Promise((resolve) => writing.addEventListener("complete", resolve));
+    },
+    await storedBacklog(5000),
+  );
+
+  await page.goto("/waiting");
+  await removeButton(page, generatedBarcode(1)).click();
+  await expectText(page, "Scans · 4,999");
+  expect(await byId(page, "job-row").count()).toBeLessThan(40);
+  await goBack(page);
+  await setDemo(page, OFFLINE);
+  await expect
+    .poll(() => page.evaluate(() => window.locks), { timeout: 90_000 })
+    .toEqual({ taken: 1, released: 1 });
+  await page.goto("/waiting");
+  await expectText(page, "Nothing is waiting.");
 });
