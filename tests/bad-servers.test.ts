@@ -137,6 +137,13 @@ it("sends 100 dates to a server that allows 10 writes a window, each once", asyn
   expect(written).toHaveBeenCalledTimes(100);
 });
 
+it("pauses for as long as a 429 asks", async () => {
+  const { clock, server, dates } = await openShift();
+  const sent = await dates(6, { writeLimit: { writes: 3, windowMs: 30_000 }, retryAfterS: 30 });
+  await clock.pass(31_000);
+  expect([sent(), server.requests.filter(isWrite).length]).toEqual([6, 9]);
+});
+
 it("goes on with a long import where a 429 stopped it", async () => {
   const { server, lists, library, entries, until } = await openShift();
   const file = { id: "13", name: "Move", size: 10_000 };

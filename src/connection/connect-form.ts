@@ -61,6 +61,9 @@ const MENDED_IN_SET_UP: ReadonlySet<ProblemCode> = new Set([
   "wrongKey",
   "keyLacksRole",
   "notLibrarySystem",
+  "redirected",
+  "redirectedUnseen",
+  "certificateRefused",
 ]);
 
 /** Whether the address, the key or the secret may be what is wrong. */

@@ -14,13 +14,13 @@ import { markLanguage } from "@/i18n/mark-language";
 import { useWords } from "@/i18n/use-words";
 import { FONT_FILES } from "@/styles/fonts";
 import { paperTheme } from "@/styles/paper-theme";
-import { useColors } from "@/styles/theme";
+import { useColors, useSystemColors } from "@/styles/theme";
 import { leave, resume, startApp, useSession } from "@/carrel/session";
 
 void preventAutoHideAsync();
 
 export function AppShell(): ReactNode {
-  const colors = useColors();
+  const colors = useSystemColors();
   const { language } = useWords();
   const theme = paperTheme(colors);
   const phase = useSession((session) => session.phase);

@@ -1,5 +1,6 @@
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 15_000;
+const LONGEST_ASKED_MS = 60_000;
 /** The longest pause while staff are adding work, and so are waiting to see it go. */
 const WATCHED_PAUSE_MS = 4000;
 
@@ -16,14 +17,18 @@ export class BackOff {
     return this.pauseMs === LONGEST_PAUSE_MS;
   }
 
-  /** Begins a pause, unless one is running. */
-  pause(): void {
+  /** Begins a pause, unless one is running. `askedMs` is what the server asked for. */
+  pause(askedMs = 0): void {
     if (this.timers.length > 0) return;
     const rested = (): void => {
       this.hasRested = true;
       if (this.isWatched) this.onDue();
     };
-    this.timers = [setTimeout(this.onDue, this.pauseMs), setTimeout(rested, WATCHED_PAUSE_MS)];
+    const leastMs = Math.min(askedMs, LONGEST_ASKED_MS);
+    this.timers = [
+      setTimeout(this.onDue, Math.max(this.pauseMs, leastMs)),
+      setTimeout(rested, Math.max(WATCHED_PAUSE_MS, leastMs)),
+    ];
     this.pauseMs = Math.min(this.pauseMs * 2, LONGEST_PAUSE_MS);
   }
 

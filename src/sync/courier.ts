@@ -105,7 +105,7 @@ export class Courier<Work> {
     const { holdUp } = this.status.getState();
     const givesHope = holdUp?.values.cause === "rateLimit" || (holdUp && !this.backOff.isAtLongest);
     if (!givesHope) this.backlog.setState({ draining: false });
-    if (holdUp && !this.stopped) return this.backOff.pause();
+    if (holdUp && !this.stopped) return this.backOff.pause(Number(holdUp.values.retryAfterMs ?? 0));
     this.backOff.cancel();
     this.backOff.reset();
   }
