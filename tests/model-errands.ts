@@ -8,6 +8,7 @@ import { isOpen, pageRows } from "@/paging/page";
 import { problemOf } from "@/problems/problem";
 import type { Job, Lane } from "@/sync/lane";
 import type { LoggedRequest } from "../simulator/route";
+import { Ledger } from "./model-ledger";
 import type { ModelServer } from "./model-server";
 import { contentsOf } from "./support/contents";
 
@@ -15,9 +16,6 @@ const USED_ITEMS = 3;
 const FIRST_STOCKED = 200;
 const BRANCH = { id: "1", name: "Main Library" };
 const HEADINGS = { title: "Title", callNumber: "Call", location: "Place", barcode: "Barcode" };
-
-/** What staff were told: it will be done, it will not, or (a save failed) either may hold. */
-type Promised = "owed" | "withdrawn" | "either";
 
 interface Host {
   carrel: Carrel;
@@ -36,17 +34,14 @@ function named<Work>(lane: Lane<Work>, keyOf: (work: Work) => string) {
 
 /** The work that changes something on the server: uses, picks, inventory dates and mail. */
 export class Errands {
-  private readonly promised = new Map<string, Promised>();
-  /** How often the server has carried each out. */
-  readonly done = new Map<string, number>();
-  /** What went wrong inside the server's hooks, where a throw would pass for a broken connection. */
-  private readonly wrongs: string[] = [];
+  readonly ledger = new Ledger();
   /** A date or a mail keeps no note of a try, so after a kill it may be removed although it was sent. */
   private readonly outlivedApp = new Set<string>();
-  private readonly shownAsDone = new Set<string>();
   private readonly mailIds = new Map<string, string>();
   private readonly uses = Array<number>(USED_ITEMS).fill(0);
   private readonly takenByOthers = new Map<string, "onLoan" | "inTransit">();
+  /** Their copy had left the shelf, so they must end as failed. */
+  private readonly doomedPicks = new Set<string>();
   private inventoryId = "";
 
   constructor(private readonly host: Host) {
@@ -91,7 +86,10 @@ export class Errands {
     const row = open[pick % open.length];
     if (!row) return;
     const [item] = row.copies;
-    await this.ask([`pick ${item.id}`], () => this.host.carrel.paging.pick(row.page.id, item));
+    const key = `pick ${item.id}`;
+    // Staff removed an earlier pick of it, although they were told that it might be done.
+    if (this.ledger.done.has(key)) this.doomedPicks.add(key);
+    await this.ask([key], () => this.host.carrel.paging.pick(row.page.id, item));
   }
 
   async scanStock(pick: number): Promise<void> {
@@ -104,7 +102,7 @@ export class Errands {
   async sendDates(): Promise<void> {
     const { entries, waiting } = await contentsOf(this.host.carrel.lists, this.inventoryId);
     const stillWaiting = waiting.map(({ work }) => this.byBarcode(work.spellings[0]).id);
-    for (const id of stillWaiting) this.promise(`date ${id}`, "either");
+    for (const id of stillWaiting) this.ledger.promised.set(`date ${id}`, "either");
     const keys = entries.all.map(({ item }) => `date ${item.id}`);
     await this.ask(keys, () => this.host.carrel.inventories.send(this.inventoryId));
   }
@@ -117,11 +115,12 @@ export class Errands {
     if (!entry) return;
     const key = `date ${entry.item.id}`;
     const job = this.jobs().find((one) => one.key === key)?.job;
-    this.promise(key, "either");
-    this.shownAsDone.delete(key);
+    this.ledger.promised.set(key, "either");
+    this.ledger.shownAsDone.delete(key);
     const saved = await this.host.saved(removeScans(lists, this.inventoryId, new Set([entry.id])));
     const isUnderWay = job && inventories.lane.underWay.getState().ids.has(job.id);
-    if (saved && !isUnderWay && !this.done.has(key)) this.promise(key, "withdrawn");
+    if (saved && !isUnderWay && !this.ledger.done.has(key))
+      this.ledger.promised.set(key, "withdrawn");
   }
 
   sendMail(serial: number): Promise<void> {
@@ -139,10 +138,10 @@ export class Errands {
     if (jobs.length === 0) return false;
     const { lane, job, key } = jobs[pick % jobs.length];
     const removal = lane.remove(job.id);
-    const before = this.promised.get(key);
-    this.promise(key, "either");
+    const before = this.ledger.promised.get(key);
+    this.ledger.promised.set(key, "either");
     if ((await removal.then(() => null, problemOf))?.code === "beingSent") {
-      this.promise(key, before ?? "either");
+      this.ledger.promised.set(key, before ?? "either");
       return false;
     }
     if (!(await this.host.saved(removal))) return false;
@@ -152,8 +151,8 @@ export class Errands {
       job.problem !== null ||
       this.outlivedApp.has(key) ||
       (key.startsWith("date") && before !== "owed");
-    if (!mayBeDone) assert.ok(!this.done.has(key), `${key} was removed, but is done`);
-    if (!this.done.has(key)) this.promise(key, "withdrawn");
+    if (!mayBeDone) assert.ok(!this.ledger.done.has(key), `${key} was removed, but is done`);
+    if (!this.ledger.done.has(key)) this.ledger.promised.set(key, "withdrawn");
     return true;
   }
 
@@ -166,7 +165,7 @@ export class Errands {
         await this.host.saved(lane.retry(new Set([job.id])));
       else
         await this.host.saved(
-          this.done.has(key) ? lane.remove(job.id) : counter.countAnyway(job.id),
+          this.ledger.done.has(key) ? lane.remove(job.id) : counter.countAnyway(job.id),
         );
     }
     return failed.length;
@@ -188,6 +187,7 @@ export class Errands {
     const status = tried || pick % 3 > 0 ? "onLoan" : "inTransit";
     collection.changes.set(paged.id, { ...paged, status });
     this.takenByOthers.set(paged.id, status);
+    this.doomedPicks.add(`pick ${paged.id}`);
   }
 
   appRestarted(): void {
@@ -199,11 +199,7 @@ export class Errands {
     const { inventories, database } = this.host.carrel;
     const stamped = (await database.load(inventories.stamped(this.inventoryId))).all;
     const picked = this.pages().flatMap(({ page }) => page.picked?.item.id ?? []);
-    for (const key of [...stamped.map((id) => `date ${id}`), ...picked.map((id) => `pick ${id}`)]) {
-      assert.ok(this.done.has(key), `${key} is shown as done`);
-      this.shownAsDone.add(key);
-    }
-    assert.deepEqual(this.wrongs, []);
+    this.ledger.check([...stamped.map((id) => `date ${id}`), ...picked.map((id) => `pick ${id}`)]);
   }
 
   /** With the faults over, all that is owed has been done, and all that is left says why. */
@@ -213,18 +209,11 @@ export class Errands {
     const left = this.jobs();
     for (const { key, job } of left) {
       assert.ok(
-        job.problem && this.takenByOthers.has(key.slice("pick ".length)),
-        `${key} is stuck`,
+        job.problem && this.doomedPicks.has(key),
+        `${key} is stuck with ${job.problem?.code}`,
       );
     }
-    for (const [key, promise] of this.promised) {
-      if (promise !== "owed" || left.some((one) => one.key === key)) continue;
-      assert.ok(this.done.has(key), `${key} was lost`);
-      assert.ok(
-        !/^(date|pick)/.test(key) || this.shownAsDone.has(key),
-        `${key} is not shown as done`,
-      );
-    }
+    this.ledger.checkEnd(left.map(({ key }) => key));
     for (const [id, status] of this.takenByOthers)
       assert.equal(collection.byId(id)?.status, status);
     const counted = this.uses.map((_, n) => {
@@ -245,14 +234,11 @@ export class Errands {
     ];
   }
 
-  private promise(key: string, promise: Promised): void {
-    this.promised.set(key, promise);
-  }
-
   private async ask(keys: string[], save: () => Promise<unknown>): Promise<void> {
-    const fresh = keys.filter((key) => this.promised.get(key) !== "owed");
-    for (const key of fresh) this.promise(key, "either");
-    if (await this.host.saved(save())) for (const key of fresh) this.promise(key, "owed");
+    const fresh = keys.filter((key) => this.ledger.promised.get(key) !== "owed");
+    for (const key of fresh) this.ledger.promised.set(key, "either");
+    if (await this.host.saved(save()))
+      for (const key of fresh) this.ledger.promised.set(key, "owed");
   }
 
   private pages() {
@@ -266,25 +252,17 @@ export class Errands {
 
   private noteWrite({ method, path, body }: LoggedRequest): void {
     const name = path.slice(path.lastIndexOf("/") + 1);
-    if (method === "DELETE") return this.noteDone(`pick ${this.byBarcode(name).id}`, "once");
-    if (body.includes("inventoryDate")) return this.noteDone(`date ${name}`, "untilShown");
+    if (method === "DELETE") return this.ledger.noteDone(`pick ${this.byBarcode(name).id}`, "once");
+    if (body.includes("inventoryDate")) return this.ledger.noteDone(`date ${name}`, "untilShown");
     this.uses[Number(name) - Number(generatedId(0))] += 1;
     const use = this.host.carrel.counter.lane.table.saved?.find(({ problem }) => !problem);
-    this.noteDone(use?.work.spellings[1] ?? "", "once");
+    this.ledger.noteDone(use?.work.spellings[1] ?? "", "once");
   }
 
   /** The server sends a mail once for each id. */
   private noteMail({ id, subject, html }: Mail): void {
-    if (!html.includes(subject)) this.wrongs.push(`${subject} has lost its rows`);
-    if (this.mailIds.get(subject) !== id) this.noteDone(subject, "once");
+    if (!html.includes(subject)) this.ledger.wrongs.push(`${subject} has lost its rows`);
+    if (this.mailIds.get(subject) !== id) this.ledger.noteDone(subject, "once");
     this.mailIds.set(subject, id);
-  }
-
-  private noteDone(key: string, allowed: "once" | "untilShown"): void {
-    const promise = this.promised.get(key);
-    if (!promise || promise === "withdrawn") this.wrongs.push(`${key} was done unasked`);
-    if ((allowed === "once" ? this.done : this.shownAsDone).has(key))
-      this.wrongs.push(`${key} was done twice`);
-    this.done.set(key, (this.done.get(key) ?? 0) + 1);
   }
 }

@@ -252,7 +252,7 @@ class Shift {
       "leftover mail",
     );
 
-    const done = [...errands.done.keys()];
+    const done = [...errands.ledger.done];
     for (const [kind, start] of [
       ["uses", "USE"],
       ["picks", "pick"],
