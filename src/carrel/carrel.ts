@@ -7,6 +7,7 @@ import { stocktaking } from "@/inventory/stocktaking";
 import type { LibraryApi } from "@/library/library-api";
 import { observedLibrary } from "@/library/observed-library";
 import { learnItems } from "@/lists/learn";
+import { finishDeletions } from "@/lists/list-edits";
 import { adding } from "@/lists/purpose";
 import { Scanning } from "@/lists/scanning";
 import { openListStore, type ListStore } from "@/lists/list-store";
@@ -66,7 +67,7 @@ export async function openCarrel(
       return database.close();
     },
   };
-  await database.load(lists.lists);
+  await finishDeletions(lists);
   await queue.start();
   return carrel;
 }

@@ -27,7 +27,10 @@ export function markFound(
     await transaction.editByKey(table, new Set([item.id]), (row) =>
       withSpot(row.foundAt ? row : { ...row, foundAt }, nextSpot(list)),
     );
-    await amendList(transaction, store, listId, afterScan(list, [item.barcode]));
+    await amendList(transaction, store, listId, {
+      ...afterScan(list, [item.barcode]),
+      isFinding: true,
+    });
     return { entry, turn: list.nextPosition };
   });
 }

@@ -40,6 +40,7 @@ const BLANK = {
   starred: false,
   notable: false,
   misplaced: null,
+  stray: null,
   choices: NONE,
 };
 
@@ -69,6 +70,7 @@ export function cardOf(scan: Scan, scene: Scene): Card | null {
     lineId: outcome.lineId,
     starred: line.scan.starred,
     misplaced: scan.misplaced ?? null,
+    stray: line.kind === "stray" ? line.scan : null,
     choices: line.kind === "stray" ? line.scan.candidates : NONE,
   };
 }

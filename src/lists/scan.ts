@@ -38,7 +38,12 @@ export async function requireRoom(
 /** What any scan changes in its list, whether or not it adds to it. */
 export function afterScan({ nextPosition }: WorkList, spellings: Spellings): Partial<WorkList> {
   const scannedAt = new Date().toISOString();
-  return { nextPosition: nextPosition + 1, scannedAt, lastBarcode: mainSpelling(spellings) };
+  return {
+    nextPosition: nextPosition + 1,
+    scannedAt,
+    lastBarcode: mainSpelling(spellings),
+    isFinding: false,
+  };
 }
 
 /** The entry, question or waiting scan that the list has for this barcode already. */

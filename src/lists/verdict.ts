@@ -1,5 +1,6 @@
 import { hasUsualStatus, type Item } from "@/catalog/item";
 import type { Misplacement } from "@/lists/shelf-check";
+import type { Stray } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 
 export type Verdict =
@@ -36,6 +37,8 @@ export interface Card {
   /** Its status or a hold calls for staff. */
   notable: boolean;
   misplaced: Misplacement | null;
+  /** Set for a scan that is kept apart, which says where on the shelf it was. */
+  stray: Stray | null;
   /** The items that a shared barcode may mean. */
   choices: readonly Item[];
 }

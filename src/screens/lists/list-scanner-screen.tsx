@@ -53,11 +53,11 @@ function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): R
   const unsaved = useStore(scanning.state).unsaved.filter(({ listId }) => listId === list.id);
   const saves = useSaves();
   const [showsOpenScans, setShowsOpenScans] = useState(false);
-  const rows = useRef<ScrollView>(null);
-  const newest = latest[0]?.id;
+  const scroller = useRef<ScrollView>(null);
+  const inHand = hand?.id;
   useEffect(() => {
-    rows.current?.scrollTo({ y: 0, animated: false });
-  }, [newest]);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [inHand]);
 
   const failed = contents.waiting.filter(({ problem }) => problem !== null).length;
   const waiting = contents.waiting.length - failed;
@@ -122,33 +122,33 @@ function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): R
         session.refuse(barcode, problem);
       }}
     >
-      <ScannerCard
-        card={hand}
-        hunt={hunt}
-        opening={
-          span?.first
-            ? t("scanner.expectedSpan", { first: span.first, last: span.last })
-            : undefined
-        }
-        alsoIn={alsoIn}
-        waiting={waiting}
-        isListed={isListed}
-        onChoose={(item) => hand && saves.save(session.choose(hand.id, item))}
-        onRestore={() => hand && saves.save(session.restore(hand.id))}
-        onRetry={() => saves.save(lists.waiting.retry(({ work }) => work.listId === list.id))}
-      />
-      <ScannerStatus
-        attention={contents.strays.size + failed}
-        // A look-up under way is over before anyone could read of it.
-        waiting={holdUp || waiting > 1 ? waiting : 0}
-        holdUp={holdUp && waiting > 0 ? holdUpText(holdUp, words) : null}
-        shelfCheck={list.shelfPass !== undefined}
-        onOpen={() => setShowsOpenScans(true)}
-        onShelfCheck={(on) => saves.save(setShelfCheck(lists, list.id, on))}
-      />
-      <ScrollView ref={rows} tabIndex={0} keyboardShouldPersistTaps="always" style={styles.rows}>
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="always">
+        <ScannerCard
+          card={hand}
+          hunt={hunt}
+          opening={
+            span?.first
+              ? t("scanner.expectedSpan", { first: span.first, last: span.last })
+              : undefined
+          }
+          alsoIn={alsoIn}
+          waiting={waiting}
+          isListed={isListed}
+          onChoose={(item) => hand && saves.save(session.choose(hand.id, item))}
+          onRestore={() => hand && saves.save(session.restore(hand.id))}
+          onRetry={() => saves.save(lists.waiting.retry(({ work }) => work.listId === list.id))}
+        />
+        <ScannerStatus
+          attention={contents.strays.size + failed}
+          // A look-up under way is over before anyone could read of it.
+          waiting={holdUp || waiting > 1 ? waiting : 0}
+          holdUp={holdUp && waiting > 0 ? holdUpText(holdUp, words) : null}
+          shelfCheck={list.shelfPass !== undefined}
+          onOpen={() => setShowsOpenScans(true)}
+          onShelfCheck={(on) => saves.save(setShelfCheck(lists, list.id, on))}
+        />
         {latest.map((card) => (
-          <ScannerRow key={card.id} card={card} inHand={card.id === hand?.id} session={session} />
+          <ScannerRow key={card.id} card={card} inHand={card.id === inHand} session={session} />
         ))}
       </ScrollView>
     </Scanner>
@@ -157,5 +157,4 @@ function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): R
 
 const styles = StyleSheet.create({
   count: { flexShrink: 0, paddingHorizontal: space.sm, fontVariant: ["tabular-nums"] },
-  rows: { flex: 1 },
 });

@@ -42,7 +42,11 @@ const LOOKS: Record<Verdict, [Tone, LucideIcon, TextKey]> = {
   unfound: ["neutral", Undo2, "scanner.unfound"],
 };
 
-function verdictText({ verdict, problem, barcode }: Card, hunt: Hunt | null, words: Words): string {
+export function verdictText(
+  { verdict, problem, barcode }: Card,
+  hunt: Hunt | null,
+  words: Words,
+): string {
   if (problem) return words.problem(problem);
   if (verdict === "unknown" && barcode === "") return words.t("problem.patronCard");
   if (verdict === "unknown" && whyUnknown(barcode) === "isbn") return words.t("problem.isbn");
@@ -50,7 +54,8 @@ function verdictText({ verdict, problem, barcode }: Card, hunt: Hunt | null, wor
   return words.t(LOOKS[verdict][2], { found: hunt?.found ?? 0, total: hunt?.total ?? 0 });
 }
 
-export function findingsOf({ item, misplaced }: Card, words: Words): string[] {
+export function findingsOf({ item, misplaced, verdict }: Card, words: Words): string[] {
+  if (verdict === "removed") return [];
   const findings = [
     misplaced && words.t("scanner.misplaced"),
     item && !hasUsualStatus(item) && statusOf(item, words),

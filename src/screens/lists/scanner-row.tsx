@@ -8,7 +8,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
 import type { ScanSession } from "@/lists/scan-session";
 import type { Card, Verdict } from "@/lists/verdict";
-import { findingsOf, lookOf } from "@/screens/lists/scanner-look";
+import { findingsOf, lookOf, verdictText } from "@/screens/lists/scanner-look";
 import { iconSize, space, themed, useColors } from "@/styles/theme";
 
 /** What is true of nearly every row gets no pill. */
@@ -32,9 +32,9 @@ export function ScannerRow({ card, inHand, session }: Props): ReactNode {
   const colors = useColors();
   const words = useWords();
   const { id, item, verdict } = card;
-  const { tone, headline } = lookOf(card, null, words);
+  const { tone } = lookOf(card, null, words);
   const isUsual = USUAL.has(verdict);
-  const remark = isUsual ? findingsOf(card, words)[0] : headline;
+  const remark = isUsual ? findingsOf(card, words)[0] : verdictText(card, null, words);
   const asks = verdict === "shared" && !inHand;
   return (
     <View
