@@ -1,7 +1,8 @@
 import type { Item } from "@/catalog/item";
 import { scanKey } from "@/catalog/same-barcode";
-import { byShelf } from "@/catalog/shelf-order";
 import { entriesScanned, foundEntries, markFound, Route, setFind } from "@/lists/find";
+import { lineOrder } from "@/lists/line-order";
+import { entriesIn } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { adding, type Outcome, type Purpose } from "@/lists/purpose";
 import { waitingWithBarcode } from "@/lists/scan-index";
@@ -25,7 +26,10 @@ export function finding(store: ListStore, listId: string): Purpose {
     addsLines: false,
     async prepare(language) {
       const entries = await database.load(store.entries(listId));
-      route = new Route(byShelf(entries.all, ({ item }) => item.callNumber, language));
+      const strays = await database.load(store.strays(listId));
+      route = new Route(
+        entriesIn(await lineOrder()({ entries, strays, waiting: [] }, "shelf", language)),
+      );
     },
     async take(_, spellings) {
       const hits = entriesScanned(await database.load(store.entries(listId)), spellings);

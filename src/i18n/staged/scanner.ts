@@ -61,7 +61,7 @@ export const texts = {
       },
     },
     scanner: {
-      readyTyping: "Escriviu un codi de barres o feu servir un lector de mà.",
+      readyTyping: "Escriu un codi de barres o fes servir un lector de mà.",
       onHold: "Reservat",
       found: "Trobat, %{found} de %{total}",
       foundAgain: "Ja trobat, %{found} de %{total}",
@@ -94,7 +94,7 @@ export const texts = {
     problem: {
       serverFault: "El servidor ha informat d’un error: %{words}",
       patronCardUnchecked:
-        "Sembla un carnet d’usuari i no s’ha desat. Si és un exemplar, torneu-lo a escanejar quan tingueu connexió.",
+        "Sembla un carnet d’usuari i no s’ha desat. Si és un exemplar, torna’l a escanejar quan tinguis connexió.",
     },
   },
   es: {
@@ -109,7 +109,7 @@ export const texts = {
       },
     },
     scanner: {
-      readyTyping: "Escriba un código de barras o use un lector de mano.",
+      readyTyping: "Escribe un código de barras o usa un lector de mano.",
       onHold: "Reservado",
       found: "Encontrado, %{found} de %{total}",
       foundAgain: "Ya encontrado, %{found} de %{total}",
@@ -142,7 +142,7 @@ export const texts = {
     problem: {
       serverFault: "El servidor informó de un error: %{words}",
       patronCardUnchecked:
-        "Parece un carné de usuario y no se ha guardado. Si es un ejemplar, vuelva a escanearlo cuando tenga conexión.",
+        "Parece un carné de usuario y no se ha guardado. Si es un ejemplar, vuelve a escanearlo cuando tengas conexión.",
     },
   },
   fr: {
@@ -355,9 +355,9 @@ export const texts = {
       putBack: "Taasta",
       shelfCheck: "Riiulikontroll",
       latest: "Viimased",
-      openScans: "Lõpetamata skannid",
+      openScans: "Lõpetamata skannimised",
       needAttention: { one: "%{count} vajab tähelepanu", other: "%{count} vajavad tähelepanu" },
-      dismissAll: { one: "Eemalda %{count} skann", other: "Eemalda %{count} skanni" },
+      dismissAll: { one: "Eemalda %{count} skannimine", other: "Eemalda %{count} skannimist" },
     },
     status: {
       billed: "Arve esitatud",
