@@ -271,7 +271,7 @@ for (const fault of ["gateway", "rateLimit", "wifiPage"]) {
     await newList(page, "Stacks");
     sierra.fail(fault);
     await scan(page, plain.barcode);
-    await expectText(page, /^Cannot reach server/);
+    await expectText(page, fault === "rateLimit" ? /^The server/ : "Cannot reach server");
     await expectResult(page, "Waiting");
     sierra.recover();
     await expectCard(page, "Added", plain);

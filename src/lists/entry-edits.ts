@@ -1,9 +1,10 @@
+import { mainSpelling } from "@/catalog/barcode";
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
-import { insertEntry, readList, updateList } from "@/lists/list-tables";
+import { amendList, insertEntry, readList, updateList } from "@/lists/list-tables";
 import { requireRoom } from "@/lists/scan";
 import { straysWithBarcode, straysWithId, waitingWithBarcode } from "@/lists/scan-index";
-import { byPosition, type Mark, type Removed } from "@/lists/work-list";
+import { byPosition, type Mark, type Removed, type WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 
 /** Beyond this many entries, writing the list anew is quicker than putting each in its place. */
@@ -37,6 +38,24 @@ export function setStar(
   );
 }
 
+/** A scan that was undone before its book was known cannot tell where the next one stands. */
+async function stepOver(
+  transaction: Transaction,
+  store: ListStore,
+  undone: WaitingScan,
+): Promise<void> {
+  const { listId, follows } = undone;
+  const barcode = mainSpelling(undone.spellings);
+  await transaction.edit(store.waiting.table, (job) =>
+    job.work.listId === listId && job.work.follows === barcode
+      ? { ...job, work: { ...job.work, follows } }
+      : job,
+  );
+  const { lastBarcode } = await readList(transaction, store, listId);
+  if (lastBarcode === barcode)
+    await amendList(transaction, store, listId, { lastBarcode: follows });
+}
+
 /** Undoes, deletes or dismisses: entries, waiting scans and strays alike. */
 export function removeScans(
   store: ListStore,
@@ -54,6 +73,8 @@ export function removeScans(
       waiting: jobs.all.map((job) => job.work).filter(isGone),
     };
     await editScans(transaction, store, listId, (scan) => (isGone(scan) ? null : scan));
+    const [undone, ...more] = removed.waiting;
+    if (undone && more.length === 0) await stepOver(transaction, store, undone);
     await updateList(transaction, store, listId);
     for (const listener of store.removalListeners) await listener(transaction, listId, removed);
     return removed;
