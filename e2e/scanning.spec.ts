@@ -250,7 +250,7 @@ test("a silent server times out after 15 seconds, and scanning goes on", async (
   await expect.poll(() => sierra.sent(/items\/query/).length).toBe(1);
   await expect(async () => {
     await page.clock.fastForward(15_000);
-    expect(await byText(page, /^Cannot reach server/).count()).toBe(1);
+    expect(await byText(page, "Cannot reach server").count()).toBe(1);
   }).toPass();
   await expectResult(page, "Waiting");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -271,7 +271,7 @@ for (const fault of ["gateway", "rateLimit", "wifiPage"]) {
     await newList(page, "Stacks");
     sierra.fail(fault);
     await scan(page, plain.barcode);
-    await expectText(page, fault === "rateLimit" ? /^The server/ : "Cannot reach server");
+    await expectText(page, "Cannot reach server");
     await expectResult(page, "Waiting");
     sierra.recover();
     await expectCard(page, "Added", plain);
