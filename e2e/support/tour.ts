@@ -3,6 +3,7 @@ import { wordsFor } from "../../src/i18n/words";
 import { byId, press } from "./app";
 import { circulation } from "./tour/circulation";
 import { connect } from "./tour/connect";
+import { files } from "./tour/files";
 import { inventory } from "./tour/inventory";
 import { lists } from "./tour/lists";
 import { scanning } from "./tour/scanning";
@@ -27,7 +28,7 @@ export async function tour(page, url, language, look) {
   const sheet = page.getByRole("dialog");
 
   const steps = { page, url, t, look, at, tap, back, close, sheet };
-  for (const part of [connect, scanning, lists, circulation, inventory, settings])
+  for (const part of [connect, scanning, lists, files, circulation, inventory, settings])
     await part(steps);
 }
 

@@ -1,4 +1,3 @@
-import { shallow } from "zustand/vanilla/shallow";
 import { createStore } from "zustand/vanilla";
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
@@ -180,7 +179,10 @@ export class ScanSession {
     const before = this.state.getState();
     // A card that says the same stays the same object, so that only what changed is drawn again.
     function kept(card: Card): Card {
-      return [before.hand, ...before.latest].find((old) => shallow(old, card)) ?? card;
+      return (
+        [before.hand, ...before.latest].find((old) => old?.id === card.id && isAlike(old, card)) ??
+        card
+      );
     }
 
     const contents = { ...scene, waiting: waitingOfList(scene.jobs, this.listId) };
@@ -197,10 +199,10 @@ export class ScanSession {
     const hunt = this.purpose.hunt?.(contents) ?? null;
     const view = {
       hand: hand && kept(hand),
-      latest: shallow(latest, before.latest) ? before.latest : latest,
-      hunt: shallow(hunt, before.hunt) ? before.hunt : hunt,
+      latest: isAlike(latest, before.latest) ? before.latest : latest,
+      hunt: isAlike(hunt, before.hunt) ? before.hunt : hunt,
     };
-    if (!shallow(view, before)) this.state.setState(view);
+    if (!isAlike(view, before)) this.state.setState(view);
   };
 
   /** The cards of this session's own scans. A verdict that is new makes its sound. */
@@ -230,4 +232,11 @@ export class ScanSession {
 
 function lineIdOf({ outcome }: Scan): string | null {
   return outcome.kind === "line" ? outcome.lineId : null;
+}
+
+/** For two arrays, or two objects made with the same fields in the same order. */
+function isAlike(one: object | null, other: object | null): boolean {
+  if (!one || !other) return one === other;
+  const [these, those] = [Object.values(one), Object.values(other)];
+  return these.length === those.length && these.every((value, at) => value === those[at]);
 }

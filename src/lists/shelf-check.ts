@@ -1,5 +1,5 @@
 import type { Item } from "@/catalog/item";
-import { shelfKey } from "@/catalog/shelf-order";
+import { byShelf, shelfKey } from "@/catalog/shelf-order";
 import type { Entry, Mark, WorkList } from "@/lists/work-list";
 import { rowIndex, type Rows } from "@/storage/rows";
 
@@ -91,9 +91,8 @@ function markShelf(books: Entry[], language: string, marks: Map<string, ShelfMar
 
   const kept = staying(shelf);
   if (kept.size === shelf.length) return;
-  shelf.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-  shelf.forEach((book, at) => {
-    const neighbour = shelf[at - 1]?.entry.item ?? null;
+  byShelf(shelf, ({ entry }) => entry.item.callNumber, language).forEach((book, at, sorted) => {
+    const neighbour = sorted[at - 1]?.entry.item ?? null;
     if (!kept.has(book)) marks.set(book.entry.id, { kind: "after", neighbour });
   });
 }

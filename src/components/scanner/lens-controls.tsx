@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/button";
 import { useWords } from "@/i18n/use-words";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
 import type { ZoomStep } from "@/scanning/camera/camera-props";
+import { layout } from "@/styles/layout";
 import { radius, space, themed } from "@/styles/theme";
 
 const NEXT_ZOOM: Record<ZoomStep, ZoomStep> = { 0: 1, 1: 2, 2: 0 };
@@ -18,7 +19,7 @@ export function LensControls(): ReactNode {
   const { t } = useWords();
   const { torch, zoom } = usePreferences();
   return (
-    <View style={styles.corners}>
+    <View style={[styles.corners, layout.seeThrough]}>
       <View style={styles.plate}>
         <IconButton
           icon={torch ? Flashlight : FlashlightOff}
@@ -47,7 +48,6 @@ const useStyles = themed((colors) => ({
     bottom: space.xs,
     flexDirection: "row",
     justifyContent: "space-between",
-    pointerEvents: "box-none",
   },
   plate: { borderRadius: radius.control, backgroundColor: colors.page, opacity: 0.9 },
 }));
