@@ -100,7 +100,7 @@ test("the result leads to an unknown scan, and deleting it withdraws its waiting
   await tap(page, "show-scans");
   await expectText(page, "NOPE");
   await page.goto("/");
-  await setDemo(page, "Server reachable");
+  await setDemo(page, "Act as if there is no connection");
   await tap(page, "tile-inventory");
   await tap(page, "inventory-row");
   await sendDates(page);

@@ -1,3 +1,4 @@
+import type { Spellings } from "@/catalog/barcode";
 import { barcodeKey, bestMatch, itemKeys } from "@/catalog/same-barcode";
 import { unpaddedKey, type Expected } from "@/inventory/expected";
 import type { Line } from "@/lists/lines";
@@ -55,9 +56,11 @@ export function candidatesFor(expected: Rows<Expected>, line: Line): readonly Ex
       ? known
       : (uncataloguedWith(expected, barcodeKey(line.scan.barcode)) ?? NONE);
   }
-  return bestMatch(
-    line.kind === "stray" ? [line.scan.barcode] : line.scan.spellings,
-    (key) => byBarcode(expected).get(key) ?? uncataloguedWith(expected, key),
+  const spellings: Spellings = line.kind === "stray" ? [line.scan.barcode] : line.scan.spellings;
+  // Nearly every scan matches as it was read, which spares working out its other keys.
+  return (
+    byBarcode(expected).get(barcodeKey(spellings[0])) ??
+    bestMatch(spellings, (key) => byBarcode(expected).get(key) ?? uncataloguedWith(expected, key))
   );
 }
 

@@ -2,9 +2,6 @@ export const codes = ["nothingOnShelfList"] as const;
 
 export const texts = {
   en: {
-    lists: {
-      missing: "From an inventory",
-    },
     inventory: {
       rangeHelp:
         "Leave both empty for the whole location. The last one includes its subdivisions, and numbers are read whole: 599 includes 599.9, and PR4 includes PR4 .A1 but not PR40.",
@@ -35,9 +32,6 @@ export const texts = {
     },
   },
   ca: {
-    lists: {
-      missing: "D’un inventari",
-    },
     inventory: {
       rangeHelp:
         "Deixa-les totes dues buides per a tota la localització. L’última inclou les seves subdivisions, i els números es llegeixen sencers: 599 inclou 599.9, i PR4 inclou PR4 .A1 però no PR40.",
@@ -69,9 +63,6 @@ export const texts = {
     },
   },
   es: {
-    lists: {
-      missing: "De un inventario",
-    },
     inventory: {
       rangeHelp:
         "Deja ambas vacías para toda la ubicación. La última incluye sus subdivisiones, y los números se leen enteros: 599 incluye 599.9, y PR4 incluye PR4 .A1 pero no PR40.",
@@ -103,9 +94,6 @@ export const texts = {
     },
   },
   fr: {
-    lists: {
-      missing: "Issue d’un récolement",
-    },
     inventory: {
       rangeHelp:
         "Laissez les deux champs vides pour toute la localisation. La dernière cote inclut ses subdivisions, et les nombres se lisent en entier\u00a0: 599 inclut 599.9, et PR4 inclut PR4 .A1 mais pas PR40.",
@@ -136,9 +124,6 @@ export const texts = {
     },
   },
   "fr-CA": {
-    lists: {
-      missing: "Issue d’un inventaire",
-    },
     inventory: {
       unknownLeftOut: {
         one: "%{count} code à barres inconnu du SIGB est exclu de la liste.",
@@ -147,9 +132,6 @@ export const texts = {
     },
   },
   fi: {
-    lists: {
-      missing: "Inventoinnista",
-    },
     inventory: {
       rangeHelp:
         "Jätä molemmat tyhjiksi, jos inventoit koko sijainnin. Viimeinen kattaa alaluokkansa, ja luvut luetaan kokonaisina: 599 kattaa signumin 599.9 ja PR4 signumin PR4 .A1, mutta ei signumia PR40.",
@@ -180,9 +162,6 @@ export const texts = {
     },
   },
   pl: {
-    lists: {
-      missing: "Ze skontrum",
-    },
     inventory: {
       rangeHelp:
         "Zostaw oba pola puste, aby objąć całą lokalizację. Ostatnia sygnatura obejmuje swoje poddziały, a liczby czyta się w całości: 599 obejmuje 599.9, a PR4 obejmuje PR4 .A1, ale nie PR40.",
@@ -221,9 +200,6 @@ export const texts = {
     },
   },
   et: {
-    lists: {
-      missing: "Inventuurist",
-    },
     inventory: {
       rangeHelp:
         "Kogu asukoha jaoks jäta mõlemad tühjaks. Viimane hõlmab oma alajaotusi ja arve loetakse tervikuna: 599 hõlmab kohaviita 599.9 ning PR4 kohaviita PR4 .A1, kuid mitte PR40.",
@@ -254,9 +230,6 @@ export const texts = {
     },
   },
   sv: {
-    lists: {
-      missing: "Från en inventering",
-    },
     inventory: {
       rangeHelp:
         "Lämna båda tomma för hela placeringen. Den sista omfattar sina underavdelningar, och tal läses hela: 599 omfattar 599.9, och PR4 omfattar PR4 .A1 men inte PR40.",

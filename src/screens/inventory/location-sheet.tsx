@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ReadState } from "@/components/read-state";
 import { Card, Row } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
 import { useServerRead } from "@/components/use-server-read";
@@ -14,11 +15,11 @@ interface Props {
 export function LocationSheet({ onChoose, onClose }: Props): ReactNode {
   const { t } = useWords();
   const { library } = useCarrel();
-  const { result: branches, state } = useServerRead(["branches"], () => library.listBranches());
+  const read = useServerRead(["branches"], () => library.listBranches());
   return (
     <Sheet title={t("inventory.chooseLocation")} onClose={onClose}>
-      {state}
-      {branches
+      <ReadState read={read} />
+      {read.result
         ?.filter(({ locations }) => locations.length > 0)
         .map(({ id, name, locations }) => (
           <Card key={id} label={name}>
