@@ -71,6 +71,7 @@ export interface IconButtonProps {
   testID?: string;
 }
 
+/** Paper's own takes twice as long to draw, and every row of a list has one. */
 export function IconButton({
   icon: Icon,
   label,

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import type { TextProps } from "react-native";
-import { Text as PaperText } from "react-native-paper";
+import { Text as PlainText, type TextProps } from "react-native";
 import { font, fontSize, useColors, type Tone } from "@/styles/theme";
 
 interface Props extends TextProps {
@@ -10,25 +9,23 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
+/** Paper's own takes a quarter longer to draw, and every row of a list holds several. */
 export function Text({
   size = "body",
   face = "regular",
   muted,
   tone,
   style,
-  children,
   ...props
 }: Props): ReactNode {
   const colors = useColors();
   const plain = muted ? colors.muted : colors.text;
   const color = tone ? colors.ink[tone] : plain;
   return (
-    <PaperText
+    <PlainText
       maxFontSizeMultiplier={2}
       {...props}
       style={[{ color, fontFamily: font[face], fontSize: fontSize[size], flexShrink: 1 }, style]}
-    >
-      {children}
-    </PaperText>
+    />
   );
 }
