@@ -2,7 +2,7 @@ import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper
 import { font, radius, type Colors } from "@/styles/theme";
 
 const fonts = configureFonts({
-  config: { fontFamily: font.regular, fontWeight: "400", letterSpacing: 0 },
+  config: { fontFamily: font.regular, fontWeight: "400", letterSpacing: 0, lineHeight: undefined },
 });
 
 /** Every colour is named, so that none of Paper's purples can show through. */

@@ -1,4 +1,5 @@
 import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
+import { useTheme } from "react-native-paper";
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { control: 8, surface: 12 };
@@ -72,13 +73,13 @@ const dark: Colors = {
   },
 };
 
-/** For the app's root, which hands them down in Paper's theme. */
+/** For the app's root, which hands them down in Paper's theme: no row listens to the system itself. */
 export function useSystemColors(): Colors {
   return useColorScheme() === "dark" ? dark : light;
 }
 
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? dark : light;
+  return useTheme().dark ? dark : light;
 }
 
 /** Builds a file's styles once for light and once for dark, and gives the hook that picks. */

@@ -161,9 +161,9 @@ export function SwitchRow({
   );
 }
 
-const useStyles = themed(() => ({
+const useStyles = themed((colors) => ({
   section: { gap: space.sm },
-  card: { borderRadius: radius.control },
+  card: { borderRadius: radius.control, borderColor: colors.hairline },
   rows: { borderRadius: radius.control, overflow: "hidden" },
   row: {
     flexDirection: "row",

@@ -20,10 +20,10 @@ export function FloatingNotices({
   return (
     <View style={layout.fill}>
       <NoticeHeight value={shown ? height + space.sm : 0}>{children}</NoticeHeight>
-      <View style={[layout.rail, layout.seeThrough, styles.place]}>
+      <View style={[layout.seeThrough, styles.place]}>
         <View
           testID="floating-notices"
-          style={[styles.panel, shown && styles.floating]}
+          style={[layout.rail, styles.panel, shown && styles.floating]}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
           <ScrollView
@@ -45,6 +45,8 @@ const useStyles = themed((colors) => ({
   place: {
     position: "absolute",
     top: "35%",
+    left: 0,
+    right: 0,
     bottom: space.sm,
     justifyContent: "flex-end",
     paddingHorizontal: space.sm,
