@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { View } from "react-native";
+import { ReadState } from "@/components/read-state";
 import { Card, Row } from "@/components/ui/card";
 import { EmptyLine, Failure } from "@/components/ui/notice";
 import { useServerRead } from "@/components/use-server-read";
@@ -13,14 +14,15 @@ import { useRows, useCarrel } from "@/carrel/use-carrel";
 export function BranchChoice({ onChosen }: { onChosen?: () => void }): ReactNode {
   const { t } = useWords();
   const { library, paging } = useCarrel();
-  const { result: branches, state } = useServerRead(["branches"], () => library.listBranches());
+  const read = useServerRead(["branches"], () => library.listBranches());
+  const branches = read.result;
   const choosing = useTask((branch: PagingBranch) => paging.chooseBranch(branch), onChosen);
 
   const only = !onChosen && branches?.length === 1 ? branches[0] : undefined;
   const choose = useEffectEvent(choosing.run);
   useEffect(() => only && choose(only), [only]);
 
-  if (!branches) return state;
+  if (!branches) return <ReadState read={read} />;
   if (branches.length === 0) return <EmptyLine>{t("paging.empty")}</EmptyLine>;
   return (
     <View style={layout.stack}>

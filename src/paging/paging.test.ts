@@ -136,6 +136,18 @@ it("picks by an item's second barcode, and sorts by the language's alphabet", as
   expect(picked.item.id).toBe(first.id);
 });
 
+it("reads on a reload the routing that a confirmed check-in missed", async () => {
+  const { phone, pick, states } = await openPaging();
+  vi.spyOn(phone.library, "checkIn").mockImplementationOnce(async (item) => ({
+    ...(await phone.server.checkIn(item)),
+    routing: { kind: "unread" },
+  }));
+  await pick(pagedForBranch);
+  expect(await states(pagedForBranch)).toEqual([{ kind: "synced", routing: { kind: "unread" } }]);
+  await phone.paging.reload(MAIN, {});
+  expect(await states(pagedForBranch)).toMatchObject([TO_RIVERSIDE]);
+});
+
 it("sends nothing for a pick that was taken back", async () => {
   const { phone, pick, states } = await openPaging();
   phone.conditions.reachable = false;

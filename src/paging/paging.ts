@@ -53,6 +53,7 @@ export class Paging {
   /** Reads a branch's list and stores it in walking order, by the alphabet of `language`. */
   async reload(branchId: string, watch: Watch, language = "en"): Promise<PageRow[]> {
     const report = await this.library.readPagingList(branchId, watch);
+    await this.readMissedRoutings();
     return this.database.transact(async (transaction) => {
       const old = await this.rows(transaction, branchId);
       const merged = mergeReport(old, report, { now: Date.now(), language });
@@ -126,6 +127,20 @@ export class Paging {
       await this.lane.add(transaction, [{ ...pick, tried }]);
       return pick;
     });
+  }
+
+  /** For picks that were checked in, but whose read-back failed. The next reload tries again. */
+  private async readMissedRoutings(): Promise<void> {
+    for (const { id, picked } of (await this.database.load(this.pages)).all) {
+      if (picked?.routing.kind !== "unread") continue;
+      const now = await this.library.locate(picked.item.id).catch(() => null);
+      if (!now || now.routing.kind === "stillOnLoan") continue;
+      await this.database.transact((transaction) =>
+        transaction.edit(this.pages, (page) =>
+          page.id === id ? { ...page, picked: { ...picked, ...now } } : page,
+        ),
+      );
+    }
   }
 
   private async branchId(transaction: Transaction): Promise<string | undefined> {
