@@ -1,46 +1,41 @@
-import type { Item } from "@/catalog/item";
 import { barcodeOf, type Line } from "@/lists/lines";
 
-/** Accents, spaces and every kind of apostrophe, none of which counts in a search. */
-const IGNORED = "[\\u0300-\\u036f\\s'‘’ʼ´`]";
+/** Spaces, accents and every kind of apostrophe, none of which counts in a search. */
+const IGNORED = "[ '‘’ʼ´`\\u00a0\\u0300-\\u036f]";
 const ANY_IGNORED = new RegExp(IGNORED, "g");
 
 /** Characters that staff type one for another, and that Unicode does not split. */
 const ALIKE = ["lł", "oø", "dđ", '"“”„', "-‐‑–—"];
-
-function lowered(text: string): string {
-  const lower = text.toLowerCase();
-  return /[^ -~]/.test(lower) ? lower.normalize("NFD") : lower;
-}
 
 function patternOf(letter: string): string {
   const alike = ALIKE.find((letters) => letters.includes(letter));
   return alike ? `[${alike}]` : letter.replace(/[$()*+.?[\\\]^{|}]/, "\\$&");
 }
 
-const itemTexts = new WeakMap<Item, string>();
-
 function textOf(line: Line): string {
-  if (line.kind !== "entry") return lowered(barcodeOf(line));
-  const { item } = line.scan;
-  let text = itemTexts.get(item);
-  if (text === undefined) {
-    const { title, author = "", callNumber, barcode, otherBarcodes = "", location } = item;
-    text = lowered(`${title}\0${author}\0${callNumber}\0${barcode}\0${otherBarcodes}\0${location}`);
-    itemTexts.set(item, text);
-  }
-  return text;
+  if (line.kind !== "entry") return barcodeOf(line);
+  const { title, author, callNumber, barcode, otherBarcodes, location } = line.scan.item;
+  return `${title}\n${author ?? ""}\n${callNumber}\n${barcode}\n${otherBarcodes ?? ""}\n${location}`;
 }
 
 /**
- * The lines that hold every word. The words step over what is ignored, since taking it out of
- * every item's text would cost a phone several times as much.
+ * The lines that hold every word. The words match either case and step over what is ignored, since
+ * preparing every item's text would cost a phone several times as much.
  */
 export function searchLines(lines: readonly Line[], search: string): readonly Line[] {
-  return lowered(search)
+  const words = search
+    .toLowerCase()
+    .normalize("NFD")
     .split(/\s+/)
     .map((word) => Array.from(word.replace(ANY_IGNORED, ""), patternOf).join(`${IGNORED}*`))
     .filter(Boolean)
-    .map((pattern) => new RegExp(pattern))
-    .reduce((left, word) => left.filter((line) => word.test(textOf(line))), lines);
+    .map((pattern) => new RegExp(pattern, "i"));
+  const [first, ...others] = words;
+  if (!first) return lines;
+  // A digit carries no accent, so a barcode is found without splitting any off.
+  const hasLetters = /\D/.test(search);
+  return lines.filter((line) => {
+    const text = hasLetters ? textOf(line).normalize("NFD") : textOf(line);
+    return first.test(text) && others.every((word) => word.test(text));
+  });
 }

@@ -88,7 +88,7 @@ export function SelectableRow(props: SelectableProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
-  // A point less than usual lets six rows and a heading fit on a small phone.
-  facts: { flex: 1, paddingLeft: space.lg, paddingVertical: space.sm - 1 },
+  // Less than usual lets six rows and a heading fit on a small phone.
+  facts: { flex: 1, paddingLeft: space.lg, paddingVertical: space.sm - 2 },
   box: { alignItems: "center", gap: space.xs, paddingHorizontal: space.md },
 });

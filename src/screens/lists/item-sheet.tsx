@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCarrel, useSignedIn } from "@/carrel/use-carrel";
@@ -9,10 +8,11 @@ import { Card } from "@/components/ui/card";
 import { Failure } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { useServerRead } from "@/components/use-server-read";
 import { useWords } from "@/i18n/use-words";
 import type { ShelfMark } from "@/lists/shelf-check";
 import type { Entry } from "@/lists/work-list";
-import { problemOf, type Problem } from "@/problems/problem";
+import type { Problem } from "@/problems/problem";
 import { EntryPills, WhereItGoes } from "@/screens/lists/entry-marks";
 import { layout } from "@/styles/layout";
 import { space } from "@/styles/theme";
@@ -38,11 +38,10 @@ export function ItemSheet(props: Props): ReactNode {
   const { library } = useCarrel();
   const { barriers } = useSignedIn().profile;
   const { id } = entry.item;
-  const { data, error } = useQuery({
-    queryKey: ["item", id],
-    queryFn: ({ signal }) => library.readItems([id], { signal }),
-  });
-  const item = data?.[0] ?? entry.item;
+  const { result: live, problem: unread } = useServerRead(["item", id], (watch) =>
+    library.readItems([id], watch),
+  );
+  const item = live?.[0] ?? entry.item;
 
   const facts = [
     { label: t("email.barcodeHeading"), value: item.barcode || t("common.noBarcode"), mono: true },
@@ -53,16 +52,16 @@ export function ItemSheet(props: Props): ReactNode {
   ].filter(({ value }) => value);
 
   function source(): string {
-    if (error) return t("item.stored", { problem: words.problem(problemOf(error)) });
-    if (!data) return t("item.reading");
-    return t(data.length > 0 ? "item.live" : "item.gone");
+    if (unread) return t("item.stored", { problem: words.problem(unread) });
+    if (!live) return t("item.reading");
+    return t(live.length > 0 ? "item.live" : "item.gone");
   }
 
   const buttons = (
     <>
       <Button
         grow
-        testID="scanner.star"
+        testID="item-star"
         label={t(entry.starred ? "item.unstar" : "scanner.star")}
         onPress={onStar}
       />
@@ -103,7 +102,7 @@ export function ItemSheet(props: Props): ReactNode {
           role="status"
           size="small"
           muted
-          tone={error || data?.length === 0 ? "warning" : undefined}
+          tone={unread || live?.length === 0 ? "warning" : undefined}
         >
           {source()}
         </Text>

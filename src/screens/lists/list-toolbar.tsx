@@ -1,13 +1,14 @@
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { IconButton } from "@/components/ui/button";
+import { Tabs } from "@/components/ui/tabs";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
 import { SlimButton } from "@/screens/lists/slim-button";
 import type { ShownList } from "@/screens/lists/use-list-view";
-import { radius, space, themed } from "@/styles/theme";
+import { space, themed } from "@/styles/theme";
 
 /** The filters, the count of what they leave, and the order. */
 export function ListToolbar({ list, contents, view }: OpenList & { view: ShownList }): ReactNode {
@@ -24,37 +25,31 @@ export function ListToolbar({ list, contents, view }: OpenList & { view: ShownLi
     fileId && t("send.fileId", { id: fileId }),
     fileId && list.changedSinceSent && t("list.changedSince"),
   ];
-  const isCrowded = view.filters.length > 2 || fileId !== null;
+  const hasManyFilters = view.filters.length > 2;
+  const isCrowded = hasManyFilters || fileId !== null;
   const count = (
     <Text testID="list-count" size="small" muted style={isCrowded ? styles.below : styles.between}>
       {facts.filter(Boolean).join(" · ")}
     </Text>
   );
   const byShelf = view.order === "shelf";
+  const order = {
+    testID: "list-order",
+    icon: ArrowDownUp,
+    label: t(byShelf ? "list.shelfOrder" : "list.scanOrder"),
+    onPress: () => view.change({ order: byShelf ? "scan" : "shelf" }),
+  };
   return (
     <View style={styles.bar}>
-      <View role="tablist" style={styles.tabs}>
-        {view.filters.map((filter) => (
-          <Touchable
-            key={filter}
-            role="tab"
-            aria-selected={filter === view.filter}
-            style={styles.tab}
-            onPress={() => view.change({ filter })}
-          >
-            <View style={[styles.chip, filter === view.filter && styles.chosen]}>
-              <Text muted={filter !== view.filter}>{t(`list.${filter}`)}</Text>
-            </View>
-          </Touchable>
-        ))}
+      <View style={styles.tabs}>
+        <Tabs
+          options={view.filters.map((value) => ({ value, label: t(`list.${value}`) }))}
+          value={view.filter}
+          onChange={(filter) => view.change({ filter })}
+        />
       </View>
       {!isCrowded && count}
-      <SlimButton
-        testID="list-order"
-        icon={ArrowDownUp}
-        label={t(byShelf ? "list.shelfOrder" : "list.scanOrder")}
-        onPress={() => view.change({ order: byShelf ? "scan" : "shelf" })}
-      />
+      {hasManyFilters ? <IconButton {...order} /> : <SlimButton {...order} />}
       {isCrowded && count}
     </View>
   );
@@ -70,17 +65,7 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  tabs: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1 },
-  tab: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.control },
-  chip: {
-    alignItems: "center",
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: "transparent",
-  },
-  chosen: { backgroundColor: colors.raised, borderColor: colors.hairline },
+  tabs: { flexShrink: 1 },
   between: { flexGrow: 1, flexBasis: 72, textAlign: "center", paddingHorizontal: space.xs },
   below: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
 }));
