@@ -4,7 +4,6 @@ import {
   exactSpelling,
   hasRightCheckDigit,
   mainSpelling,
-  matchesFor,
   typedSpellings,
   whyUnknown,
   withoutCheckCharacter,
@@ -47,14 +46,6 @@ it("takes a library label for the same one however it is dressed", () => {
 it("keeps the letters of any other barcode, but never a scanner's prefix", () => {
   expect(mainSpelling(typedSpellings("A123B"))).toBe("A123B");
   expect(mainSpelling(typedSpellings("]A0T51840"))).toBe("T51840");
-});
-
-it("lets the typed spelling win when the catalogue knows both", () => {
-  const found = new Map([["123", ["bare"]]]);
-  expect(matchesFor(typedSpellings("A123B"), found)).toEqual(["bare"]);
-  expect(matchesFor(typedSpellings("A123B"), found.set("A123B", ["lettered"]))).toEqual([
-    "lettered",
-  ]);
 });
 
 it.each([exactSpelling, typedSpellings])("takes 1 to 30 characters (%#)", (spell) => {

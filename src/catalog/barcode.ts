@@ -99,11 +99,6 @@ export function mainSpelling(spellings: Spellings): string {
   return spellings.find(isLibraryLabel) ?? unprefixed ?? spellings[0];
 }
 
-/** What the catalogue holds under the best spelling that it knows. */
-export function matchesFor<T>(spellings: Spellings, found: ReadonlyMap<string, T[]>): T[] {
-  return spellings.map((spelling) => found.get(spelling)).find((items) => items?.length) ?? [];
-}
-
 function weightedSum(digits: string, weight: (index: number) => number): number {
   return [...digits].reduce(
     (sum, c, index) => sum + (c === "X" ? 10 : Number(c)) * weight(index),

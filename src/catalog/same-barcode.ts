@@ -5,6 +5,8 @@ import type { Item } from "@/catalog/item";
 
 /** Case and spaces do not tell barcodes apart. */
 export function barcodeKey(barcode: string): string {
+  // Most need no new string, and thousands of new ones stall a phone's collector.
+  if (/^[\dA-Z]*$/.test(barcode)) return barcode;
   return barcode.replace(/\s/g, "").toUpperCase();
 }
 

@@ -28,7 +28,7 @@ const REFUSED_SHOWN = 60;
 interface Props extends Omit<ScreenProps, "scroll"> {
   onScan: (spellings: Spellings) => void;
   /** A scan that is no barcode, such as 40 characters. The target shows it in place of its last result. */
-  onRefuse?: (refusal: { barcode: string; problem: Problem }) => void;
+  onRefuse: (refusal: { barcode: string; problem: Problem }) => void;
   /** Lets the demo offer patrons' cards, or a target's own items, in place of the usual samples. */
   samples?: { barcode: string; label: string }[];
 }
@@ -50,7 +50,7 @@ export function Scanner(props: Props): ReactNode {
       spellings = spell(text);
     } catch (error) {
       play("failed");
-      return onRefuse?.({
+      return onRefuse({
         barcode: text.trim().slice(0, REFUSED_SHOWN),
         problem: problemOf(error),
       });
