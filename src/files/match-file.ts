@@ -16,7 +16,7 @@ const FOUND = /^(?:found|trobat|encontrado|trouv.|l.ytynyt|znaleziono|leitud|hit
 const NOT_MARKED = /^(?:|0|-|false|n|no|non|ei|nie|nej)$/i;
 
 /** `items` is empty for a barcode that the library does not know, and has several for a shared one. */
-export interface MatchedRow extends Match {
+interface MatchedRow extends Match {
   number: number;
   starred: boolean;
   found: boolean;

@@ -44,7 +44,8 @@ function isTelling(cell: string, digits = /\d/): boolean {
 
 /** Frees a barcode in the most rows of one width. papaparse's guess is misled by titles' commas. */
 function delimiterOf(start: string): string {
-  const text = `${start.trim().split("\n", 40).join("\n")}\n`;
+  const lines = start.trim().split("\n", 40);
+  const text = lines.map((line) => `${line.slice(0, 2000)}\n`).join("");
   const scores = DELIMITERS.map((delimiter) => {
     const rows = parse(text, delimiter).data.filter((cells) =>
       cells.some((cell) => isTelling(cell)),

@@ -5,6 +5,7 @@ import { useCarrel, useSignedIn } from "@/carrel/use-carrel";
 import { barrierText } from "@/components/barrier-text";
 import { WithBranch } from "@/components/branch-choice";
 import type { FileImport } from "@/components/file-import";
+import { ReadState } from "@/components/read-state";
 import { Button } from "@/components/ui/button";
 import { Card, Row } from "@/components/ui/card";
 import { EmptyLine, Failure } from "@/components/ui/notice";
@@ -26,8 +27,9 @@ interface SourceProps {
 export function ReviewFiles({ busy, onImport }: SourceProps): ReactNode {
   const { t } = useWords();
   const { library, lists } = useCarrel();
-  const { result: files, state } = useServerRead(["review files"], () => library.listReviewFiles());
-  if (!files) return state;
+  const read = useServerRead(["review files"], () => library.listReviewFiles());
+  const files = read.result;
+  if (!files) return <ReadState read={read} />;
   if (files.length === 0) return <EmptyLine>{t("importing.none")}</EmptyLine>;
   return (
     <Card>
