@@ -35,8 +35,8 @@ function named<Work>(lane: Lane<Work>, keyOf: (work: Work) => string) {
 /** The work that changes something on the server: uses, picks, inventory dates and mail. */
 export class Errands {
   readonly ledger = new Ledger();
-  /** A date or a mail keeps no note of a try, so after a kill it may be removed although it was sent. */
-  private readonly outlivedApp = new Set<string>();
+  /** Done with no note in its job, which can then be removed unwarned: a date or mail across a kill, a second pick. */
+  private readonly untraceable = new Set<string>();
   private readonly mailIds = new Map<string, string>();
   private readonly uses = Array<number>(USED_ITEMS).fill(0);
   private readonly takenByOthers = new Map<string, "onLoan" | "inTransit">();
@@ -88,7 +88,10 @@ export class Errands {
     const [item] = row.copies;
     const key = `pick ${item.id}`;
     // Staff removed an earlier pick of it, although they were told that it might be done.
-    if (this.ledger.done.has(key)) this.doomedPicks.add(key);
+    if (this.ledger.done.has(key)) {
+      this.doomedPicks.add(key);
+      this.untraceable.add(key);
+    }
     await this.ask([key], () => this.host.carrel.paging.pick(row.page.id, item));
   }
 
@@ -149,7 +152,7 @@ export class Errands {
     // Only of a job that had failed were staff told what may have become of it.
     const mayBeDone =
       job.problem !== null ||
-      this.outlivedApp.has(key) ||
+      this.untraceable.has(key) ||
       (key.startsWith("date") && before !== "owed");
     if (!mayBeDone) assert.ok(!this.ledger.done.has(key), `${key} was removed, but is done`);
     if (!this.ledger.done.has(key)) this.ledger.promised.set(key, "withdrawn");
@@ -191,7 +194,7 @@ export class Errands {
   }
 
   appRestarted(): void {
-    for (const { key } of this.jobs()) if (/^(date|mail)/.test(key)) this.outlivedApp.add(key);
+    for (const { key } of this.jobs()) if (/^(date|mail)/.test(key)) this.untraceable.add(key);
   }
 
   /** Nothing is shown as done that is not. */

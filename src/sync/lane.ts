@@ -22,7 +22,7 @@ export class Lane<Work> {
   /** The jobs that may be changing something on the server right now. */
   readonly underWay = createStore<{ ids: ReadonlySet<string> }>(() => ({ ids: new Set() }));
   private readonly courier: Courier<Work>;
-  /** Jobs that a try may have carried out, though they are still pending. */
+  /** Jobs that a try may have carried out. Failing or retrying one does not end the doubt. */
   private readonly inDoubt = new Set<string>();
   private readonly firstPending = rowFilter<Job<Work>>(isPending);
   private newcomers: string[] = [];
@@ -185,7 +185,7 @@ export class Lane<Work> {
   }
 
   private fail(transaction: Transaction, id: string, problem: Problem): Promise<void> {
-    transaction.whenSaved.push(() => this.forget([id]));
+    transaction.whenSaved.push(() => this.courier.jobsLeft([id]));
     return transaction.editByKey(this.table, new Set([id]), (job) => ({ ...job, problem }));
   }
 

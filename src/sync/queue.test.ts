@@ -220,6 +220,11 @@ it("does not remove a job that is under way, nor silently one whose reply was lo
   await lane.remove(first.id);
   await pass(5000);
   expect(left()).toEqual([[1, "mayBeSent"]]);
+  server.outage = "unreachable";
+  await lane.retry();
+  await pass(100);
+  await lane.remove(first.id);
+  expect(left()).toEqual([[1, "mayBeSent"]]);
   await lane.remove(first.id);
   expect([left(), server.taken]).toEqual([[], [3]]);
 });
