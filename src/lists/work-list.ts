@@ -72,6 +72,8 @@ export const straySchema = markSchema.extend({
   /** The title scanned just before, or else its barcode, which tells staff where on the shelf to look. */
   after: z.string().nullable(),
   afterCallNumber: z.string().optional(),
+  /** Where it stood in the file that it came from, when it was never scanned. */
+  fileRow: z.number().optional(),
   repeats: z.number().optional(),
 });
 

@@ -25,12 +25,14 @@ function StrayPill({ stray: { barcode, candidates } }: { stray: Stray }): ReactN
 }
 
 /** Tells staff where on the shelf to look for the book. */
-export function ScannedAfter({ stray: { after, afterCallNumber } }: { stray: Stray }): ReactNode {
+export function ScannedAfter({ stray }: { stray: Stray }): ReactNode {
   const { t } = useWords();
+  const { after, afterCallNumber, fileRow } = stray;
+  const scanned = after === null ? t("list.atStart") : t("list.after", { title: after });
   return (
     <View style={layout.facts}>
       <Text size="small" muted numberOfLines={2}>
-        {after === null ? t("list.atStart") : t("list.after", { title: after })}
+        {fileRow === undefined ? scanned : t("file.row", { number: fileRow })}
       </Text>
       {afterCallNumber ? (
         <Text size="small" face="mono" muted>
