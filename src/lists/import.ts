@@ -115,7 +115,8 @@ export async function importFile(store: ListStore, { name, rows }: MatchedFile):
       const entry = newEntry(mark, item, row.isShared);
       entries.push(row.found ? { ...entry, foundAt: addedAt } : entry);
     } else {
-      strays.push({ ...mark, barcode: row.barcode, candidates: row.items, after: null });
+      const { barcode, items: candidates, number: fileRow } = row;
+      strays.push({ ...mark, barcode, candidates, after: null, fileRow });
     }
   });
   const naming = { name: name.replace(/(.)\.\w{1,4}$/, "$1"), source: "file" } as const;

@@ -83,7 +83,9 @@ describe.each(languageSchema.options)("a CSV file in %s", (language) => {
       [shortBarcode.id, false, true, false],
       [sharedFirst.id, true, false, true],
     ]);
-    expect(await phone.strays(listId)).toMatchObject([{ ...unknown[0], candidates: [] }]);
+    expect(await phone.strays(listId)).toMatchObject([
+      { ...unknown[0], candidates: [], fileRow: 5 },
+    ]);
   });
 });
 
