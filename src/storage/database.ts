@@ -65,7 +65,7 @@ export class Database {
 
   /** It reads no rows, and neither waits for a transaction nor holds one up. */
   async holds<Row>(table: Table<Row>, key: string): Promise<boolean> {
-    this.requireOpen();
+    await this.upgrade(table);
     return table.holds(key);
   }
 
@@ -78,7 +78,7 @@ export class Database {
     keys: ReadonlySet<string>,
     edit: Edit<Row>,
   ): Promise<void> {
-    this.requireOpen();
+    await this.upgrade(table);
     const parts = await table.holders(keys);
     const keyed = onlyKeys(table, keys, edit);
     if (parts.some(({ rows = [] }) => editChunk(rows, keyed) !== rows)) {
@@ -179,9 +179,15 @@ export class Database {
       this.loaded(table),
     );
     this.tables.set(name, table);
-    // Format 1 kept no tallies or keys. If this read fails, the next one works them out.
-    if (table.needsWholeRead) this.oneUpgrade(() => this.load(table)).catch(() => {});
+    // If this fails, the next read tries again.
+    this.upgrade(table).catch(() => {});
     return table;
+  }
+
+  /** Format 1 kept no tallies or keys. They come from reading each table once, one table at a time. */
+  private async upgrade(table: Table<unknown>): Promise<void> {
+    this.requireOpen();
+    if (table.needsWholeRead) await this.oneUpgrade(() => table.needsWholeRead && this.load(table));
   }
 
   private tablesUnder(prefix: string): Table<unknown>[] {
