@@ -187,7 +187,10 @@ export class Database {
   /** Format 1 kept no tallies or keys. They come from reading each table once, one table at a time. */
   private async upgrade(table: Table<unknown>): Promise<void> {
     this.requireOpen();
-    if (table.needsWholeRead) await this.oneUpgrade(() => table.needsWholeRead && this.load(table));
+    if (!table.needsWholeRead) return;
+    await this.oneUpgrade(async () => {
+      if (table.needsWholeRead) await this.load(table);
+    });
   }
 
   private tablesUnder(prefix: string): Table<unknown>[] {
