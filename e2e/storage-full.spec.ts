@@ -8,12 +8,13 @@ test("a list is deleted for good while the browser refuses every write", async (
   await listOf(page, "Weeding", barcodesOf(NAMED.plain));
   await restart(page);
   await tap(page, "tile-lists");
-  await breakMethod(page, "IDBObjectStore.prototype", "put");
+  expect(JSON.stringify(await storedValues(page))).toContain(NAMED.plain.title);
+  await breakMethod(page, "IDBObjectStore", "put");
   await press(page, "Actions for Weeding");
   await press(page, "Delete", "menuitem");
   await tap(page, "confirm");
   await expectText(page, /^No lists yet/);
-  expect(String(await storedValues(page))).not.toContain(NAMED.plain.title);
+  expect(JSON.stringify(await storedValues(page))).not.toContain(NAMED.plain.title);
   await page.reload();
   await expectText(page, /^No lists yet/);
 });

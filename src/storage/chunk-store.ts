@@ -47,7 +47,7 @@ export class ChunkStore {
     this.doubtful = oldRoot ? [oldRoot] : [];
     this.slots = new Slots(storage, `${prefix}${head.series}/`, head.next);
     this.reserve = new Reserve(storage, `${prefix}reserve`);
-    this.tidying = this.slots.recycle(head.garbage);
+    this.tidying = this.slots.resume(head.garbage);
   }
 
   static async open(storage: KeyValue, prefix: string): Promise<ChunkStore> {

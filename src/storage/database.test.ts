@@ -171,6 +171,11 @@ it("comes to need no new keys for small changes, and leaves no old rows in the s
   for (let round = 0; round < 3; round += 1) await app.jot();
   const keys = await disk.keys();
   for (let round = 0; round < 20; round += 1) await app.jot();
+  const written = disk.bytesWritten;
+  const again = await open(disk);
+  await rest();
+  expect(disk.bytesWritten).toBe(written);
+  await again.jot();
   expect(await disk.keys()).toEqual(keys);
   expect(storedLayout(disk, "p/").leftovers).toEqual([]);
 });

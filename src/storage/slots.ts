@@ -82,6 +82,14 @@ export class Slots {
     return this.storage.removeMany(slots.map(this.keyOf)).catch(saveFailed);
   }
 
+  /** Takes over the last run's free slots. Most are blank already, so a start seldom writes. */
+  async resume(free: readonly number[]): Promise<void> {
+    const texts = await this.read(free.slice(0, SPARES)).catch(() => []);
+    const blank = free.filter((_, at) => texts[at]?.trim() === "");
+    this.spares.push(...blank);
+    await this.discard(free.filter((slot) => !blank.includes(slot)));
+  }
+
   /** Clears slots that no head leads to. What cannot be cleared now is tried again the next time. */
   async recycle(slots: readonly number[]): Promise<void> {
     const kept = slots.slice(0, SPARES - this.spares.length);
