@@ -14,7 +14,9 @@ async function fullPhone(room: number) {
   await rest();
   phone.disk.capacity = phone.disk.size + room;
   await expect(createList(phone.lists, "More")).rejects.toThrow("saveFailed");
-  const names = async () => (await phone.rows(phone.lists.lists)).map(({ name }) => name);
+  async function names() {
+    return (await phone.rows(phone.lists.lists)).map(({ name }) => name);
+  }
   return { phone, listId, names };
 }
 

@@ -10,9 +10,13 @@ const LONG_VALUE = 1025;
 /** Enough for the values of a scan's two commits. */
 const SPARES = 8;
 
+function readFailed(): never {
+  throw new ProblemError("readFailed");
+}
+
 export async function get(storage: KeyValue, keys: string[]): Promise<(string | null)[]> {
   if (keys.length === 0) return [];
-  return storage.getMany(keys).catch(() => Promise.reject(new ProblemError("readFailed")));
+  return storage.getMany(keys).catch(readFailed);
 }
 
 export function saveFailed(): never {
@@ -63,7 +67,7 @@ export class Slots {
   }
 
   async existing(): Promise<number[]> {
-    const keys = await this.storage.keys().catch(saveFailed);
+    const keys = await this.storage.keys().catch(readFailed);
     return keys
       .filter((key) => key.startsWith(this.start))
       .map((key) => Number(key.slice(this.start.length)));
@@ -72,7 +76,7 @@ export class Slots {
   /** Numbers that the head does not know of are left from a commit that never happened. */
   async clearLeftovers(): Promise<void> {
     if (this.leftoversListed) return;
-    const leftovers = (await this.existing()).filter((slot) => slot >= this.next);
+    const leftovers = (await this.existing().catch(saveFailed)).filter((slot) => slot >= this.next);
     this.next = leftovers.reduce((next, slot) => Math.max(next, slot + 1), this.next);
     this.leftoversListed = true;
     await this.discard(leftovers);
