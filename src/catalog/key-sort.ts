@@ -2,6 +2,7 @@
 const HANDFUL = 32;
 /** How many further characters each dealing goes by. */
 const STRIDE = 2;
+const SAMPLES = 4;
 
 interface Pile {
   /** Indexes into the keys, rising. */
@@ -56,12 +57,15 @@ export class KeySort {
 
   /** Dealing by a start that all keys share would be wasted. A wrong guess only makes more piles. */
   private likelyShared(places: readonly number[], shared: number): number {
-    const [first = "", ...others] = [0, 0.25, 0.5, 0.75, 0.99].map(
-      (part) => this.keys[places[Math.floor(part * places.length)] ?? 0] ?? "",
-    );
-    let length = shared;
-    while (length < first.length && others.every((key) => key[length] === first[length]))
-      length += 1;
+    const { keys } = this;
+    const first = keys[places[0] ?? 0] ?? "";
+    let length = first.length;
+    for (let sample = 1; sample <= SAMPLES; sample += 1) {
+      const key = keys[places[Math.floor((sample * (places.length - 1)) / SAMPLES)] ?? 0] ?? "";
+      let same = shared;
+      while (same < length && key[same] === first[same]) same += 1;
+      length = same;
+    }
     return length;
   }
 
@@ -76,7 +80,7 @@ export class KeySort {
       if (pile) pile.push(place);
       else dealt.set(start, [place]);
     }
-    for (const start of [...dealt.keys()].sort().reverse()) {
+    for (const start of Array.from(dealt.keys()).sort().reverse()) {
       piles.push({ places: dealt.get(start) ?? [], shared: start.length < depth ? null : depth });
     }
   }

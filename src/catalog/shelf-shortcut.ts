@@ -50,10 +50,11 @@ export function shortcutFor(spell: Spell): (callNumber: string) => string | null
     const number = parts[2] ?? "";
     const decimals = parts[4] ? parts[3] + parts[4].replaceAll(".", "") : (parts[3] ?? "");
     const cutter = parts[5];
-    const workMark = parts[6] ? WORK_MARK + parts[6] : "";
-    const author = cutter ?? parts[7] ?? spell(parts[8] ?? "");
+    const author = parts[6]
+      ? cutter + WORK_MARK + parts[6]
+      : (cutter ?? parts[7] ?? spell(parts[8] ?? ""));
     const date = parts[9];
-    const key = `${letters && " "}${letters}${LENGTH_MARKS[number.length]}${number}${decimals} ${author}${workMark}${date}`;
+    const key = `${letters && " "}${letters}${LENGTH_MARKS[number.length]}${number}${decimals} ${author}${date}`;
     if (parts[0].length === text.length) return key;
 
     const afterCutters = date ? afterDate : afterCutter;
