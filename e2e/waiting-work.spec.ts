@@ -112,7 +112,8 @@ test("a notice that comes moves no row", async ({ page, sierra }) => {
   await expectRows(page, "job-row", [plain.barcode]);
   const before = await byId(page, "job-row").boundingBox();
   await page.clock.fastForward(16_000);
-  await expectText(page, "Cannot reach server: it takes too long to answer.");
+  await expectText(page, "Cannot reach server");
+  await expectText(page, "The server takes too long to answer.");
   expect(await byId(page, "job-row").boundingBox()).toEqual(before);
 });
 

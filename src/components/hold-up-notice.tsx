@@ -9,9 +9,12 @@ import type { AnyLane } from "@/sync/queue";
 export function holdUpText(holdUp: Problem, words: Words): string {
   // The queue finds out by itself what became of a lost reply, so staff are not asked to.
   if (holdUp.code === "outcomeUnknown") return words.t("sync.replyLost");
-  if (holdUp.values.cause === "rateLimit") return words.t("sync.rateLimit");
-  if (holdUp.values.cause === "timeout") return words.t("sync.timeout");
   return words.problem(holdUp);
+}
+
+/** What lies behind "Cannot reach server", where that is known. */
+export function holdUpCause({ values: { cause } }: Problem, { t }: Words): string | undefined {
+  return cause === "rateLimit" || cause === "timeout" ? t(`sync.${cause}`) : undefined;
 }
 
 /** Says why a lane's jobs are waiting, for as long as they are. */
@@ -19,6 +22,14 @@ export function HoldUpNotice({ lane, detail }: { lane: AnyLane; detail?: string 
   const words = useWords();
   const holdUp = useStore(lane.status, (status) => status.holdUp);
   if (!holdUp) return null;
+  const details = [holdUpCause(holdUp, words), detail];
   const action = { label: words.t("common.retry"), onPress: () => lane.wake() };
-  return <Notice tone="info" text={holdUpText(holdUp, words)} detail={detail} action={action} />;
+  return (
+    <Notice
+      tone="info"
+      text={holdUpText(holdUp, words)}
+      detail={details.filter(Boolean).join(" ") || undefined}
+      action={action}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { useCarrel, useSaved } from "@/carrel/use-carrel";
 import { questionOf } from "@/circulation/use";
-import { holdUpText } from "@/components/hold-up-notice";
+import { holdUpCause, holdUpText } from "@/components/hold-up-notice";
 import { Button, IconButton } from "@/components/ui/button";
 import { GroupLabel } from "@/components/ui/card";
 import { LongList } from "@/components/ui/long-list";
@@ -45,7 +45,9 @@ export function WaitingScreen(): ReactNode {
 
   const notices = (
     <>
-      {holdUp && <Notice tone="info" text={holdUpText(holdUp, words)} />}
+      {holdUp && (
+        <Notice tone="info" text={holdUpText(holdUp, words)} detail={holdUpCause(holdUp, words)} />
+      )}
       <Failure problem={saves.problem} onDismiss={saves.dismiss} />
       <Failure problem={retrying.problem} onDismiss={retrying.cancel} />
     </>

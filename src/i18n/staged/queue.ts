@@ -10,7 +10,7 @@ export const texts = {
     sync: {
       replyLost: "The server's reply was lost. The app checks again by itself.",
       rateLimit: "The server asks for a pause. The rest follows by itself.",
-      timeout: "Cannot reach server: it takes too long to answer.",
+      timeout: "The server takes too long to answer.",
     },
     connect: {
       signIn: "Your sign-in",
@@ -34,7 +34,7 @@ export const texts = {
     sync: {
       replyLost: "S’ha perdut la resposta del servidor. L’aplicació ho tornarà a comprovar sola.",
       rateLimit: "El servidor demana una pausa. La resta s’enviarà sola.",
-      timeout: "No hi ha connexió amb el servidor: triga massa a respondre.",
+      timeout: "El servidor triga massa a respondre.",
     },
     connect: {
       signIn: "La teva sessió",
@@ -61,7 +61,7 @@ export const texts = {
       replyLost:
         "Se ha perdido la respuesta del servidor. La aplicación volverá a comprobarlo sola.",
       rateLimit: "El servidor pide una pausa. El resto se enviará solo.",
-      timeout: "No hay conexión con el servidor: tarda demasiado en responder.",
+      timeout: "El servidor tarda demasiado en responder.",
     },
     connect: {
       signIn: "Tu sesión",
@@ -87,7 +87,7 @@ export const texts = {
     sync: {
       replyLost: "La réponse du serveur s’est perdue. L’application revérifie d’elle-même.",
       rateLimit: "Le serveur demande une pause. Le reste suivra automatiquement.",
-      timeout: "Serveur injoignable\u00a0: il met trop de temps à répondre.",
+      timeout: "Le serveur met trop de temps à répondre.",
     },
     connect: {
       signIn: "Votre session",
@@ -114,7 +114,7 @@ export const texts = {
     sync: {
       replyLost: "Palvelimen vastaus katosi. Sovellus tarkistaa asian itse uudelleen.",
       rateLimit: "Palvelin pyytää taukoa. Loput lähtevät itsestään.",
-      timeout: "Palvelimeen ei saada yhteyttä: vastaus viipyy liian kauan.",
+      timeout: "Palvelimen vastaus viipyy liian kauan.",
     },
     connect: {
       signIn: "Kirjautuminen",
@@ -140,7 +140,7 @@ export const texts = {
     sync: {
       replyLost: "Odpowiedź serwera nie dotarła. Aplikacja sama sprawdzi to ponownie.",
       rateLimit: "Serwer prosi o przerwę. Reszta zostanie wysłana automatycznie.",
-      timeout: "Brak połączenia z serwerem: zbyt długo nie odpowiada.",
+      timeout: "Serwer zbyt długo nie odpowiada.",
     },
     connect: {
       signIn: "Twoje konto",
@@ -166,7 +166,7 @@ export const texts = {
     sync: {
       replyLost: "Serveri vastus läks kaduma. Rakendus kontrollib ise uuesti.",
       rateLimit: "Server palub pausi. Ülejäänu saadetakse ise.",
-      timeout: "Serveriga ei saa ühendust: vastus viibib liiga kaua.",
+      timeout: "Serveri vastus viibib liiga kaua.",
     },
     connect: {
       signIn: "Sinu konto",
@@ -192,7 +192,7 @@ export const texts = {
     sync: {
       replyLost: "Serverns svar gick förlorat. Appen kontrollerar igen av sig själv.",
       rateLimit: "Servern ber om en paus. Resten skickas av sig självt.",
-      timeout: "Kan inte nå servern: den svarar för långsamt.",
+      timeout: "Servern svarar för långsamt.",
     },
     connect: {
       signIn: "Din inloggning",
