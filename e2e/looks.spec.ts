@@ -5,6 +5,8 @@ import { doubleText, tour } from "./support/tour";
 test.describe.configure({ timeout: 600_000 });
 test.use({ actionTimeout: 30_000 });
 
+const SETTLE_MS = 200;
+
 /** Texts that stick out of the screen's sides or out of their own box, or that have no translation. */
 function findFaultyTexts() {
   const faulty = [];
@@ -122,6 +124,8 @@ for (const [locale, percent] of [
     }) => {
       if (percent === 200) await doubleText(page);
       await tour(page, "/", locale, async (name) => {
+        // A state's first frame may lack what later comes to cover it.
+        await page.waitForTimeout(SETTLE_MS);
         await expect
           .configure({ soft: true })
           .poll(() => findFaults(page), { message: name, timeout: 3000 })

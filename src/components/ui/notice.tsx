@@ -73,6 +73,12 @@ const useStyles = themed(() => ({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.xs },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
   empty: { textAlign: "center", padding: space.xl },
 }));

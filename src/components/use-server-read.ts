@@ -1,7 +1,5 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import { Failure } from "@/components/ui/notice";
-import { ProgressLine } from "@/components/ui/progress";
+import { useState } from "react";
 import type { Progress, Watch } from "@/library/library-api";
 import { problemOf, type Problem } from "@/problems/problem";
 
@@ -10,8 +8,6 @@ export interface ServerRead<Result> {
   reading: boolean;
   progress: Progress | null;
   problem: Problem | null;
-  /** Its progress while it runs, or its failure with a retry button. */
-  state: ReactNode;
   reread: () => void;
 }
 
@@ -28,17 +24,11 @@ export function useServerRead<Result>(
   function reread(): void {
     void query.refetch();
   }
-  const state = query.isFetching ? (
-    <ProgressLine progress={progress} />
-  ) : (
-    <Failure problem={query.error && problemOf(query.error)} onRetry={reread} />
-  );
   return {
     result: query.data,
     reading: query.isFetching,
     progress,
     problem: query.error && problemOf(query.error),
-    state,
     reread,
   };
 }
