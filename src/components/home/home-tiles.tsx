@@ -61,7 +61,7 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
       testID={`tile-${path}`}
       disabled={Boolean(barrier)}
       onPress={() => router.push(`/${path}`)}
-      style={[styles.tile, name === "settings" && styles.slim, barrier && styles.barred]}
+      style={[styles.tile, barrier && styles.barred]}
     >
       <Icon size={iconSize.normal} strokeWidth={1.5} color={colors.text} />
       <Text style={styles.words}>{words.t(`home.${name}`)}</Text>
@@ -88,12 +88,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.hairline,
     borderRadius: radius.control,
     backgroundColor: colors.card,
-  },
-  slim: {
-    flexDirection: "row",
-    justifyContent: "center",
-    gap: space.sm,
-    paddingVertical: space.sm,
   },
   // Dimmed less than other controls, since its note must stay readable.
   barred: { opacity: 0.65, backgroundColor: colors.page, borderStyle: "dashed" },

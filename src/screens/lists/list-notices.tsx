@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAllRows, useCarrel, useSignedIn } from "@/carrel/use-carrel";
 import { mainSpelling } from "@/catalog/barcode";
 import { barrierText } from "@/components/barrier-text";
-import { ScansHeldUp } from "@/components/lists/waiting-notices";
+import { holdUpText } from "@/components/hold-up-notice";
 import type { OpenList } from "@/components/lists/with-list";
 import { Failure, Notice } from "@/components/ui/notice";
 import { ProgressLine } from "@/components/ui/progress";
@@ -27,6 +27,7 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
   const words = useWords();
   const { t } = words;
   const barrier = barrierOf(list, useSignedIn().profile.barriers);
+  const waiting = contents.waiting.filter((job) => !job.problem).length;
   const { report } = outcome;
   const removed = report?.removed;
   const restore = removed && {
@@ -38,7 +39,7 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
   return (
     <>
       {barrier && <Notice tone="neutral" text={barrierText(barrier, words)} />}
-      <ScansHeldUp count={contents.waiting.filter((job) => !job.problem).length} />
+      {waiting > 0 && <HoldUp count={waiting} />}
       <UnsavedScans listId={list.id} />
       <WaitingMail listId={list.id} />
       {refreshing.running && (
@@ -61,6 +62,24 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
         />
       )}
     </>
+  );
+}
+
+/** An outage can last all day, so staff may put its notice away to see the rows under it. */
+function HoldUp({ count }: { count: number }): ReactNode {
+  const words = useWords();
+  const lane = useCarrel().lists.waiting;
+  const holdUp = useStore(lane.status, (status) => status.holdUp);
+  const [dismissed, setDismissed] = useState(false);
+  if (!holdUp || dismissed) return null;
+  return (
+    <Notice
+      tone="info"
+      text={holdUpText(holdUp, words)}
+      detail={words.t("list.scansWaiting", { count })}
+      action={{ label: words.t("common.retry"), onPress: () => lane.wake() }}
+      onDismiss={() => setDismissed(true)}
+    />
   );
 }
 

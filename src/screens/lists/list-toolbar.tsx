@@ -1,6 +1,6 @@
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Tabs } from "@/components/ui/tabs";
 import { Text } from "@/components/ui/text";
@@ -10,10 +10,15 @@ import { SlimButton } from "@/screens/lists/slim-button";
 import type { ShownList } from "@/screens/lists/use-list-view";
 import { space, themed } from "@/styles/theme";
 
+/** Roughly what a letter takes, and what the count and the gaps need beside the words. */
+const LETTER_WIDTH = 7.5;
+const OTHER_WIDTH = 190;
+
 /** The filters, the count of what they leave, and the order. */
 export function ListToolbar({ list, contents, view }: OpenList & { view: ShownList }): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
+  const { width, fontScale } = useWindowDimensions();
   const total = contents.entries.size;
   const waiting = contents.waiting.filter((job) => !job.problem).length;
   const fileId = list.serverReviewFileId;
@@ -25,8 +30,13 @@ export function ListToolbar({ list, contents, view }: OpenList & { view: ShownLi
     fileId && t("send.fileId", { id: fileId }),
     fileId && list.changedSinceSent && t("list.changedSince"),
   ];
-  const hasManyFilters = view.filters.length > 2;
-  const isCrowded = hasManyFilters || fileId !== null;
+  const options = view.filters.map((value) => ({ value, label: t(`list.${value}`) }));
+  const letters =
+    options.map(({ label }) => label).join("").length +
+    Math.max(t("list.shelfOrder").length, t("list.scanOrder").length);
+  // The order gives up its words before the bar takes a second row of controls.
+  const namesOrder = letters * LETTER_WIDTH * fontScale + OTHER_WIDTH <= width;
+  const isCrowded = options.length > 2 || fileId !== null;
   const count = (
     <Text testID="list-count" size="small" muted style={isCrowded ? styles.below : styles.between}>
       {facts.filter(Boolean).join(" · ")}
@@ -43,13 +53,13 @@ export function ListToolbar({ list, contents, view }: OpenList & { view: ShownLi
     <View style={styles.bar}>
       <View style={styles.tabs}>
         <Tabs
-          options={view.filters.map((value) => ({ value, label: t(`list.${value}`) }))}
+          options={options}
           value={view.filter}
           onChange={(filter) => view.change({ filter })}
         />
       </View>
       {!isCrowded && count}
-      {hasManyFilters ? <IconButton {...order} /> : <SlimButton {...order} />}
+      {namesOrder ? <SlimButton {...order} /> : <IconButton {...order} />}
       {isCrowded && count}
     </View>
   );
