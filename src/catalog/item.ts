@@ -55,11 +55,6 @@ export type Item = z.infer<typeof itemSchema>;
 export type ItemStatus = Item["status"];
 export type Routing = z.infer<typeof routingSchema>;
 
-/** On loan, in transit or on the hold shelf: not expected in the stacks. */
-export function isAway({ status }: Item): boolean {
-  return status.kind === "onLoan" || status.kind === "inTransit" || status.kind === "onHoldShelf";
-}
-
 /** Nothing about its status calls for staff when it stands on the shelf. */
 export function hasUsualStatus({ status }: Item): boolean {
   return status.kind === "available" || status.kind === "libraryUseOnly";

@@ -32,9 +32,10 @@ export function bestMatch<Holder>(
   spellings: Spellings,
   holders: (key: string) => readonly Holder[] | undefined,
 ): readonly Holder[] {
-  for (const key of scanKeys(spellings)) {
-    const found = holders(key);
+  for (const spelling of spellings) {
+    const found = holders(barcodeKey(spelling));
     if (found?.length) return found;
   }
-  return [];
+  const shortened = withoutCheckCharacter(mainSpelling(spellings));
+  return (shortened && holders(barcodeKey(shortened))) || [];
 }

@@ -234,7 +234,7 @@ export const texts = {
       misplaced: "Väärässä paikassa",
       star: "Tähti",
       undo: "Kumoa",
-      putBack: "Palauta",
+      putBack: "Peru poisto",
       shelfCheck: "Hyllynluku",
       latest: "Uusimmat",
       openScans: "Keskeneräiset skannaukset",
