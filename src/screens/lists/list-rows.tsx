@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GroupLabel } from "@/components/ui/card";
 import { LongList } from "@/components/ui/long-list";
@@ -13,11 +13,14 @@ import { UnsettledRow } from "@/screens/lists/unsettled-row";
 import type { ListEdits } from "@/screens/lists/use-list-edits";
 import type { ShownList } from "@/screens/lists/use-list-view";
 import { layout } from "@/styles/layout";
-import { iconSize, space, useColors } from "@/styles/theme";
+import { iconSize, space, TOUCH, useColors } from "@/styles/theme";
 
 /** The place is kept once the list has stood still for this long. */
 const STILL_MS = 400;
 const HALF_SEEN = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+
+/** A toolbar that is taller than this, as large text makes it, scrolls away with the rows. */
+const TALLEST_PINNED = 2 * TOUCH;
 
 interface Props {
   view: ShownList;
@@ -33,11 +36,23 @@ interface Props {
 }
 
 /** A covered list may lose its rows, and then starts again from its place. */
-export function ListRows(props: Props): ReactNode {
-  return useHasLayout() && <RowsFromPlace {...props} />;
+export function ListRows({ toolbar, ...props }: Props & { toolbar: ReactNode }): ReactNode {
+  const [isPinned, setPinned] = useState(true);
+  if (!useHasLayout()) return null;
+  const bar = (
+    <View onLayout={({ nativeEvent }) => setPinned(nativeEvent.layout.height <= TALLEST_PINNED)}>
+      {toolbar}
+    </View>
+  );
+  return (
+    <>
+      {isPinned && bar}
+      <RowsFromPlace {...props} header={isPinned ? null : bar} />
+    </>
+  );
 }
 
-function RowsFromPlace(props: Props): ReactNode {
+function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | null }): ReactNode {
   const { view, search, place, ticked, edits, onToggle, onOpen, onChoose, onRefresh } = props;
   const { order, filter, marks, lines, keepPlace } = view;
   const { t } = useWords();
@@ -69,6 +84,7 @@ function RowsFromPlace(props: Props): ReactNode {
     <LongList
       topKey={`${order} ${filter} ${search}`}
       data={rows}
+      ListHeaderComponent={header}
       empty={t(view.ordered.length === 0 ? "list.empty" : "list.noMatch")}
       initialScrollIndex={start > 0 ? start : undefined}
       keyExtractor={rowKey}

@@ -149,8 +149,8 @@ function ListDetail({ list, contents }: OpenList): ReactNode {
       footer={footer}
       sheet={sheet}
     >
-      <ListToolbar list={list} contents={contents} view={view} />
       <ListRows
+        toolbar={<ListToolbar list={list} contents={contents} view={view} />}
         view={view}
         search={search ?? ""}
         place={list.view?.place ?? null}

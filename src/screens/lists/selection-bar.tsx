@@ -9,7 +9,7 @@ import type { Selection } from "@/screens/lists/use-selection";
 import { layout } from "@/styles/layout";
 import { space } from "@/styles/theme";
 
-export type SelectionAction = "move" | "checkIn" | "delete";
+type SelectionAction = "move" | "checkIn" | "delete";
 
 interface Props {
   selection: Selection;
