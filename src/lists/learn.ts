@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import { itemSchema, type Item } from "@/catalog/item";
 import type { ListTables } from "@/lists/list-tables";
 import type { Entry } from "@/lists/work-list";
@@ -6,11 +7,10 @@ import { breathe } from "@/pacing/slices";
 /** Each slice is saved by itself, so that a scan's save gets its turn between two. */
 const ITEMS_PER_SLICE = 500;
 
-/** A stored item's fields stand in another order than a fresh one's. */
-const FIELDS = [itemSchema, itemSchema.shape.status].flatMap(({ shape }) => Object.keys(shape));
+const FIELDS = itemSchema.keyof().options;
 
 function withItem(entry: Entry, item: Item): Entry {
-  const isKnown = JSON.stringify(item, FIELDS) === JSON.stringify(entry.item, FIELDS);
+  const isKnown = FIELDS.every((field) => shallow(item[field], entry.item[field]));
   return isKnown && !entry.gone ? entry : { ...entry, item, gone: undefined };
 }
 
