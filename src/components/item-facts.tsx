@@ -52,12 +52,14 @@ interface Props {
   /** Along a shelf, staff look for the call number first. */
   lead?: "title" | "callNumber";
   titleLines?: number;
+  /** Stands beside the call number, where it takes no line of its own. */
+  badge?: ReactNode;
 }
 
 /** An item as every list shows it. */
 export function ItemFacts(props: Props): ReactNode {
   const { item, barcode, withStatus = true, withLocation = true, children } = props;
-  const { lead = "title", titleLines = 2 } = props;
+  const { lead = "title", titleLines = 2, badge } = props;
   const words = useWords();
   if (!item) {
     return (
@@ -78,12 +80,20 @@ export function ItemFacts(props: Props): ReactNode {
       {item.callNumber}
     </Text>
   ) : null;
+  const shelfLine = badge ? (
+    <View style={layout.facts}>
+      {callNumber}
+      {badge}
+    </View>
+  ) : (
+    callNumber
+  );
   const saysStatus = withStatus && hasUsualStatus(item);
   const notes = [withLocation && item.location, saysStatus && statusOf(item, words)];
   return (
     <View style={layout.lines}>
-      {titleLeads ? title : callNumber}
-      {titleLeads ? callNumber : title}
+      {titleLeads ? title : shelfLine}
+      {titleLeads ? shelfLine : title}
       <View style={layout.facts}>
         <Text size="small" muted>
           <Text size="small" face="mono" muted>

@@ -9,13 +9,16 @@ import type { ShelfMark } from "@/lists/shelf-check";
 import type { Entry } from "@/lists/work-list";
 import { layout } from "@/styles/layout";
 
-/** What has happened to an entry in its list. */
+export function FoundPill(): ReactNode {
+  return <Pill tone="good" label={useWords().t("list.foundOne")} />;
+}
+
+/** What has become of an entry's item and its record. */
 export function EntryPills({ entry }: { entry: Entry }): ReactNode {
   const { t } = useWords();
   return (
     <>
       {entry.checkedInAt && <Pill tone="good" label={t("list.checkedIn")} />}
-      {entry.foundAt && <Pill tone="good" label={t("list.foundOne")} />}
       {entry.gone && <Pill tone="bad" label={t("list.gone")} />}
     </>
   );

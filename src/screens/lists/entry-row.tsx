@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
 import type { ShelfMark } from "@/lists/shelf-check";
 import type { Entry, ListView } from "@/lists/work-list";
-import { EntryPills, WhereItGoes } from "@/screens/lists/entry-marks";
+import { EntryPills, FoundPill, WhereItGoes } from "@/screens/lists/entry-marks";
 import { layout } from "@/styles/layout";
 import { iconSize, space, useColors } from "@/styles/theme";
 
@@ -26,6 +26,7 @@ function EntryFacts({ entry, order, mark }: FactsProps): ReactNode {
       <ItemFacts
         item={entry.item}
         lead={order === "shelf" ? "callNumber" : "title"}
+        badge={entry.foundAt && <FoundPill />}
         titleLines={fontScale > 1 ? 2 : 1}
       >
         <EntryPills entry={entry} />

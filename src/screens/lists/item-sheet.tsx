@@ -13,7 +13,7 @@ import { useWords } from "@/i18n/use-words";
 import type { ShelfMark } from "@/lists/shelf-check";
 import type { Entry } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
-import { EntryPills, WhereItGoes } from "@/screens/lists/entry-marks";
+import { EntryPills, FoundPill, WhereItGoes } from "@/screens/lists/entry-marks";
 import { layout } from "@/styles/layout";
 import { space } from "@/styles/theme";
 
@@ -84,6 +84,7 @@ export function ItemSheet(props: Props): ReactNode {
           <BookFacts item={item} />
           <View style={layout.facts}>
             <StatusMark item={item} />
+            {entry.foundAt && <FoundPill />}
             <EntryPills entry={entry} />
           </View>
           {mark && <WhereItGoes item={item} mark={mark} />}

@@ -8,6 +8,7 @@ import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
 import { SlimButton } from "@/screens/lists/slim-button";
 import type { ShownList } from "@/screens/lists/use-list-view";
+import { layout } from "@/styles/layout";
 import { space, themed } from "@/styles/theme";
 
 /** Roughly what a letter takes, and what the count and the gaps need beside the words. */
@@ -51,7 +52,7 @@ export function ListToolbar({ list, contents, view }: OpenList & { view: ShownLi
   };
   return (
     <View style={styles.bar}>
-      <View style={styles.tabs}>
+      <View style={options.length > 2 ? layout.fill : styles.tabs}>
         <Tabs
           options={options}
           value={view.filter}
@@ -77,5 +78,5 @@ const useStyles = themed((colors) => ({
   },
   tabs: { flexShrink: 1 },
   between: { flexGrow: 1, flexBasis: 72, textAlign: "center", paddingHorizontal: space.xs },
-  below: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  below: { width: "100%", paddingHorizontal: space.sm, paddingVertical: space.xs },
 }));
