@@ -52,6 +52,13 @@ export class LookUps {
         const match = matches.get(scan.id);
         if (match) await this.settle(transaction, scan, match);
       }
+      // A list that was sent while these waited did not have them.
+      const listIds = new Set(jobs.map(({ work }) => work.listId));
+      await transaction.edit(this.tables.lists, (list) =>
+        listIds.has(list.id) && list.changedSinceSent === false
+          ? { ...list, changedSinceSent: true }
+          : list,
+      );
     };
   }
 

@@ -7,7 +7,7 @@ import { chooseItem, saveScan } from "@/lists/scan";
 import { isNotable, type Card, type Verdict } from "@/lists/verdict";
 
 /** How a line came into hand: by its first scan, by another, or by a tap. */
-export type Meeting = "new" | "again" | "tapped";
+type Meeting = "new" | "again" | "tapped";
 
 /** What came of a scan. */
 export type Outcome =

@@ -6,7 +6,7 @@ import type { Job } from "@/sync/lane";
 
 // Finds one scan among a list's many without a pass over them.
 
-export const entriesWithId = rowIndex<Entry>(({ id }) => [id]);
+const entriesWithId = rowIndex<Entry>(({ id }) => [id]);
 export const straysWithId = rowIndex<Stray>(({ id }) => [id]);
 export const straysWithBarcode = rowIndex<Stray>(({ barcode }) => [barcodeKey(barcode)]);
 

@@ -5,7 +5,7 @@ import { chooseFile } from "../files";
 const { plain, second, sharedFirst } = NAMED;
 const FILE = [
   "Shelf 12",
-  "Title,Label,Star",
+  "A,B,Star",
   `Emma,${plain.barcode},x`,
   `Kim,${second.barcode},`,
   "Lost,451,",

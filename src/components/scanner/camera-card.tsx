@@ -107,7 +107,7 @@ const useStyles = themed((colors) => ({
     maxHeight: 320,
     backgroundColor: colors.camera,
   },
-  unlit: { flexShrink: 100, maxHeight: "25%", backgroundColor: colors.raised },
+  unlit: { flexShrink: 0, maxHeight: "30%", backgroundColor: colors.raised },
   picture: { flex: 1 },
   noPicture: { height: 0, overflow: "hidden" },
   message: { alignItems: "center", gap: space.sm, padding: space.sm },

@@ -42,6 +42,8 @@ export const ca: Resource = {
       "La clau i el secret estan desats en aquest dispositiu. Deixa els camps buits per fer-los servir.",
     submit: "Connecta",
     demo: "Obre la biblioteca de prova",
+    signIn: "La teva sessió",
+    changeServer: "Canvia de servidor",
   },
   home: {
     title: "Inici",
@@ -57,6 +59,17 @@ export const ca: Resource = {
     continueList: "Continua escanejant",
     damage:
       "No s’han pogut llegir algunes dades desades. S’han apartat sense sobreescriure-les. Comprova si falten exemplars a les llistes.",
+    recent: "Llistes recents",
+    noRecent: "Toca Llista nova per començar a escanejar.",
+    scansWaiting: { one: "%{count} lectura en espera", other: "%{count} lectures en espera" },
+    jobsWaiting: { one: "%{count} tasca en espera", other: "%{count} tasques en espera" },
+    attention: {
+      one: "%{count} lectura requereix atenció",
+      other: "%{count} lectures requereixen atenció",
+    },
+    show: "Mostra",
+    online: "En línia",
+    offline: "Sense connexió",
   },
   lists: {
     empty: "Encara no hi ha llistes. Toca + per escanejar exemplars.",
@@ -78,6 +91,16 @@ export const ca: Resource = {
     reviewFile: "Fitxer de revisió",
     paging: "Reserves",
     inventory: "Inventari",
+    file: "Fitxer",
+    missing: "Potser falten",
+    proposedName: "Lectures %{date}",
+    starred: { one: "%{count} destacat", other: "%{count} destacats" },
+    found: { one: "%{count} trobat", other: "%{count} trobats" },
+    sent: "Enviada",
+    sentAndChanged: "Enviada i modificada després",
+    showScans: "Mostra les lectures",
+    deleteInventoryBody:
+      "L’inventari se suprimeix d’aquest dispositiu amb les lectures, el resultat i les dates d’inventari que encara són en espera. Les dates enviades es queden al sistema de la biblioteca.",
   },
   list: {
     empty: "Encara no hi ha exemplars. Toca Escaneja’n més.",
@@ -117,6 +140,38 @@ export const ca: Resource = {
       one: "%{count} lectura continua en espera i no s’inclou.",
       other: "%{count} lectures continuen en espera i no s’inclouen.",
     },
+    remaining: "Per trobar",
+    found: "Trobats",
+    foundOne: "Trobat",
+    toMove: "Per recol·locar",
+    gone: "Sense registre",
+    find: "Localitza",
+    restart: "Torna a començar a localitzar",
+    restartTitle: "Vols tornar a començar?",
+    restartBody:
+      "Trobats fins ara: %{done} de %{total}. Tots els exemplars tornaran a estar per trobar.",
+    restartConfirm: "Torna a començar",
+    refresh: "Actualitza els exemplars",
+    lastRead: "Llegida: %{date}, %{time}",
+    goneReport: {
+      one: "%{count} registre està suprimit o és il·legible al sistema de la biblioteca. L’entrada es conserva i queda marcada.",
+      other:
+        "%{count} registres estan suprimits o són il·legibles al sistema de la biblioteca. Les entrades es conserven i queden marcades.",
+    },
+    changedSince: "Modificada després",
+    endSearch: "Tanca la cerca",
+    goesAfter: "Va després de %{callNumber}",
+    goesFirst: "Va al principi del prestatge",
+    patronCard: "Carnet d’usuari",
+    dismissAll: "Descarta-ho tot",
+    dismissed: {
+      one: "S’ha descartat %{count} lectura.",
+      other: "S’han descartat %{count} lectures.",
+    },
+    deleted: { one: "S’ha suprimit %{count} entrada.", other: "S’han suprimit %{count} entrades." },
+    removed: "S’ha tret «%{name}».",
+    undoScansBody:
+      "Això desfà les lectures: els exemplars deixen de comptar al resultat de l’inventari i se’n retiren les dates d’inventari en espera.",
   },
   move: {
     title: "Mou a una llista",
@@ -153,6 +208,29 @@ export const ca: Resource = {
     failed: "La càmera no s’ha engegat. Torna-ho a provar o escriu els codis a sota.",
     openSettings: "Obre la configuració",
     demoBarcodes: "Codis de prova",
+    readyTyping: "Escriu un codi de barres o fes servir un lector de mà.",
+    onHold: "Reservat",
+    found: "Trobat, %{found} de %{total}",
+    foundAgain: "Ja trobat, %{found} de %{total}",
+    foundSoFar: "Trobats: %{found} de %{total}",
+    notListed: "No és en aquesta llista",
+    removed: "Tret de la llista",
+    unfound: "Ja no consta com a trobat",
+    belongsAt: "El seu lloc: %{place}",
+    filesBefore: "Va abans de %{callNumber}, «%{title}»",
+    alsoIn: "També a %{lists}",
+    next: "Següent",
+    allFound: "Tots trobats",
+    expectedSpan: "De %{first} a %{last}",
+    misplaced: "Fora de lloc",
+    star: "Destaca",
+    undo: "Desfés",
+    putBack: "Restaura",
+    shelfCheck: "Revisa l’ordre",
+    latest: "Últimes lectures",
+    openScans: "Lectures per resoldre",
+    needAttention: { one: "%{count} requereix atenció", other: "%{count} requereixen atenció" },
+    dismissAll: { one: "Descarta %{count} lectura", other: "Descarta %{count} lectures" },
   },
   status: {
     available: "Disponible",
@@ -161,6 +239,10 @@ export const ca: Resource = {
     onHoldShelf: "Per recollir",
     missing: "Desaparegut",
     other: "No disponible",
+    billed: "Facturat",
+    claimedReturned: "Declarat retornat",
+    lostAndPaid: "Perdut i pagat",
+    libraryUseOnly: "Només consulta a la sala",
   },
   routing: {
     shelve: "Col·loca’l a %{place}",
@@ -170,6 +252,7 @@ export const ca: Resource = {
     holdTransitTo: "Reserva d’usuari: envia’l a %{place}",
     holdShelf: "Reserva d’usuari: posa’l al prestatge de reserves",
     stillOnLoan: "Encara és en préstec. Porta’l al taulell.",
+    unread: "Retornat. No s’ha pogut llegir on ha d’anar.",
   },
   checkIn: {
     empty: "Escaneja un exemplar per retornar-lo.",
@@ -184,6 +267,8 @@ export const ca: Resource = {
       other: "Aturat. Queden %{count} exemplars sense processar.",
     },
     stop: "Atura",
+    again: "Ja s’ha retornat. No s’ha tornat a enviar.",
+    toDo: "Per retornar",
   },
   checkOut: {
     scanPatron: "Escaneja el carnet de l’usuari.",
@@ -196,13 +281,17 @@ export const ca: Resource = {
     doubt: "L’últim codi no s’ha reconegut com a exemplar. A qui li toca?",
     samePatron: "Mateix usuari",
     nextPatron: "Usuari següent",
+    finishing: "S’estan acabant els últims escanejos…",
+    earlier: "Aquests escanejos de l’usuari anterior han fallat.",
   },
   countUse: {
     empty: "Escaneja un exemplar per comptar-ne un ús.",
     count: "Usos a sala: %{count}",
     againTitle: "Vols tornar a comptar aquest exemplar?",
-    againBody: "%{barcode} també és l’últim exemplar que has comptat.",
     again: "Torna a comptar",
+    chooseEach: "Escanejos amb aquest codi de barres: %{scans}. Tria un exemplar per a cadascun.",
+    addOne: "Afegeix un ús",
+    leave: "Deixa el recompte",
   },
   paging: {
     chooseBranch: "Tria la teva biblioteca",
@@ -216,6 +305,7 @@ export const ca: Resource = {
     chooseCopy: "Quin exemplar has agafat?",
     noCopy: "Cap exemplar al prestatge",
     picked: "Recollit",
+    takeBack: "Desfés",
   },
   sync: {
     pending: "Pendent",
@@ -225,6 +315,9 @@ export const ca: Resource = {
     empty: "No hi ha res en espera.",
     summary: { one: "%{count} tasca sense acabar", other: "%{count} tasques sense acabar" },
     lookUps: "Lectures",
+    replyLost: "S’ha perdut la resposta del servidor. L’aplicació ho tornarà a comprovar sola.",
+    rateLimit: "El servidor demana una pausa. La resta s’enviarà sola.",
+    timeout: "El servidor triga massa a respondre.",
   },
   importing: {
     title: "Importa",
@@ -232,11 +325,15 @@ export const ca: Resource = {
     none: "No hi ha fitxers de revisió d’exemplars.",
     pagingHelp: "Copia en una llista nova els títols que falta recollir, un exemplar per reserva.",
     importPaging: "Importa les reserves",
-    skipped: {
-      one: "S’ha omès %{count} registre: està suprimit, és il·legible o no té cap exemplar per recollir.",
-      other:
-        "S’han omès %{count} registres: estan suprimits, són il·legibles o no tenen cap exemplar per recollir.",
+    skipped: { one: "S’ha omès %{count} registre:", other: "S’han omès %{count} registres:" },
+    number: "Núm. %{id}",
+    imported: {
+      one: "S’ha importat %{count} exemplar.",
+      other: "S’han importat %{count} exemplars.",
     },
+    gone: "Suprimit o il·legible",
+    unreadable: "Il·legible",
+    openList: "Obre la llista",
   },
   inventory: {
     empty: "Encara no hi ha inventaris. Comença’n un a sota.",
@@ -247,7 +344,7 @@ export const ca: Resource = {
     rangeStart: "Primera signatura",
     rangeEnd: "Última signatura",
     rangeHelp:
-      "Deixa-les totes dues buides per a tota la localització. L’última inclou tot el que comença igual.",
+      "Deixa-les totes dues buides per a tota la localització. L’última inclou les seves subdivisions, i els números es llegeixen sencers: 599 inclou 599.9, i PR4 inclou PR4 .A1 però no PR40.",
     start: "Comença l’inventari",
     importShelfList: "Importa llista topogràfica",
     whichColumn: "Quina columna conté els codis de barres?",
@@ -261,6 +358,21 @@ export const ca: Resource = {
     sendBody:
       "Cada exemplar trobat rep una data d’inventari al sistema de la biblioteca. No es marca res com a desaparegut.",
     sent: "Dates d’inventari enviades: %{done} de %{total}",
+    expectedHelp:
+      "No s’esperen els exemplars en préstec, en trànsit, per recollir, facturats, declarats retornats o perduts i pagats.",
+    expected: { one: "%{count} exemplar esperat", other: "%{count} exemplars esperats" },
+    sendDates: "Envia les dates",
+    saveMissing: "Desa com a llista",
+    unknownLeftOut: {
+      one: "%{count} codi de barres que el sistema de la biblioteca no coneix queda fora de la llista.",
+      other:
+        "%{count} codis de barres que el sistema de la biblioteca no coneix queden fora de la llista.",
+    },
+    toMove: { one: "%{count} llibre per moure", other: "%{count} llibres per moure" },
+    datesFailed: {
+      one: "%{count} data d’inventari no s’ha enviat",
+      other: "%{count} dates d’inventari no s’han enviat",
+    },
   },
   send: {
     title: "Envia al sistema",
@@ -273,6 +385,7 @@ export const ca: Resource = {
     fileReady: "El fitxer de consulta «%{name}» està a punt.",
     nothingLeft: "Cap entrada no pot anar en un fitxer de consulta.",
     leftOut: { one: "S’ha exclòs %{count} entrada:", other: "S’han exclòs %{count} entrades:" },
+    holds: { one: "Conté %{count} exemplar.", other: "Conté %{count} exemplars." },
   },
   email: {
     title: "Correu",
@@ -321,6 +434,85 @@ export const ca: Resource = {
       other: "Se suprimiran %{count} llistes:",
     },
     signOutUnsent: "Tasques sense enviar que se suprimiran:",
+    switchUserHelp: "Conserva les teves llistes i la configuració del servidor",
+    switchUnsentTitle: "Encara hi ha tasques en espera",
+    switchUnsentBody:
+      "Es queden en aquest dispositiu i només s’envien quan hi tornis a iniciar la sessió.",
+    signOutHelp: "Suprimeix les teves dades d’aquest dispositiu",
+    signOutDemoBody:
+      "Les teves dades de prova se suprimeixen d’aquest dispositiu. Per conservar-les, fes servir Canvia d’usuari.",
+    versionUnknown: "El servidor no l’ha indicada",
+  },
+  file: {
+    tab: "Fitxer",
+    help: "Crea una llista a partir d’un fitxer CSV o de text amb codis de barres. Una llista compartida des d’aquesta aplicació conserva els destacats.",
+    choose: "Tria un fitxer",
+    column: "Columna dels codis de barres",
+    read: { one: "%{count} codi de barres llegit", other: "%{count} codis de barres llegits" },
+    unknown: {
+      one: "%{count} és desconegut per a la biblioteca:",
+      other: "%{count} són desconeguts per a la biblioteca:",
+    },
+    shared: {
+      one: "%{count} és en diversos exemplars:",
+      other: "%{count} són en diversos exemplars:",
+    },
+    skipped: { one: "%{count} fila omesa:", other: "%{count} files omeses:" },
+    row: "Fila %{number}",
+    repeated: "Repeteix una fila anterior",
+    accept: "Fes servir aquests codis",
+  },
+  share: {
+    title: "Comparteix un fitxer",
+    part: "Només %{shown} de %{total}",
+    whole: {
+      one: "Tota la llista: %{count} exemplar",
+      other: "Tota la llista: %{count} exemplars",
+    },
+    unknownLeftOut: {
+      one: "%{count} codi de barres desconegut no s’inclou.",
+      other: "%{count} codis de barres desconeguts no s’inclouen.",
+    },
+    unchosenLeftOut: {
+      one: "%{count} lectura no té cap exemplar triat i no s’inclou.",
+      other: "%{count} lectures no tenen cap exemplar triat i no s’inclouen.",
+    },
+    unknownInCsv: {
+      one: "%{count} codi de barres desconegut només és al fitxer CSV.",
+      other: "%{count} codis de barres desconeguts només són al fitxer CSV.",
+    },
+    withoutBarcode: {
+      one: "%{count} exemplar sense codi de barres només és al fitxer CSV.",
+      other: "%{count} exemplars sense codi de barres només són al fitxer CSV.",
+    },
+    help: "El fitxer CSV s’obre en un full de càlcul i es pot tornar a importar amb els destacats. L’altre fitxer té un codi de barres per línia.",
+    csv: "Fitxer CSV",
+    barcodes: "Només els codis",
+    authorHeading: "Autor",
+    statusHeading: "Estat",
+    starHeading: "Estrella",
+    foundHeading: "Trobat",
+  },
+  item: {
+    title: "Detalls de l’exemplar",
+    due: "Venciment",
+    added: "Data d’addició",
+    record: "Número de registre",
+    unstar: "No destaquis",
+    reading: "S’està llegint del sistema de la biblioteca…",
+    live: "S’acaba de llegir del sistema de la biblioteca.",
+    stored: "Es mostren les dades desades. %{problem}",
+    gone: "Es mostren les dades desades. El registre està suprimit o és il·legible al sistema de la biblioteca.",
+  },
+  book: {
+    loans: { one: "%{count} préstec", other: "%{count} préstecs" },
+    lastLoan: "l’últim el %{year}",
+    holds: { one: "%{count} reserva", other: "%{count} reserves" },
+    message: "Missatge: %{message}",
+    boundWith: {
+      one: "Relligat amb %{count} títol més",
+      other: "Relligat amb %{count} títols més",
+    },
   },
   problem: {
     unreachable: "No hi ha connexió amb el servidor",
@@ -336,7 +528,8 @@ export const ca: Resource = {
     addressInsecure: "L’adreça ha de començar per https.",
     notLibrarySystem:
       "Aquesta adreça respon, però no com a Sierra. Comprova l’adreça i si la wifi demana iniciar la sessió.",
-    versionUnsupported: "Versió del servidor no compatible",
+    versionUnsupported:
+      "Versió del servidor no compatible: té Sierra %{version} i l’aplicació necessita la %{needed} o posterior.",
     wrongKey: "Credencials incorrectes: comprova la clau i el secret d’API.",
     wrongLogin: "Credencials incorrectes: comprova l’usuari i la contrasenya.",
     keyLacksRole: "La clau d’API no té el rol %{role}. Consulta l’administrador.",
@@ -358,7 +551,7 @@ export const ca: Resource = {
     sendTooLarge:
       "Es poden enviar com a màxim %{limit} exemplars. Mou-ne alguns a una altra llista.",
     lentSincePaged:
-      "Aquest exemplar s’ha prestat després de crear la llista de reserves. El préstec no s’ha finalitzat.",
+      "Aquest exemplar s’ha prestat després d’entrar a la llista. El préstec no s’ha finalitzat.",
     notPaged: "Aquest exemplar no és a la llista de reserves.",
     alreadyPicked: "Aquest exemplar ja està recollit.",
     countNotConfirmed: "El servidor no ha confirmat el nou recompte.",
@@ -370,8 +563,7 @@ export const ca: Resource = {
       "El fitxer supera els %{limit} MB. Divideix-lo o desa només la columna dels codis.",
     fileTooManyRows: "El fitxer té més de %{limit} files. Divideix-lo en fitxers més petits.",
     fileIsWorkbook: "És un llibre de fulls de càlcul. Desa el full com a CSV i tria aquest fitxer.",
-    fileNotText:
-      "No és un fitxer de text ni CSV. Desa la llista topogràfica com a CSV i tria aquest fitxer.",
+    fileNotText: "No és un fitxer de text ni CSV. Desa’l com a CSV i tria aquest fitxer.",
     fileHasNoBarcodes: "No s’ha trobat cap codi de barres al fitxer.",
     fileDigitsLost:
       "Fila %{row}: un full de càlcul ha convertit el codi en el nombre %{value} i se n’han perdut els dígits. Torna a exportar la llista amb la columna dels codis com a text.",
@@ -385,5 +577,30 @@ export const ca: Resource = {
     newerFormat:
       "Les llistes es van desar amb una versió més nova de l’aplicació. Actualitza-la per obrir-les.",
     unexpected: "Alguna cosa ha fallat: %{words}",
+    countUnknown:
+      "S’ha perdut la resposta i no se sap si aquest ús s’ha comptat. El recompte era %{before} i ara és %{now}.",
+    inTransitMeanwhile: "Aquest exemplar ja és en trànsit, així que no s’ha retornat.",
+    onHoldShelfMeanwhile:
+      "Aquest exemplar ja és al prestatge de reserves, així que no s’ha retornat.",
+    notLent: "S’ha perdut la resposta i l’exemplar no s’ha prestat. Torna a escanejar-lo.",
+    importEmpty: "No hi ha cap exemplar per importar, i no s’ha creat cap llista.",
+    fileStrayQuote:
+      "Fila %{row}: unes cometes soltes a «%{value}» fan que diverses files es llegeixin com una de sola. Treu-les i torna a triar el fitxer.",
+    inventoryMove:
+      "Un inventari només canvia escanejant: no s’hi poden moure entrades ni treure’n.",
+    beingSent: "Ja s’estava enviant al servidor i no s’ha tret.",
+    mayBeSent:
+      "S’ha perdut la resposta i pot ser que el servidor ja ho tingui. Reintenta-ho per acabar-ho o treu-ho igualment.",
+    serverFault: "El servidor ha informat d’un error: %{words}",
+    patronCardUnchecked:
+      "Sembla un carnet d’usuari i no s’ha desat. Si és un exemplar, torna’l a escanejar quan tinguis connexió.",
+    nothingOnShelfList:
+      "No s’espera al prestatge cap exemplar d’aquest fitxer. Segons el seu estat, són en un altre lloc.",
+    redirected:
+      "Aquesta adreça redirigeix a %{host}. Si és el servidor de la teva biblioteca, escriu aquesta altra.",
+    redirectedUnseen:
+      "Aquesta adreça redirigeix a una altra. Obre-la en una pestanya nova i escriu l’adreça on arribis.",
+    certificateRefused:
+      "Aquest dispositiu no confia en el certificat del servidor. Comprova l’adreça, la data del dispositiu i si la wifi demana iniciar la sessió, o consulta l’administrador.",
   },
 };

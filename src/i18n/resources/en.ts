@@ -39,6 +39,8 @@ export const en = {
     keySaved: "The key and the secret are saved on this device. Leave them empty to use them.",
     submit: "Connect",
     demo: "Try the demo library",
+    signIn: "Your sign-in",
+    changeServer: "Change server",
   },
   home: {
     title: "Home",
@@ -54,6 +56,14 @@ export const en = {
     continueList: "Continue scanning",
     damage:
       "Some saved data could not be read. It was set aside and not overwritten. Check your lists for missing items.",
+    recent: "Recent lists",
+    noRecent: "Tap New list to start scanning.",
+    scansWaiting: { one: "%{count} scan is waiting", other: "%{count} scans are waiting" },
+    jobsWaiting: { one: "%{count} job is waiting", other: "%{count} jobs are waiting" },
+    attention: { one: "%{count} scan needs attention", other: "%{count} scans need attention" },
+    show: "Show",
+    online: "Online",
+    offline: "No connection",
   },
   lists: {
     empty: "No lists yet. Tap + to scan items.",
@@ -75,6 +85,16 @@ export const en = {
     reviewFile: "Review file",
     paging: "Paging",
     inventory: "Inventory",
+    file: "File",
+    missing: "Possibly missing",
+    proposedName: "Scans %{date}",
+    starred: { one: "%{count} starred", other: "%{count} starred" },
+    found: { one: "%{count} found", other: "%{count} found" },
+    sent: "Sent",
+    sentAndChanged: "Sent, changed since",
+    showScans: "Show scans",
+    deleteInventoryBody:
+      "The inventory is deleted from this device with its scans, its result and the inventory dates that are still waiting. Dates that were sent stay in the library system.",
   },
   list: {
     empty: "No items yet. Tap Scan more.",
@@ -111,6 +131,34 @@ export const en = {
       one: "%{count} scan is still waiting and is not included.",
       other: "%{count} scans are still waiting and are not included.",
     },
+    remaining: "Remaining",
+    found: "Found",
+    foundOne: "Found",
+    toMove: "To move",
+    gone: "Record gone",
+    find: "Find items",
+    restart: "Start finding over",
+    restartTitle: "Start finding over?",
+    restartBody: "Found so far: %{done} of %{total}. Every item will count as remaining again.",
+    restartConfirm: "Start over",
+    refresh: "Refresh items",
+    lastRead: "Last read %{date}, %{time}",
+    goneReport: {
+      one: "%{count} record is deleted or unreadable in the library system. Its entry is kept and marked.",
+      other:
+        "%{count} records are deleted or unreadable in the library system. Their entries are kept and marked.",
+    },
+    changedSince: "Changed since",
+    endSearch: "End search",
+    goesAfter: "Goes after %{callNumber}",
+    goesFirst: "Goes first on the shelf",
+    patronCard: "Patron's card",
+    dismissAll: "Dismiss all",
+    dismissed: { one: "Dismissed %{count} scan.", other: "Dismissed %{count} scans." },
+    deleted: { one: "Deleted %{count} entry.", other: "Deleted %{count} entries." },
+    removed: "Removed “%{name}”.",
+    undoScansBody:
+      "This undoes the scans: the items no longer count in the inventory's result, and their waiting inventory dates are withdrawn.",
   },
   move: {
     title: "Move to list",
@@ -146,6 +194,29 @@ export const en = {
     failed: "The camera did not start. Try again, or type barcodes below.",
     openSettings: "Open system settings",
     demoBarcodes: "Demo barcodes",
+    readyTyping: "Type a barcode, or use a hand scanner.",
+    onHold: "On hold",
+    found: "Found, %{found} of %{total}",
+    foundAgain: "Already found, %{found} of %{total}",
+    foundSoFar: "%{found} of %{total} found",
+    notListed: "Not on this list",
+    removed: "Removed from the list",
+    unfound: "No longer marked as found",
+    belongsAt: "Belongs at %{place}",
+    filesBefore: "Files before %{callNumber}, “%{title}”",
+    alsoIn: "Also in %{lists}",
+    next: "Next",
+    allFound: "All found",
+    expectedSpan: "From %{first} to %{last}",
+    misplaced: "Misplaced",
+    star: "Star",
+    undo: "Undo",
+    putBack: "Restore",
+    shelfCheck: "Shelf check",
+    latest: "Latest scans",
+    openScans: "Scans to finish",
+    needAttention: { one: "%{count} needs attention", other: "%{count} need attention" },
+    dismissAll: { one: "Dismiss %{count} scan", other: "Dismiss %{count} scans" },
   },
   status: {
     available: "Available",
@@ -154,6 +225,10 @@ export const en = {
     onHoldShelf: "On hold shelf",
     missing: "Missing",
     other: "Not available",
+    billed: "Billed",
+    claimedReturned: "Claimed returned",
+    lostAndPaid: "Lost and paid",
+    libraryUseOnly: "Library use only",
   },
   routing: {
     shelve: "Shelve at %{place}",
@@ -163,6 +238,7 @@ export const en = {
     holdTransitTo: "Hold for patron: transit to %{place}",
     holdShelf: "Hold for patron: put on the hold shelf",
     stillOnLoan: "Still on loan. Take it to the desk.",
+    unread: "Checked in. Where it goes could not be read.",
   },
   checkIn: {
     empty: "Scan an item to check it in.",
@@ -180,6 +256,8 @@ export const en = {
       other: "Stopped. %{count} items were not tried.",
     },
     stop: "Stop",
+    again: "Already checked in. It was not sent again.",
+    toDo: "To check in",
   },
   checkOut: {
     scanPatron: "Scan the patron's card.",
@@ -192,13 +270,17 @@ export const en = {
     doubt: "The last barcode was not recognized as an item. Whose turn is it?",
     samePatron: "Same patron",
     nextPatron: "Next patron",
+    finishing: "Finishing the last scans…",
+    earlier: "These scans failed for the previous patron.",
   },
   countUse: {
     empty: "Scan an item to count one use.",
     count: "In-library uses: %{count}",
     againTitle: "Count this item again?",
-    againBody: "%{barcode} was also the last item you counted.",
     again: "Count again",
+    chooseEach: "Scans with this barcode: %{scans}. Choose an item for each.",
+    addOne: "Add one use",
+    leave: "Leave the count",
   },
   paging: {
     chooseBranch: "Choose your branch",
@@ -212,6 +294,7 @@ export const en = {
     chooseCopy: "Which copy did you take?",
     noCopy: "No copy on the shelf",
     picked: "Picked",
+    takeBack: "Take back",
   },
   sync: {
     pending: "Pending",
@@ -221,6 +304,9 @@ export const en = {
     empty: "Nothing is waiting.",
     summary: { one: "%{count} job is not finished", other: "%{count} jobs are not finished" },
     lookUps: "Scans",
+    replyLost: "The server's reply was lost. The app checks again by itself.",
+    rateLimit: "The server asks for a pause. The rest follows by itself.",
+    timeout: "The server takes too long to answer.",
   },
   importing: {
     title: "Import",
@@ -229,10 +315,12 @@ export const en = {
     pagingHelp:
       "Copies the titles that are still to be picked into a new list, one copy for each request.",
     importPaging: "Import paging list",
-    skipped: {
-      one: "%{count} record was skipped: it is deleted, unreadable or has no item to take.",
-      other: "%{count} records were skipped: they are deleted, unreadable or have no item to take.",
-    },
+    skipped: { one: "%{count} record was skipped:", other: "%{count} records were skipped:" },
+    number: "No. %{id}",
+    imported: { one: "%{count} item was imported.", other: "%{count} items were imported." },
+    gone: "Deleted or unreadable",
+    unreadable: "Unreadable",
+    openList: "Open the list",
   },
   inventory: {
     empty: "No inventories yet. Start one below.",
@@ -243,7 +331,7 @@ export const en = {
     rangeStart: "First call number",
     rangeEnd: "Last call number",
     rangeHelp:
-      "Leave both empty for the whole location. The last one includes everything that starts with it.",
+      "Leave both empty for the whole location. The last one includes its subdivisions, and numbers are read whole: 599 includes 599.9, and PR4 includes PR4 .A1 but not PR40.",
     start: "Start inventory",
     importShelfList: "Import a shelf list",
     whichColumn: "Which column holds the barcodes?",
@@ -257,6 +345,20 @@ export const en = {
     sendBody:
       "Each found item gets an inventory date in the library system. Nothing is marked missing.",
     sent: "Inventory dates sent: %{done} of %{total}",
+    expectedHelp:
+      "Items that are on loan, in transit, on the hold shelf, billed, claimed returned, or lost and paid are not expected.",
+    expected: { one: "%{count} item expected", other: "%{count} items expected" },
+    sendDates: "Send dates",
+    saveMissing: "Save as a list",
+    unknownLeftOut: {
+      one: "%{count} barcode that the library system does not know is left out of the list.",
+      other: "%{count} barcodes that the library system does not know are left out of the list.",
+    },
+    toMove: { one: "%{count} book to move", other: "%{count} books to move" },
+    datesFailed: {
+      one: "%{count} inventory date was not sent",
+      other: "%{count} inventory dates were not sent",
+    },
   },
   send: {
     title: "Send to system",
@@ -269,6 +371,7 @@ export const en = {
     fileReady: "The query file “%{name}” is ready.",
     nothingLeft: "No entry can go into a query file.",
     leftOut: { one: "%{count} entry was left out:", other: "%{count} entries were left out:" },
+    holds: { one: "It holds %{count} item.", other: "It holds %{count} items." },
   },
   email: {
     title: "Email",
@@ -317,6 +420,74 @@ export const en = {
       other: "%{count} lists will be deleted:",
     },
     signOutUnsent: "Unsent work that will be deleted:",
+    switchUserHelp: "Keeps your lists and the server's settings",
+    switchUnsentTitle: "Some work is still waiting",
+    switchUnsentBody: "It stays on this device, and is sent only when you sign in here again.",
+    signOutHelp: "Deletes your data from this device",
+    signOutDemoBody: "Your demo data is deleted from this device. To keep it, use Switch user.",
+    versionUnknown: "The server did not say",
+  },
+  file: {
+    tab: "File",
+    help: "Makes a list from a CSV or text file of barcodes. A list that was shared from this app keeps its stars.",
+    choose: "Choose a file",
+    column: "Column with the barcodes",
+    read: { one: "%{count} barcode read", other: "%{count} barcodes read" },
+    unknown: {
+      one: "%{count} is unknown to the library:",
+      other: "%{count} are unknown to the library:",
+    },
+    shared: { one: "%{count} is on several items:", other: "%{count} are on several items:" },
+    skipped: { one: "%{count} row skipped:", other: "%{count} rows skipped:" },
+    row: "Row %{number}",
+    repeated: "Repeats an earlier row",
+    accept: "Use these barcodes",
+  },
+  share: {
+    title: "Share file",
+    part: "Only %{shown} of %{total}",
+    whole: { one: "The whole list: %{count} item", other: "The whole list: %{count} items" },
+    unknownLeftOut: {
+      one: "%{count} unknown barcode is not included.",
+      other: "%{count} unknown barcodes are not included.",
+    },
+    unchosenLeftOut: {
+      one: "%{count} scan has no item chosen and is not included.",
+      other: "%{count} scans have no item chosen and are not included.",
+    },
+    unknownInCsv: {
+      one: "%{count} unknown barcode is only in the CSV file.",
+      other: "%{count} unknown barcodes are only in the CSV file.",
+    },
+    withoutBarcode: {
+      one: "%{count} item without a barcode is only in the CSV file.",
+      other: "%{count} items without a barcode are only in the CSV file.",
+    },
+    help: "The CSV file opens in a spreadsheet, and can be imported again with its stars. The plain file has one barcode a line.",
+    csv: "CSV file",
+    barcodes: "Barcodes only",
+    authorHeading: "Author",
+    statusHeading: "Status",
+    starHeading: "Star",
+    foundHeading: "Found",
+  },
+  item: {
+    title: "Item details",
+    due: "Due date",
+    added: "Date added",
+    record: "Record number",
+    unstar: "Unstar",
+    reading: "Reading from the library system…",
+    live: "Just read from the library system.",
+    stored: "Showing saved details. %{problem}",
+    gone: "Showing saved details. The record is deleted or unreadable in the library system.",
+  },
+  book: {
+    loans: { one: "%{count} loan", other: "%{count} loans" },
+    lastLoan: "last in %{year}",
+    holds: { one: "%{count} hold", other: "%{count} holds" },
+    message: "Message: %{message}",
+    boundWith: { one: "Bound with %{count} more title", other: "Bound with %{count} more titles" },
   },
   problem: {
     unreachable: "Cannot reach server",
@@ -331,7 +502,8 @@ export const en = {
     addressInsecure: "The address must start with https.",
     notLibrarySystem:
       "That address answers, but not as Sierra. Check the address, and whether the Wi-Fi wants you to log in.",
-    versionUnsupported: "Server version not supported",
+    versionUnsupported:
+      "Server version not supported: it runs Sierra %{version}, and the app needs %{needed} or later.",
     wrongKey: "Wrong credentials: check the API key and secret.",
     wrongLogin: "Wrong credentials: check the staff username and password.",
     keyLacksRole: "The API key lacks the role %{role}. Ask your administrator.",
@@ -351,8 +523,7 @@ export const en = {
     listGone: "This list no longer exists.",
     sendEmpty: "The list has no items to send.",
     sendTooLarge: "At most %{limit} items can be sent. Move some to another list.",
-    lentSincePaged:
-      "This copy has been lent since the paging list was made. Its loan was not ended.",
+    lentSincePaged: "This copy has been lent since it was listed. Its loan was not ended.",
     notPaged: "This item is not on the paging list.",
     alreadyPicked: "This item is already picked.",
     countNotConfirmed: "The server did not confirm the new count.",
@@ -362,7 +533,7 @@ export const en = {
     fileTooLarge: "The file is over %{limit} MB. Split it, or save only the barcode column.",
     fileTooManyRows: "The file has over %{limit} rows. Split it into smaller files.",
     fileIsWorkbook: "That is a workbook. Save the sheet as CSV and choose that file.",
-    fileNotText: "That is not a text or CSV file. Save the shelf list as CSV and choose that file.",
+    fileNotText: "That is not a text or CSV file. Save it as CSV and choose that file.",
     fileHasNoBarcodes: "No barcodes were found in the file.",
     fileDigitsLost:
       "Row %{row}: a spreadsheet turned the barcode into the number %{value}, and its digits are gone. Export the list again with the barcode column as text.",
@@ -376,5 +547,28 @@ export const en = {
     newerFormat:
       "Your lists were saved by a newer version of the app. Update the app to open them.",
     unexpected: "Something went wrong: %{words}",
+    countUnknown:
+      "The reply was lost, so it is unknown whether this use was counted. The count was %{before} and is now %{now}.",
+    inTransitMeanwhile: "This copy is already in transit, so it was not checked in.",
+    onHoldShelfMeanwhile: "This copy is already on the hold shelf, so it was not checked in.",
+    notLent: "The reply was lost, and the item is not checked out. Scan it again.",
+    importEmpty: "There is no item to import, so no list was made.",
+    fileStrayQuote:
+      "Row %{row}: a lone quotation mark at “%{value}” makes several rows read as one. Remove it and choose the file again.",
+    inventoryMove: "Only scanning changes an inventory, so entries cannot move into or out of one.",
+    beingSent: "That was already on its way to the server, so it was not removed.",
+    mayBeSent:
+      "The reply was lost, so the server may have this already. Retry to finish it, or remove it all the same.",
+    serverFault: "The server reported an error: %{words}",
+    patronCardUnchecked:
+      "That looks like a patron's card, so it was not kept. If it is an item, scan it again when you are online.",
+    nothingOnShelfList:
+      "None of this file's items is expected on the shelf. Their statuses say that they are elsewhere.",
+    redirected:
+      "That address redirects to %{host}. If that is your library's server, type it instead.",
+    redirectedUnseen:
+      "That address redirects to another. Open it in a new tab, and type the address where you land.",
+    certificateRefused:
+      "This device does not trust the server's certificate. Check the address, the device's date and whether the Wi-Fi wants you to log in, or ask your administrator.",
   },
 };

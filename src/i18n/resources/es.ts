@@ -42,6 +42,8 @@ export const es: Resource = {
       "La clave y el secreto están guardados en este dispositivo. Deja los campos vacíos para usarlos.",
     submit: "Conectar",
     demo: "Usar la biblioteca de prueba",
+    signIn: "Tu sesión",
+    changeServer: "Cambiar de servidor",
   },
   home: {
     title: "Inicio",
@@ -57,6 +59,17 @@ export const es: Resource = {
     continueList: "Seguir escaneando",
     damage:
       "No se han podido leer algunos datos guardados. Se han apartado sin sobrescribirlos. Comprueba si faltan ejemplares en tus listas.",
+    recent: "Listas recientes",
+    noRecent: "Toca Nueva lista para empezar a escanear.",
+    scansWaiting: { one: "%{count} lectura en espera", other: "%{count} lecturas en espera" },
+    jobsWaiting: { one: "%{count} tarea en espera", other: "%{count} tareas en espera" },
+    attention: {
+      one: "%{count} lectura requiere atención",
+      other: "%{count} lecturas requieren atención",
+    },
+    show: "Mostrar",
+    online: "En línea",
+    offline: "Sin conexión",
   },
   lists: {
     empty: "Aún no hay listas. Toca + para escanear ejemplares.",
@@ -78,6 +91,16 @@ export const es: Resource = {
     reviewFile: "Archivo de revisión",
     paging: "Reservas",
     inventory: "Inventario",
+    file: "Archivo",
+    missing: "Posibles faltas",
+    proposedName: "Lecturas %{date}",
+    starred: { one: "%{count} destacado", other: "%{count} destacados" },
+    found: { one: "%{count} encontrado", other: "%{count} encontrados" },
+    sent: "Enviada",
+    sentAndChanged: "Enviada y modificada después",
+    showScans: "Mostrar las lecturas",
+    deleteInventoryBody:
+      "El inventario se elimina de este dispositivo con sus lecturas, su resultado y las fechas de inventario que siguen en espera. Las fechas enviadas se quedan en el sistema de la biblioteca.",
   },
   list: {
     empty: "Aún no hay ejemplares. Toca Escanear más.",
@@ -114,6 +137,41 @@ export const es: Resource = {
       one: "%{count} lectura sigue en espera y no se incluye.",
       other: "%{count} lecturas siguen en espera y no se incluyen.",
     },
+    remaining: "Por encontrar",
+    found: "Encontrados",
+    foundOne: "Encontrado",
+    toMove: "Por recolocar",
+    gone: "Sin registro",
+    find: "Localizar",
+    restart: "Volver a empezar a localizar",
+    restartTitle: "¿Volver a empezar?",
+    restartBody:
+      "Encontrados hasta ahora: %{done} de %{total}. Todos los ejemplares volverán a estar por encontrar.",
+    restartConfirm: "Volver a empezar",
+    refresh: "Actualizar los ejemplares",
+    lastRead: "Leída: %{date}, %{time}",
+    goneReport: {
+      one: "%{count} registro está eliminado o es ilegible en el sistema de la biblioteca. Su entrada se conserva y queda marcada.",
+      other:
+        "%{count} registros están eliminados o son ilegibles en el sistema de la biblioteca. Sus entradas se conservan y quedan marcadas.",
+    },
+    changedSince: "Modificada después",
+    endSearch: "Cerrar la búsqueda",
+    goesAfter: "Va después de %{callNumber}",
+    goesFirst: "Va al principio del estante",
+    patronCard: "Carné de usuario",
+    dismissAll: "Descartar todo",
+    dismissed: {
+      one: "Se ha descartado %{count} lectura.",
+      other: "Se han descartado %{count} lecturas.",
+    },
+    deleted: {
+      one: "Se ha eliminado %{count} entrada.",
+      other: "Se han eliminado %{count} entradas.",
+    },
+    removed: "Se ha quitado «%{name}».",
+    undoScansBody:
+      "Esto deshace las lecturas: los ejemplares dejan de contar en el resultado del inventario y se retiran sus fechas de inventario en espera.",
   },
   move: {
     title: "Mover a una lista",
@@ -150,6 +208,29 @@ export const es: Resource = {
     failed: "La cámara no se ha iniciado. Reinténtalo o escribe los códigos abajo.",
     openSettings: "Abrir ajustes del sistema",
     demoBarcodes: "Códigos de prueba",
+    readyTyping: "Escribe un código de barras o usa un lector de mano.",
+    onHold: "Reservado",
+    found: "Encontrado, %{found} de %{total}",
+    foundAgain: "Ya encontrado, %{found} de %{total}",
+    foundSoFar: "Encontrados: %{found} de %{total}",
+    notListed: "No está en esta lista",
+    removed: "Quitado de la lista",
+    unfound: "Ya no consta como encontrado",
+    belongsAt: "Su lugar: %{place}",
+    filesBefore: "Va antes de %{callNumber}, «%{title}»",
+    alsoIn: "También en %{lists}",
+    next: "Siguiente",
+    allFound: "Todos encontrados",
+    expectedSpan: "De %{first} a %{last}",
+    misplaced: "Fuera de lugar",
+    star: "Destacar",
+    undo: "Deshacer",
+    putBack: "Restaurar",
+    shelfCheck: "Revisar orden",
+    latest: "Últimas lecturas",
+    openScans: "Lecturas por resolver",
+    needAttention: { one: "%{count} requiere atención", other: "%{count} requieren atención" },
+    dismissAll: { one: "Descartar %{count} lectura", other: "Descartar %{count} lecturas" },
   },
   status: {
     available: "Disponible",
@@ -158,6 +239,10 @@ export const es: Resource = {
     onHoldShelf: "Para recoger",
     missing: "Desaparecido",
     other: "No disponible",
+    billed: "Facturado",
+    claimedReturned: "Declarado devuelto",
+    lostAndPaid: "Perdido y pagado",
+    libraryUseOnly: "Solo consulta en sala",
   },
   routing: {
     shelve: "Colocar en %{place}",
@@ -167,6 +252,7 @@ export const es: Resource = {
     holdTransitTo: "Reserva de usuario: enviar a %{place}",
     holdShelf: "Reserva de usuario: colocar en el estante de reservas",
     stillOnLoan: "Sigue prestado. Llévalo al mostrador.",
+    unread: "Devuelto. No se pudo leer adónde debe ir.",
   },
   checkIn: {
     empty: "Escanea un ejemplar para devolverlo.",
@@ -181,6 +267,8 @@ export const es: Resource = {
       other: "Detenido. Quedan %{count} ejemplares sin procesar.",
     },
     stop: "Detener",
+    again: "Ya está devuelto. No se ha enviado otra vez.",
+    toDo: "Para devolver",
   },
   checkOut: {
     scanPatron: "Escanea el carné del usuario.",
@@ -193,13 +281,17 @@ export const es: Resource = {
     doubt: "El último código no se ha reconocido como ejemplar. ¿A quién le toca?",
     samePatron: "Mismo usuario",
     nextPatron: "Siguiente usuario",
+    finishing: "Terminando los últimos escaneos…",
+    earlier: "Estos escaneos del usuario anterior han fallado.",
   },
   countUse: {
     empty: "Escanea un ejemplar para contar un uso.",
     count: "Usos en sala: %{count}",
     againTitle: "¿Contar otra vez este ejemplar?",
-    againBody: "%{barcode} también es el último ejemplar que has contado.",
     again: "Contar otra vez",
+    chooseEach: "Escaneos con este código de barras: %{scans}. Elige un ejemplar para cada uno.",
+    addOne: "Añadir un uso",
+    leave: "Dejar el recuento",
   },
   paging: {
     chooseBranch: "Elige tu sucursal",
@@ -213,6 +305,7 @@ export const es: Resource = {
     chooseCopy: "¿Qué ejemplar has recogido?",
     noCopy: "Ningún ejemplar en la estantería",
     picked: "Recogido",
+    takeBack: "Deshacer",
   },
   sync: {
     pending: "Pendiente",
@@ -222,6 +315,9 @@ export const es: Resource = {
     empty: "No hay nada en espera.",
     summary: { one: "%{count} tarea sin terminar", other: "%{count} tareas sin terminar" },
     lookUps: "Lecturas",
+    replyLost: "Se ha perdido la respuesta del servidor. La aplicación volverá a comprobarlo sola.",
+    rateLimit: "El servidor pide una pausa. El resto se enviará solo.",
+    timeout: "El servidor tarda demasiado en responder.",
   },
   importing: {
     title: "Importar",
@@ -231,10 +327,17 @@ export const es: Resource = {
       "Copia en una lista nueva los títulos que faltan por recoger, un ejemplar por reserva.",
     importPaging: "Importar lista de reservas",
     skipped: {
-      one: "Se ha omitido %{count} registro: está eliminado, es ilegible o no tiene ejemplar que recoger.",
-      other:
-        "Se han omitido %{count} registros: están eliminados, son ilegibles o no tienen ejemplar que recoger.",
+      one: "Se ha omitido %{count} registro:",
+      other: "Se han omitido %{count} registros:",
     },
+    number: "N.º %{id}",
+    imported: {
+      one: "Se ha importado %{count} ejemplar.",
+      other: "Se han importado %{count} ejemplares.",
+    },
+    gone: "Eliminado o ilegible",
+    unreadable: "Ilegible",
+    openList: "Abrir la lista",
   },
   inventory: {
     empty: "Aún no hay inventarios. Inicia uno abajo.",
@@ -245,7 +348,7 @@ export const es: Resource = {
     rangeStart: "Primera signatura",
     rangeEnd: "Última signatura",
     rangeHelp:
-      "Deja ambas vacías para toda la ubicación. La última incluye todo lo que empieza por ella.",
+      "Deja ambas vacías para toda la ubicación. La última incluye sus subdivisiones, y los números se leen enteros: 599 incluye 599.9, y PR4 incluye PR4 .A1 pero no PR40.",
     start: "Iniciar inventario",
     importShelfList: "Importar lista topográfica",
     whichColumn: "¿Qué columna contiene los códigos de barras?",
@@ -259,6 +362,21 @@ export const es: Resource = {
     sendBody:
       "Cada ejemplar encontrado recibe una fecha de inventario en el sistema de la biblioteca. No se marca nada como desaparecido.",
     sent: "Fechas de inventario enviadas: %{done} de %{total}",
+    expectedHelp:
+      "No se esperan los ejemplares prestados, en tránsito, para recoger, facturados, declarados devueltos o perdidos y pagados.",
+    expected: { one: "%{count} ejemplar esperado", other: "%{count} ejemplares esperados" },
+    sendDates: "Enviar fechas",
+    saveMissing: "Guardar como lista",
+    unknownLeftOut: {
+      one: "%{count} código de barras que el sistema de la biblioteca no conoce queda fuera de la lista.",
+      other:
+        "%{count} códigos de barras que el sistema de la biblioteca no conoce quedan fuera de la lista.",
+    },
+    toMove: { one: "%{count} libro por mover", other: "%{count} libros por mover" },
+    datesFailed: {
+      one: "%{count} fecha de inventario no se ha enviado",
+      other: "%{count} fechas de inventario no se han enviado",
+    },
   },
   send: {
     title: "Enviar al sistema",
@@ -274,6 +392,7 @@ export const es: Resource = {
       one: "Se ha excluido %{count} entrada:",
       other: "Se han excluido %{count} entradas:",
     },
+    holds: { one: "Contiene %{count} ejemplar.", other: "Contiene %{count} ejemplares." },
   },
   email: {
     title: "Correo",
@@ -319,6 +438,82 @@ export const es: Resource = {
       "Tus datos y las credenciales del servidor se eliminan de este dispositivo. Para conservarlos, usa Cambiar de usuario.",
     signOutLists: { one: "Se eliminará %{count} lista:", other: "Se eliminarán %{count} listas:" },
     signOutUnsent: "Tareas sin enviar que se eliminarán:",
+    switchUserHelp: "Conserva tus listas y la configuración del servidor",
+    switchUnsentTitle: "Aún hay tareas en espera",
+    switchUnsentBody:
+      "Se quedan en este dispositivo y solo se envían cuando vuelvas a iniciar sesión en él.",
+    signOutHelp: "Elimina tus datos de este dispositivo",
+    signOutDemoBody:
+      "Tus datos de prueba se eliminan de este dispositivo. Para conservarlos, usa Cambiar de usuario.",
+    versionUnknown: "El servidor no la ha indicado",
+  },
+  file: {
+    tab: "Archivo",
+    help: "Crea una lista a partir de un archivo CSV o de texto con códigos de barras. Una lista compartida desde esta aplicación conserva sus destacados.",
+    choose: "Elegir un archivo",
+    column: "Columna de los códigos de barras",
+    read: { one: "%{count} código de barras leído", other: "%{count} códigos de barras leídos" },
+    unknown: {
+      one: "%{count} es desconocido para la biblioteca:",
+      other: "%{count} son desconocidos para la biblioteca:",
+    },
+    shared: {
+      one: "%{count} está en varios ejemplares:",
+      other: "%{count} están en varios ejemplares:",
+    },
+    skipped: { one: "%{count} fila omitida:", other: "%{count} filas omitidas:" },
+    row: "Fila %{number}",
+    repeated: "Repite una fila anterior",
+    accept: "Usar estos códigos",
+  },
+  share: {
+    title: "Compartir archivo",
+    part: "Solo %{shown} de %{total}",
+    whole: { one: "Toda la lista: %{count} ejemplar", other: "Toda la lista: %{count} ejemplares" },
+    unknownLeftOut: {
+      one: "%{count} código de barras desconocido no se incluye.",
+      other: "%{count} códigos de barras desconocidos no se incluyen.",
+    },
+    unchosenLeftOut: {
+      one: "%{count} lectura no tiene ejemplar elegido y no se incluye.",
+      other: "%{count} lecturas no tienen ejemplar elegido y no se incluyen.",
+    },
+    unknownInCsv: {
+      one: "%{count} código de barras desconocido solo está en el archivo CSV.",
+      other: "%{count} códigos de barras desconocidos solo están en el archivo CSV.",
+    },
+    withoutBarcode: {
+      one: "%{count} ejemplar sin código de barras solo está en el archivo CSV.",
+      other: "%{count} ejemplares sin código de barras solo están en el archivo CSV.",
+    },
+    help: "El archivo CSV se abre en una hoja de cálculo y se puede volver a importar con sus destacados. El otro archivo tiene un código de barras por línea.",
+    csv: "Archivo CSV",
+    barcodes: "Solo los códigos",
+    authorHeading: "Autor",
+    statusHeading: "Estado",
+    starHeading: "Estrella",
+    foundHeading: "Encontrado",
+  },
+  item: {
+    title: "Detalles del ejemplar",
+    due: "Vencimiento",
+    added: "Fecha de adición",
+    record: "Número de registro",
+    unstar: "No destacar",
+    reading: "Leyendo del sistema de la biblioteca…",
+    live: "Recién leído del sistema de la biblioteca.",
+    stored: "Se muestran los datos guardados. %{problem}",
+    gone: "Se muestran los datos guardados. El registro está eliminado o es ilegible en el sistema de la biblioteca.",
+  },
+  book: {
+    loans: { one: "%{count} préstamo", other: "%{count} préstamos" },
+    lastLoan: "el último en %{year}",
+    holds: { one: "%{count} reserva", other: "%{count} reservas" },
+    message: "Mensaje: %{message}",
+    boundWith: {
+      one: "Encuadernado con %{count} título más",
+      other: "Encuadernado con %{count} títulos más",
+    },
   },
   problem: {
     unreachable: "No hay conexión con el servidor",
@@ -334,7 +529,8 @@ export const es: Resource = {
     addressInsecure: "La dirección debe empezar por https.",
     notLibrarySystem:
       "Esa dirección responde, pero no como Sierra. Comprueba la dirección y si la wifi pide iniciar sesión.",
-    versionUnsupported: "Versión del servidor no compatible",
+    versionUnsupported:
+      "Versión del servidor no compatible: tiene Sierra %{version} y la aplicación necesita la %{needed} o posterior.",
     wrongKey: "Credenciales incorrectas: comprueba la clave y el secreto de API.",
     wrongLogin: "Credenciales incorrectas: comprueba el usuario y la contraseña.",
     keyLacksRole: "A la clave de API le falta el rol %{role}. Consulta a tu administrador.",
@@ -356,7 +552,7 @@ export const es: Resource = {
     sendEmpty: "La lista no tiene ejemplares que enviar.",
     sendTooLarge: "Se pueden enviar como máximo %{limit} ejemplares. Mueve algunos a otra lista.",
     lentSincePaged:
-      "Este ejemplar se ha prestado después de crear la lista de reservas. Su préstamo no se ha finalizado.",
+      "Este ejemplar se ha prestado después de entrar en la lista. Su préstamo no se ha finalizado.",
     notPaged: "Este ejemplar no está en la lista de reservas.",
     alreadyPicked: "Este ejemplar ya está recogido.",
     countNotConfirmed: "El servidor no ha confirmado el nuevo recuento.",
@@ -368,8 +564,7 @@ export const es: Resource = {
       "El archivo supera los %{limit} MB. Divídelo o guarda solo la columna de códigos.",
     fileTooManyRows: "El archivo tiene más de %{limit} filas. Divídelo en archivos más pequeños.",
     fileIsWorkbook: "Es un libro de hojas de cálculo. Guarda la hoja como CSV y elige ese archivo.",
-    fileNotText:
-      "No es un archivo de texto ni CSV. Guarda la lista topográfica como CSV y elige ese archivo.",
+    fileNotText: "No es un archivo de texto ni CSV. Guárdalo como CSV y elige ese archivo.",
     fileHasNoBarcodes: "No se han encontrado códigos de barras en el archivo.",
     fileDigitsLost:
       "Fila %{row}: una hoja de cálculo convirtió el código en el número %{value} y sus dígitos se han perdido. Vuelve a exportar la lista con la columna de códigos como texto.",
@@ -383,5 +578,30 @@ export const es: Resource = {
     newerFormat:
       "Tus listas se guardaron con una versión más reciente de la aplicación. Actualízala para abrirlas.",
     unexpected: "Algo ha fallado: %{words}",
+    countUnknown:
+      "Se ha perdido la respuesta y no se sabe si este uso se ha contado. El recuento era %{before} y ahora es %{now}.",
+    inTransitMeanwhile: "Este ejemplar ya está en tránsito, así que no se ha devuelto.",
+    onHoldShelfMeanwhile:
+      "Este ejemplar ya está en el estante de reservas, así que no se ha devuelto.",
+    notLent: "Se ha perdido la respuesta y el ejemplar no está prestado. Vuelve a escanearlo.",
+    importEmpty: "No hay ningún ejemplar que importar, así que no se ha creado ninguna lista.",
+    fileStrayQuote:
+      "Fila %{row}: unas comillas sueltas en «%{value}» hacen que varias filas se lean como una sola. Quítalas y vuelve a elegir el archivo.",
+    inventoryMove:
+      "Un inventario solo cambia al escanear: no se pueden mover entradas hacia él ni desde él.",
+    beingSent: "Ya se estaba enviando al servidor, así que no se ha quitado.",
+    mayBeSent:
+      "Se ha perdido la respuesta y puede que el servidor ya lo tenga. Reinténtalo para terminarlo o quítalo de todos modos.",
+    serverFault: "El servidor informó de un error: %{words}",
+    patronCardUnchecked:
+      "Parece un carné de usuario y no se ha guardado. Si es un ejemplar, vuelve a escanearlo cuando tengas conexión.",
+    nothingOnShelfList:
+      "No se espera en el estante ningún ejemplar de este archivo. Según su estado, están en otro lugar.",
+    redirected:
+      "Esa dirección redirige a %{host}. Si es el servidor de tu biblioteca, escribe esa otra.",
+    redirectedUnseen:
+      "Esa dirección redirige a otra. Ábrela en una pestaña nueva y escribe la dirección a la que llegues.",
+    certificateRefused:
+      "Este dispositivo no confía en el certificado del servidor. Comprueba la dirección, la fecha del dispositivo y si la wifi pide iniciar sesión, o consulta al administrador.",
   },
 };

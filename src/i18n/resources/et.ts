@@ -42,6 +42,8 @@ export const et: Resource = {
       "Võti ja saladus on selles seadmes salvestatud. Nende kasutamiseks jäta väljad tühjaks.",
     submit: "Ühenda",
     demo: "Proovi demoraamatukogu",
+    signIn: "Sinu konto",
+    changeServer: "Vaheta serverit",
   },
   home: {
     title: "Avaleht",
@@ -57,6 +59,17 @@ export const et: Resource = {
     continueList: "Jätka skannimist",
     damage:
       "Osa salvestatud andmeid ei õnnestunud lugeda. Need pandi kõrvale ja neid ei kirjutatud üle. Kontrolli, kas nimekirjadest on eksemplare puudu.",
+    recent: "Viimased nimekirjad",
+    noRecent: "Skannimise alustamiseks puuduta Uus nimekiri.",
+    scansWaiting: { one: "%{count} skannimine on ootel", other: "%{count} skannimist on ootel" },
+    jobsWaiting: { one: "%{count} töö on ootel", other: "%{count} tööd on ootel" },
+    attention: {
+      one: "%{count} skannimine vajab tähelepanu",
+      other: "%{count} skannimist vajab tähelepanu",
+    },
+    show: "Näita",
+    online: "Võrgus",
+    offline: "Ühendus puudub",
   },
   lists: {
     empty: "Nimekirju veel pole. Eksemplaride skannimiseks puuduta +.",
@@ -78,6 +91,16 @@ export const et: Resource = {
     reviewFile: "Ülevaatefail",
     paging: "Tellimused",
     inventory: "Inventuur",
+    file: "Fail",
+    missing: "Võib-olla kadunud",
+    proposedName: "Skannimised %{date}",
+    starred: { one: "%{count} tärniga", other: "%{count} tärniga" },
+    found: { one: "%{count} leitud", other: "%{count} leitud" },
+    sent: "Saadetud",
+    sentAndChanged: "Saadetud, hiljem muudetud",
+    showScans: "Näita skannimisi",
+    deleteInventoryBody:
+      "Inventuur kustutatakse sellest seadmest koos skannimiste, tulemuse ja veel ootel inventuuri kuupäevadega. Saadetud kuupäevad jäävad raamatukogusüsteemi.",
   },
   list: {
     empty: "Eksemplare veel pole. Puuduta Skanni veel.",
@@ -114,6 +137,34 @@ export const et: Resource = {
       one: "%{count} skannimine on veel ootel ja jääb välja.",
       other: "%{count} skannimist on veel ootel ja jäävad välja.",
     },
+    remaining: "Leidmata",
+    found: "Leitud",
+    foundOne: "Leitud",
+    toMove: "Vales kohas",
+    gone: "Kirje puudub",
+    find: "Otsi riiulist",
+    restart: "Alusta otsimist otsast",
+    restartTitle: "Kas alustada otsimist otsast?",
+    restartBody: "Seni leitud: %{done}/%{total}. Kõik eksemplarid on taas leidmata.",
+    restartConfirm: "Alusta otsast",
+    refresh: "Värskenda eksemplare",
+    lastRead: "Loetud %{date}, %{time}",
+    goneReport: {
+      one: "%{count} kirje on raamatukogusüsteemis kustutatud või loetamatu. Selle rida jääb märgituna alles.",
+      other:
+        "%{count} kirjet on raamatukogusüsteemis kustutatud või loetamatud. Nende read jäävad märgituna alles.",
+    },
+    changedSince: "Hiljem muudetud",
+    endSearch: "Lõpeta otsing",
+    goesAfter: "Käib selle järele: %{callNumber}",
+    goesFirst: "Käib riiuli algusesse",
+    patronCard: "Lugejakaart",
+    dismissAll: "Eira kõiki",
+    dismissed: { one: "%{count} skannimine eirati.", other: "%{count} skannimist eirati." },
+    deleted: { one: "%{count} rida kustutati.", other: "%{count} rida kustutati." },
+    removed: "„%{name}“ eemaldati.",
+    undoScansBody:
+      "Skannimised võetakse tagasi: eksemplare ei arvestata enam inventuuri tulemuses ja nende ootel inventuuri kuupäevad tühistatakse.",
   },
   move: {
     title: "Teisalda nimekirja",
@@ -150,6 +201,29 @@ export const et: Resource = {
     failed: "Kaamera ei käivitunud. Proovi uuesti või sisesta vöötkoodid allpool.",
     openSettings: "Ava süsteemi seaded",
     demoBarcodes: "Demovöötkoodid",
+    readyTyping: "Sisesta vöötkood või kasuta käsiskannerit.",
+    onHold: "Reserveeritud",
+    found: "Leitud, %{found}/%{total}",
+    foundAgain: "Juba leitud, %{found}/%{total}",
+    foundSoFar: "Leitud %{found}/%{total}",
+    notListed: "Pole selles nimekirjas",
+    removed: "Nimekirjast eemaldatud",
+    unfound: "Leiumärge eemaldatud",
+    belongsAt: "Õige asukoht: %{place}",
+    filesBefore: "Peab olema enne eksemplari %{callNumber}, „%{title}“",
+    alsoIn: "Ka nimekirjas %{lists}",
+    next: "Järgmine",
+    allFound: "Kõik on leitud",
+    expectedSpan: "%{first} kuni %{last}",
+    misplaced: "Vales kohas",
+    star: "Tärn",
+    undo: "Võta tagasi",
+    putBack: "Taasta",
+    shelfCheck: "Riiulikontroll",
+    latest: "Viimased",
+    openScans: "Lõpetamata skannimised",
+    needAttention: { one: "%{count} vajab tähelepanu", other: "%{count} vajavad tähelepanu" },
+    dismissAll: { one: "Eemalda %{count} skannimine", other: "Eemalda %{count} skannimist" },
   },
   status: {
     available: "Kohal",
@@ -158,6 +232,10 @@ export const et: Resource = {
     onHoldShelf: "Ooteriiulil",
     missing: "Kadunud",
     other: "Pole saadaval",
+    billed: "Arve esitatud",
+    claimedReturned: "Väidetavalt tagastatud",
+    lostAndPaid: "Kadunud ja hüvitatud",
+    libraryUseOnly: "Ainult kohalkasutuseks",
   },
   routing: {
     shelve: "Pane riiulisse: %{place}",
@@ -167,6 +245,7 @@ export const et: Resource = {
     holdTransitTo: "Lugejale reserveeritud: saada sihtkohta %{place}",
     holdShelf: "Lugejale reserveeritud: pane ooteriiulile",
     stillOnLoan: "Endiselt laenutatud. Vii see laenutusletti.",
+    unread: "Tagastatud. Sihtkohta ei õnnestunud lugeda.",
   },
   checkIn: {
     empty: "Tagastamiseks skanni eksemplar.",
@@ -181,6 +260,8 @@ export const et: Resource = {
       other: "Peatatud. %{count} eksemplari jäi töötlemata.",
     },
     stop: "Peata",
+    again: "Juba tagastatud. Uuesti ei saadetud.",
+    toDo: "Tagastatavad",
   },
   checkOut: {
     scanPatron: "Skanni lugejakaart.",
@@ -193,13 +274,17 @@ export const et: Resource = {
     doubt: "Viimast vöötkoodi ei tuntud eksemplarina ära. Kelle kord on?",
     samePatron: "Sama lugeja",
     nextPatron: "Järgmine lugeja",
+    finishing: "Viimaste skannimiste lõpetamine…",
+    earlier: "Need eelmise lugeja skannimised ebaõnnestusid.",
   },
   countUse: {
     empty: "Ühe kasutuskorra märkimiseks skanni eksemplar.",
     count: "Kohalkasutusi: %{count}",
     againTitle: "Kas märkida see eksemplar uuesti?",
-    againBody: "%{barcode} oli ka viimane eksemplar, mille märkisid.",
     again: "Märgi uuesti",
+    chooseEach: "Skannimisi selle vöötkoodiga: %{scans}. Vali igaühele eksemplar.",
+    addOne: "Lisa kasutuskord",
+    leave: "Jäta muutmata",
   },
   paging: {
     chooseBranch: "Vali oma raamatukogu",
@@ -213,6 +298,7 @@ export const et: Resource = {
     chooseCopy: "Millise eksemplari võtsid?",
     noCopy: "Riiulis pole eksemplari",
     picked: "Võetud",
+    takeBack: "Võta tagasi",
   },
   sync: {
     pending: "Ootel",
@@ -222,6 +308,9 @@ export const et: Resource = {
     empty: "Midagi pole ootel.",
     summary: { one: "%{count} töö on lõpetamata", other: "%{count} tööd on lõpetamata" },
     lookUps: "Skannimised",
+    replyLost: "Serveri vastus läks kaduma. Rakendus kontrollib ise uuesti.",
+    rateLimit: "Server palub pausi. Ülejäänu saadetakse ise.",
+    timeout: "Serveri vastus viibib liiga kaua.",
   },
   importing: {
     title: "Impordi",
@@ -230,11 +319,12 @@ export const et: Resource = {
     pagingHelp:
       "Kopeerib veel võtmata nimetused uude nimekirja, iga tellimuse kohta ühe eksemplari.",
     importPaging: "Impordi tellimused",
-    skipped: {
-      one: "%{count} kirje jäeti vahele: see on kustutatud, loetamatu või sellel pole võetavat eksemplari.",
-      other:
-        "%{count} kirjet jäeti vahele: need on kustutatud, loetamatud või neil pole võetavat eksemplari.",
-    },
+    skipped: { one: "%{count} kirje jäeti vahele:", other: "%{count} kirjet jäeti vahele:" },
+    number: "Nr %{id}",
+    imported: { one: "Imporditi %{count} eksemplar.", other: "Imporditi %{count} eksemplari." },
+    gone: "Kustutatud või loetamatu",
+    unreadable: "Loetamatu",
+    openList: "Ava nimekiri",
   },
   inventory: {
     empty: "Inventuure veel pole. Alusta allpool uut.",
@@ -245,7 +335,7 @@ export const et: Resource = {
     rangeStart: "Esimene kohaviit",
     rangeEnd: "Viimane kohaviit",
     rangeHelp:
-      "Kogu asukoha jaoks jäta mõlemad tühjaks. Viimane hõlmab kõiki sellega algavaid kohaviitu.",
+      "Kogu asukoha jaoks jäta mõlemad tühjaks. Viimane hõlmab oma alajaotusi ja arve loetakse tervikuna: 599 hõlmab kohaviita 599.9 ning PR4 kohaviita PR4 .A1, kuid mitte PR40.",
     start: "Alusta inventuuri",
     importShelfList: "Impordi riiulinimekiri",
     whichColumn: "Millises veerus on vöötkoodid?",
@@ -259,6 +349,23 @@ export const et: Resource = {
     sendBody:
       "Iga leitud eksemplar saab raamatukogusüsteemis inventuuri kuupäeva. Midagi ei märgita kadunuks.",
     sent: "Inventuuri kuupäevi saadetud: %{done}/%{total}",
+    expectedHelp:
+      "Riiulisse ei oodata eksemplare, mis on laenutatud, teel, ooteriiulil, arvega nõutud, väidetavalt tagastatud või kadunud ja tasutud.",
+    expected: { one: "%{count} oodatud eksemplar", other: "%{count} oodatud eksemplari" },
+    sendDates: "Saada kuupäevad",
+    saveMissing: "Salvesta nimekirjana",
+    unknownLeftOut: {
+      one: "%{count} vöötkood, mida raamatukogusüsteem ei tunne, jääb nimekirjast välja.",
+      other: "%{count} vöötkoodi, mida raamatukogusüsteem ei tunne, jääb nimekirjast välja.",
+    },
+    toMove: {
+      one: "%{count} raamat vaja ümber tõsta",
+      other: "%{count} raamatut vaja ümber tõsta",
+    },
+    datesFailed: {
+      one: "%{count} inventuuri kuupäev jäi saatmata",
+      other: "%{count} inventuuri kuupäeva jäi saatmata",
+    },
   },
   send: {
     title: "Saada süsteemi",
@@ -271,6 +378,7 @@ export const et: Resource = {
     fileReady: "Päringufail „%{name}“ on valmis.",
     nothingLeft: "Ühtegi rida ei saa päringufaili panna.",
     leftOut: { one: "%{count} rida jäi välja:", other: "%{count} rida jäi välja:" },
+    holds: { one: "Selles on %{count} eksemplar.", other: "Selles on %{count} eksemplari." },
   },
   email: {
     title: "E-post",
@@ -319,6 +427,82 @@ export const et: Resource = {
       other: "Kustutatakse %{count} nimekirja:",
     },
     signOutUnsent: "Saatmata tööd, mis kustutatakse:",
+    switchUserHelp: "Säilitab sinu nimekirjad ja serveri seaded",
+    switchUnsentTitle: "Osa töid on veel ootel",
+    switchUnsentBody:
+      "Need jäävad sellesse seadmesse ja saadetakse alles siis, kui siin uuesti sisse logid.",
+    signOutHelp: "Kustutab sinu andmed sellest seadmest",
+    signOutDemoBody:
+      "Sinu demoandmed kustutatakse sellest seadmest. Nende säilitamiseks vali Vaheta kasutajat.",
+    versionUnknown: "Server ei teatanud",
+  },
+  file: {
+    tab: "Fail",
+    help: "Teeb nimekirja vöötkoodidega CSV- või tekstifailist. Sellest rakendusest jagatud nimekirja tärnid jäävad alles.",
+    choose: "Vali fail",
+    column: "Vöötkoodide veerg",
+    read: { one: "Loeti %{count} vöötkood", other: "Loeti %{count} vöötkoodi" },
+    unknown: {
+      one: "%{count} on raamatukogule tundmatu:",
+      other: "%{count} on raamatukogule tundmatud:",
+    },
+    shared: { one: "%{count} on mitmel eksemplaril:", other: "%{count} on mitmel eksemplaril:" },
+    skipped: { one: "%{count} rida jäeti vahele:", other: "%{count} rida jäeti vahele:" },
+    row: "Rida %{number}",
+    repeated: "Kordab varasemat rida",
+    accept: "Kasuta neid vöötkoode",
+  },
+  share: {
+    title: "Jaga faili",
+    part: "Ainult %{shown}/%{total}",
+    whole: {
+      one: "Kogu nimekiri: %{count} eksemplar",
+      other: "Kogu nimekiri: %{count} eksemplari",
+    },
+    unknownLeftOut: {
+      one: "%{count} tundmatu vöötkood jääb välja.",
+      other: "%{count} tundmatut vöötkoodi jääb välja.",
+    },
+    unchosenLeftOut: {
+      one: "%{count} skannimine jääb välja, sest eksemplar on valimata.",
+      other: "%{count} skannimist jääb välja, sest eksemplar on valimata.",
+    },
+    unknownInCsv: {
+      one: "%{count} tundmatu vöötkood on ainult CSV-failis.",
+      other: "%{count} tundmatut vöötkoodi on ainult CSV-failis.",
+    },
+    withoutBarcode: {
+      one: "%{count} vöötkoodita eksemplar on ainult CSV-failis.",
+      other: "%{count} vöötkoodita eksemplari on ainult CSV-failis.",
+    },
+    help: "CSV-fail avaneb tabelarvutuses ja selle saab koos tärnidega tagasi importida. Teises failis on igal real üks vöötkood.",
+    csv: "CSV-fail",
+    barcodes: "Ainult vöötkoodid",
+    authorHeading: "Autor",
+    statusHeading: "Olek",
+    starHeading: "Tärn",
+    foundHeading: "Leitud",
+  },
+  item: {
+    title: "Eksemplari andmed",
+    due: "Tähtaeg",
+    added: "Lisatud",
+    record: "Kirje number",
+    unstar: "Eemalda tärn",
+    reading: "Loen raamatukogusüsteemist…",
+    live: "Äsja raamatukogusüsteemist loetud.",
+    stored: "Näidatakse salvestatud andmeid. %{problem}",
+    gone: "Näidatakse salvestatud andmeid. Kirje on raamatukogusüsteemis kustutatud või loetamatu.",
+  },
+  book: {
+    loans: { one: "%{count} laenutus", other: "%{count} laenutust" },
+    lastLoan: "viimati %{year}",
+    holds: { one: "%{count} reserveering", other: "%{count} reserveeringut" },
+    message: "Teade: %{message}",
+    boundWith: {
+      one: "Kokku köidetud veel %{count} teosega",
+      other: "Kokku köidetud veel %{count} teosega",
+    },
   },
   problem: {
     unreachable: "Serveriga ei saa ühendust",
@@ -334,7 +518,8 @@ export const et: Resource = {
     addressInsecure: "Aadressi alguses peab olema https.",
     notLibrarySystem:
       "See aadress vastab, kuid see pole Sierra. Kontrolli aadressi ja seda, kas WiFi nõuab sisselogimist.",
-    versionUnsupported: "Serveri versiooni ei toetata",
+    versionUnsupported:
+      "Serveri versiooni ei toetata: seal on Sierra %{version}, kuid rakendus vajab vähemalt versiooni %{needed}.",
     wrongKey: "Valed pääsuandmed: kontrolli API võtit ja saladust.",
     wrongLogin: "Valed pääsuandmed: kontrolli töötaja kasutajanime ja parooli.",
     keyLacksRole: "API võtmel puudub roll %{role}. Pöördu administraatori poole.",
@@ -355,7 +540,7 @@ export const et: Resource = {
     sendEmpty: "Nimekirjas pole eksemplare, mida saata.",
     sendTooLarge: "Saata saab kuni %{limit} eksemplari. Teisalda osa teise nimekirja.",
     lentSincePaged:
-      "See eksemplar on pärast tellimuste nimekirja koostamist välja laenutatud. Laenutust ei lõpetatud.",
+      "See eksemplar on pärast nimekirja lisamist välja laenutatud. Laenutust ei lõpetatud.",
     notPaged: "Seda eksemplari pole tellimuste nimekirjas.",
     alreadyPicked: "See eksemplar on juba võetud.",
     countNotConfirmed: "Server ei kinnitanud uut kasutuskordade arvu.",
@@ -367,8 +552,7 @@ export const et: Resource = {
       "Fail on suurem kui %{limit} MB. Jaga see osadeks või salvesta ainult vöötkoodide veerg.",
     fileTooManyRows: "Failis on üle %{limit} rea. Jaga see väiksemateks failideks.",
     fileIsWorkbook: "See on töövihik. Salvesta leht CSV-vormingus ja vali see fail.",
-    fileNotText:
-      "See ei ole teksti- ega CSV-fail. Salvesta riiulinimekiri CSV-vormingus ja vali see fail.",
+    fileNotText: "See ei ole teksti- ega CSV-fail. Salvesta see CSV-vormingus ja vali see fail.",
     fileHasNoBarcodes: "Failist ei leitud vöötkoode.",
     fileDigitsLost:
       "Rida %{row}: tabelarvutusprogramm muutis vöötkoodi arvuks %{value} ja selle numbrid läksid kaduma. Ekspordi nimekiri uuesti nii, et vöötkoodide veerg on tekst.",
@@ -382,5 +566,29 @@ export const et: Resource = {
     newerFormat:
       "Sinu nimekirjad on salvestatud rakenduse uuema versiooniga. Nende avamiseks uuenda rakendust.",
     unexpected: "Midagi läks valesti: %{words}",
+    countUnknown:
+      "Vastus läks kaduma, seega pole teada, kas see kasutuskord märgiti. Arv oli %{before} ja on nüüd %{now}.",
+    inTransitMeanwhile: "See eksemplar on juba teel, seega seda ei tagastatud.",
+    onHoldShelfMeanwhile: "See eksemplar on juba ooteriiulil, seega seda ei tagastatud.",
+    notLent: "Vastus läks kaduma ja eksemplar pole laenutatud. Skanni see uuesti.",
+    importEmpty: "Imporditavaid eksemplare ei ole, seega nimekirja ei loodud.",
+    fileStrayQuote:
+      "Rida %{row}: üksik jutumärk kohas „%{value}“ liidab mitu rida üheks. Eemalda see ja vali fail uuesti.",
+    inventoryMove:
+      "Inventuuri muudab ainult skannimine, seega ei saa ridu sinna ega sealt teisaldada.",
+    beingSent: "See oli juba teel serverisse, seega seda ei eemaldatud.",
+    mayBeSent:
+      "Vastus läks kaduma, seega võib see juba serveris olla. Lõpetamiseks proovi uuesti või eemalda see siiski.",
+    serverFault: "Server teatas veast: %{words}",
+    patronCardUnchecked:
+      "See näib olevat lugejakaart, seega seda ei salvestatud. Kui see on eksemplar, skanni see uuesti, kui ühendus on olemas.",
+    nothingOnShelfList:
+      "Ükski selle faili eksemplar ei peaks riiulis olema. Oleku järgi on need mujal.",
+    redirected:
+      "See aadress suunab aadressile %{host}. Kui see on sinu raamatukogu server, sisesta hoopis see.",
+    redirectedUnseen:
+      "See aadress suunab teisele aadressile. Ava see uuel vahekaardil ja sisesta aadress, kuhu jõuad.",
+    certificateRefused:
+      "See seade ei usalda serveri sertifikaati. Kontrolli aadressi, seadme kuupäeva ja seda, kas WiFi nõuab sisselogimist, või küsi administraatorilt.",
   },
 };

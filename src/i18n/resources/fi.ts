@@ -42,6 +42,8 @@ export const fi: Resource = {
       "Avain ja salaisuus on tallennettu tälle laitteelle. Käytä niitä jättämällä kentät tyhjiksi.",
     submit: "Yhdistä",
     demo: "Kokeile demokirjastoa",
+    signIn: "Kirjautuminen",
+    changeServer: "Vaihda palvelinta",
   },
   home: {
     title: "Etusivu",
@@ -57,6 +59,17 @@ export const fi: Resource = {
     continueList: "Jatka skannausta",
     damage:
       "Osaa tallennetuista tiedoista ei voitu lukea. Ne siirrettiin sivuun, eikä niiden päälle kirjoitettu. Tarkista, puuttuuko listoiltasi niteitä.",
+    recent: "Viimeisimmät listat",
+    noRecent: "Aloita skannaus napauttamalla Uusi lista.",
+    scansWaiting: { one: "%{count} skannaus odottaa", other: "%{count} skannausta odottaa" },
+    jobsWaiting: { one: "%{count} työ odottaa", other: "%{count} työtä odottaa" },
+    attention: {
+      one: "%{count} skannaus vaatii huomiota",
+      other: "%{count} skannausta vaatii huomiota",
+    },
+    show: "Näytä",
+    online: "Verkossa",
+    offline: "Ei yhteyttä",
   },
   lists: {
     empty: "Ei vielä listoja. Skannaa niteitä napauttamalla +.",
@@ -78,6 +91,16 @@ export const fi: Resource = {
     reviewFile: "Koontitiedosto",
     paging: "Hyllyvaraukset",
     inventory: "Inventointi",
+    file: "Tiedosto",
+    missing: "Ehkä kadonneet",
+    proposedName: "Skannaukset %{date}",
+    starred: { one: "%{count} tähdellinen", other: "%{count} tähdellistä" },
+    found: { one: "%{count} löytynyt", other: "%{count} löytynyt" },
+    sent: "Lähetetty",
+    sentAndChanged: "Lähetetty, muuttunut sen jälkeen",
+    showScans: "Näytä skannaukset",
+    deleteInventoryBody:
+      "Inventointi, sen skannaukset, tulos ja vielä odottavat inventointipäivät poistetaan tältä laitteelta. Lähetetyt päivät jäävät kirjastojärjestelmään.",
   },
   list: {
     empty: "Ei vielä niteitä. Napauta Skannaa lisää.",
@@ -114,6 +137,34 @@ export const fi: Resource = {
       one: "%{count} skannaus odottaa yhä eikä ole mukana.",
       other: "%{count} skannausta odottaa yhä eikä ole mukana.",
     },
+    remaining: "Jäljellä",
+    found: "Löytyneet",
+    foundOne: "Löytynyt",
+    toMove: "Väärässä paikassa",
+    gone: "Tietue puuttuu",
+    find: "Etsi niteitä",
+    restart: "Aloita etsintä alusta",
+    restartTitle: "Aloitetaanko etsintä alusta?",
+    restartBody: "Löytynyt tähän mennessä: %{done}/%{total}. Kaikki niteet ovat taas etsittävinä.",
+    restartConfirm: "Aloita alusta",
+    refresh: "Päivitä niteet",
+    lastRead: "Luettu %{date} klo %{time}",
+    goneReport: {
+      one: "%{count} tietue on poistettu kirjastojärjestelmästä tai lukukelvoton. Sen rivi jää listalle merkittynä.",
+      other:
+        "%{count} tietuetta on poistettu kirjastojärjestelmästä tai lukukelvottomia. Niiden rivit jäävät listalle merkittyinä.",
+    },
+    changedSince: "Muuttunut sen jälkeen",
+    endSearch: "Lopeta haku",
+    goesAfter: "Kuuluu tämän jälkeen: %{callNumber}",
+    goesFirst: "Kuuluu hyllyn alkuun",
+    patronCard: "Kirjastokortti",
+    dismissAll: "Ohita kaikki",
+    dismissed: { one: "%{count} skannaus ohitettu.", other: "%{count} skannausta ohitettu." },
+    deleted: { one: "%{count} rivi poistettu.", other: "%{count} riviä poistettu." },
+    removed: "”%{name}” poistettu.",
+    undoScansBody:
+      "Skannaukset kumotaan: niteitä ei enää lasketa inventoinnin tulokseen, ja niiden odottavat inventointipäivät perutaan.",
   },
   move: {
     title: "Siirrä listalle",
@@ -150,6 +201,29 @@ export const fi: Resource = {
     failed: "Kamera ei käynnistynyt. Yritä uudelleen tai kirjoita viivakoodit alle.",
     openSettings: "Avaa laitteen asetukset",
     demoBarcodes: "Demoviivakoodit",
+    readyTyping: "Kirjoita viivakoodi tai käytä käsilukijaa.",
+    onHold: "Varattu",
+    found: "Löytyi, %{found}/%{total}",
+    foundAgain: "Jo löydetty, %{found}/%{total}",
+    foundSoFar: "Löydetty %{found}/%{total}",
+    notListed: "Ei tällä listalla",
+    removed: "Poistettu listalta",
+    unfound: "Löytömerkintä poistettu",
+    belongsAt: "Oikea sijainti: %{place}",
+    filesBefore: "Kuuluu ennen nidettä %{callNumber}, ”%{title}”",
+    alsoIn: "Myös listalla %{lists}",
+    next: "Seuraava",
+    allFound: "Kaikki löytyivät",
+    expectedSpan: "Väli %{first} – %{last}",
+    misplaced: "Väärässä paikassa",
+    star: "Tähti",
+    undo: "Kumoa",
+    putBack: "Peru poisto",
+    shelfCheck: "Hyllynluku",
+    latest: "Uusimmat",
+    openScans: "Keskeneräiset skannaukset",
+    needAttention: { one: "%{count} vaatii huomiota", other: "%{count} vaatii huomiota" },
+    dismissAll: { one: "Hylkää %{count} skannaus", other: "Hylkää %{count} skannausta" },
   },
   status: {
     available: "Hyllyssä",
@@ -158,6 +232,10 @@ export const fi: Resource = {
     onHoldShelf: "Varaushyllyssä",
     missing: "Kadonnut",
     other: "Ei saatavilla",
+    billed: "Laskutettu",
+    claimedReturned: "Ilmoitettu palautetuksi",
+    lostAndPaid: "Kadonnut ja korvattu",
+    libraryUseOnly: "Vain kirjastokäyttöön",
   },
   routing: {
     shelve: "Hyllytä: %{place}",
@@ -167,6 +245,7 @@ export const fi: Resource = {
     holdTransitTo: "Varattu asiakkaalle: kuljetus kohteeseen %{place}",
     holdShelf: "Varattu asiakkaalle: vie varaushyllyyn",
     stillOnLoan: "Yhä lainassa. Vie nide palvelutiskille.",
+    unread: "Palautettu. Niteen määränpäätä ei voitu lukea.",
   },
   checkIn: {
     empty: "Palauta nide skannaamalla se.",
@@ -181,6 +260,8 @@ export const fi: Resource = {
       other: "Pysäytetty. %{count} nidettä jäi käsittelemättä.",
     },
     stop: "Pysäytä",
+    again: "Jo palautettu. Palautusta ei lähetetty uudelleen.",
+    toDo: "Palautettavat",
   },
   checkOut: {
     scanPatron: "Skannaa asiakkaan kirjastokortti.",
@@ -193,13 +274,17 @@ export const fi: Resource = {
     doubt: "Viimeistä viivakoodia ei tunnistettu niteeksi. Kenen vuoro on?",
     samePatron: "Sama asiakas",
     nextPatron: "Seuraava asiakas",
+    finishing: "Viimeisiä skannauksia käsitellään…",
+    earlier: "Nämä edellisen asiakkaan skannaukset epäonnistuivat.",
   },
   countUse: {
     empty: "Kirjaa yksi käyttökerta skannaamalla nide.",
     count: "Käyttökertoja kirjastossa: %{count}",
     againTitle: "Kirjataanko nide uudelleen?",
-    againBody: "%{barcode} oli myös edellinen kirjaamasi nide.",
     again: "Kirjaa uudelleen",
+    chooseEach: "Skannauksia tällä viivakoodilla: %{scans}. Valitse kullekin nide.",
+    addOne: "Lisää käyttökerta",
+    leave: "Jätä ennalleen",
   },
   paging: {
     chooseBranch: "Valitse toimipisteesi",
@@ -213,6 +298,7 @@ export const fi: Resource = {
     chooseCopy: "Minkä niteen otit?",
     noCopy: "Ei nidettä hyllyssä",
     picked: "Poimittu",
+    takeBack: "Peru",
   },
   sync: {
     pending: "Odottaa",
@@ -222,6 +308,9 @@ export const fi: Resource = {
     empty: "Ei odottavia töitä.",
     summary: { one: "%{count} työ on kesken", other: "%{count} työtä on kesken" },
     lookUps: "Skannaukset",
+    replyLost: "Palvelimen vastaus katosi. Sovellus tarkistaa asian itse uudelleen.",
+    rateLimit: "Palvelin pyytää taukoa. Loput lähtevät itsestään.",
+    timeout: "Palvelimen vastaus viipyy liian kauan.",
   },
   importing: {
     title: "Tuo",
@@ -230,11 +319,12 @@ export const fi: Resource = {
     pagingHelp:
       "Kopioi vielä poimimattomat nimekkeet uudelle listalle, yhden niteen kutakin varausta kohti.",
     importPaging: "Tuo hyllyvaraukset",
-    skipped: {
-      one: "%{count} tietue ohitettiin: se on poistettu, sitä ei voi lukea tai sillä ei ole poimittavaa nidettä.",
-      other:
-        "%{count} tietuetta ohitettiin: ne on poistettu, niitä ei voi lukea tai niillä ei ole poimittavaa nidettä.",
-    },
+    skipped: { one: "%{count} tietue ohitettiin:", other: "%{count} tietuetta ohitettiin:" },
+    number: "Nro %{id}",
+    imported: { one: "Tuotiin %{count} nide.", other: "Tuotiin %{count} nidettä." },
+    gone: "Poistettu tai lukukelvoton",
+    unreadable: "Lukukelvoton",
+    openList: "Avaa lista",
   },
   inventory: {
     empty: "Ei vielä inventointeja. Aloita uusi alta.",
@@ -245,7 +335,7 @@ export const fi: Resource = {
     rangeStart: "Ensimmäinen signum",
     rangeEnd: "Viimeinen signum",
     rangeHelp:
-      "Jätä molemmat tyhjiksi, jos inventoit koko sijainnin. Viimeinen kattaa kaikki sillä alkavat signumit.",
+      "Jätä molemmat tyhjiksi, jos inventoit koko sijainnin. Viimeinen kattaa alaluokkansa, ja luvut luetaan kokonaisina: 599 kattaa signumin 599.9 ja PR4 signumin PR4 .A1, mutta ei signumia PR40.",
     start: "Aloita inventointi",
     importShelfList: "Tuo hyllylista",
     whichColumn: "Missä sarakkeessa viivakoodit ovat?",
@@ -259,6 +349,20 @@ export const fi: Resource = {
     sendBody:
       "Jokainen löytynyt nide saa inventointipäivän kirjastojärjestelmään. Mitään ei merkitä kadonneeksi.",
     sent: "Inventointipäiviä lähetetty: %{done}/%{total}",
+    expectedHelp:
+      "Lainassa, kuljetuksessa tai varaushyllyssä olevia niteitä ei odoteta hyllyyn, ei myöskään laskutettuja, palautetuksi ilmoitettuja eikä kadonneita ja korvattuja.",
+    expected: { one: "%{count} odotettu nide", other: "%{count} odotettua nidettä" },
+    sendDates: "Lähetä päivät",
+    saveMissing: "Tallenna listaksi",
+    unknownLeftOut: {
+      one: "%{count} viivakoodi, jota kirjastojärjestelmä ei tunne, jää pois listasta.",
+      other: "%{count} viivakoodia, joita kirjastojärjestelmä ei tunne, jää pois listasta.",
+    },
+    toMove: { one: "%{count} siirrettävä kirja", other: "%{count} siirrettävää kirjaa" },
+    datesFailed: {
+      one: "%{count} inventointipäivä jäi lähettämättä",
+      other: "%{count} inventointipäivää jäi lähettämättä",
+    },
   },
   send: {
     title: "Lähetä järjestelmään",
@@ -271,6 +375,7 @@ export const fi: Resource = {
     fileReady: "Kyselytiedosto ”%{name}” on valmis.",
     nothingLeft: "Yhtään riviä ei voi viedä kyselytiedostoon.",
     leftOut: { one: "%{count} rivi jäi pois:", other: "%{count} riviä jäi pois:" },
+    holds: { one: "Siinä on %{count} nide.", other: "Siinä on %{count} nidettä." },
   },
   email: {
     title: "Sähköposti",
@@ -316,6 +421,79 @@ export const fi: Resource = {
       "Tietosi ja palvelimen tunnukset poistetaan tältä laitteelta. Jos haluat säilyttää ne, valitse Vaihda käyttäjää.",
     signOutLists: { one: "%{count} lista poistetaan:", other: "%{count} listaa poistetaan:" },
     signOutUnsent: "Lähettämättömät työt, jotka poistetaan:",
+    switchUserHelp: "Säilyttää listasi ja palvelimen asetukset",
+    switchUnsentTitle: "Töitä odottaa vielä",
+    switchUnsentBody:
+      "Ne säilyvät tällä laitteella ja lähetetään vasta, kun kirjaudut sille uudelleen.",
+    signOutHelp: "Poistaa tietosi tältä laitteelta",
+    signOutDemoBody:
+      "Demotietosi poistetaan tältä laitteelta. Jos haluat säilyttää ne, valitse Vaihda käyttäjää.",
+    versionUnknown: "Palvelin ei ilmoittanut",
+  },
+  file: {
+    tab: "Tiedosto",
+    help: "Tekee listan viivakoodeja sisältävästä CSV- tai tekstitiedostosta. Tästä sovelluksesta jaettu lista säilyttää tähtensä.",
+    choose: "Valitse tiedosto",
+    column: "Viivakoodien sarake",
+    read: { one: "%{count} viivakoodi luettu", other: "%{count} viivakoodia luettu" },
+    unknown: {
+      one: "%{count} on kirjastolle tuntematon:",
+      other: "%{count} on kirjastolle tuntemattomia:",
+    },
+    shared: { one: "%{count} on usealla niteellä:", other: "%{count} on usealla niteellä:" },
+    skipped: { one: "%{count} rivi ohitettu:", other: "%{count} riviä ohitettu:" },
+    row: "Rivi %{number}",
+    repeated: "Toistaa aiemman rivin",
+    accept: "Käytä näitä viivakoodeja",
+  },
+  share: {
+    title: "Jaa tiedosto",
+    part: "Vain %{shown}/%{total}",
+    whole: { one: "Koko lista: %{count} nide", other: "Koko lista: %{count} nidettä" },
+    unknownLeftOut: {
+      one: "%{count} tuntematon viivakoodi ei ole mukana.",
+      other: "%{count} tuntematonta viivakoodia ei ole mukana.",
+    },
+    unchosenLeftOut: {
+      one: "%{count} skannaus ei ole mukana, koska nidettä ei ole valittu.",
+      other: "%{count} skannausta ei ole mukana, koska nidettä ei ole valittu.",
+    },
+    unknownInCsv: {
+      one: "%{count} tuntematon viivakoodi on vain CSV-tiedostossa.",
+      other: "%{count} tuntematonta viivakoodia on vain CSV-tiedostossa.",
+    },
+    withoutBarcode: {
+      one: "%{count} nide ilman viivakoodia on vain CSV-tiedostossa.",
+      other: "%{count} nidettä ilman viivakoodia on vain CSV-tiedostossa.",
+    },
+    help: "CSV-tiedosto aukeaa taulukkolaskennassa, ja sen voi tuoda takaisin tähtineen. Toisessa tiedostossa on yksi viivakoodi rivillään.",
+    csv: "CSV-tiedosto",
+    barcodes: "Vain viivakoodit",
+    authorHeading: "Tekijä",
+    statusHeading: "Tila",
+    starHeading: "Tähti",
+    foundHeading: "Löytynyt",
+  },
+  item: {
+    title: "Niteen tiedot",
+    due: "Eräpäivä",
+    added: "Lisätty",
+    record: "Tietuenumero",
+    unstar: "Poista tähti",
+    reading: "Luetaan kirjastojärjestelmästä…",
+    live: "Luettu juuri kirjastojärjestelmästä.",
+    stored: "Näytetään tallennetut tiedot. %{problem}",
+    gone: "Näytetään tallennetut tiedot. Tietue on poistettu kirjastojärjestelmästä tai lukukelvoton.",
+  },
+  book: {
+    loans: { one: "%{count} laina", other: "%{count} lainaa" },
+    lastLoan: "viimeksi %{year}",
+    holds: { one: "%{count} varaus", other: "%{count} varausta" },
+    message: "Viesti: %{message}",
+    boundWith: {
+      one: "Samassa sidoksessa %{count} muu nimeke",
+      other: "Samassa sidoksessa %{count} muuta nimekettä",
+    },
   },
   problem: {
     unreachable: "Palvelimeen ei saada yhteyttä",
@@ -330,7 +508,8 @@ export const fi: Resource = {
     addressInsecure: "Osoitteen alussa on oltava https.",
     notLibrarySystem:
       "Osoite vastaa, mutta se ei ole Sierra. Tarkista osoite ja se, vaatiiko Wi-Fi kirjautumista.",
-    versionUnsupported: "Palvelimen versiota ei tueta",
+    versionUnsupported:
+      "Palvelimen versiota ei tueta: siinä on Sierra %{version}, ja sovellus vaatii vähintään version %{needed}.",
     wrongKey: "Väärät tunnukset: tarkista API-avain ja -salaisuus.",
     wrongLogin: "Väärät tunnukset: tarkista virkailijatunnus ja salasana.",
     keyLacksRole: "API-avaimelta puuttuu rooli %{role}. Ota yhteyttä pääkäyttäjään.",
@@ -350,7 +529,7 @@ export const fi: Resource = {
     listGone: "Tätä listaa ei enää ole.",
     sendEmpty: "Listalla ei ole lähetettäviä niteitä.",
     sendTooLarge: "Voit lähettää enintään %{limit} nidettä. Siirrä osa toiselle listalle.",
-    lentSincePaged: "Tämä nide on lainattu hyllyvarauslistan luomisen jälkeen. Lainaa ei päätetty.",
+    lentSincePaged: "Tämä nide on lainattu listalle lisäämisen jälkeen. Lainaa ei päätetty.",
     notPaged: "Tämä nide ei ole hyllyvarauslistalla.",
     alreadyPicked: "Tämä nide on jo poimittu.",
     countNotConfirmed: "Palvelin ei vahvistanut uutta lukemaa.",
@@ -361,7 +540,7 @@ export const fi: Resource = {
     fileTooManyRows: "Tiedostossa on yli %{limit} riviä. Jaa se pienemmiksi tiedostoiksi.",
     fileIsWorkbook: "Tämä on työkirja. Tallenna taulukko CSV-muodossa ja valitse se tiedosto.",
     fileNotText:
-      "Tämä ei ole teksti- eikä CSV-tiedosto. Tallenna hyllylista CSV-muodossa ja valitse se tiedosto.",
+      "Tämä ei ole teksti- eikä CSV-tiedosto. Tallenna se CSV-muodossa ja valitse se tiedosto.",
     fileHasNoBarcodes: "Tiedostosta ei löytynyt viivakoodeja.",
     fileDigitsLost:
       "Rivi %{row}: taulukkolaskentaohjelma muutti viivakoodin luvuksi %{value}, ja sen numerot katosivat. Vie lista uudelleen niin, että viivakoodisarake on tekstiä.",
@@ -375,5 +554,29 @@ export const fi: Resource = {
     newerFormat:
       "Listasi on tallennettu sovelluksen uudemmalla versiolla. Päivitä sovellus, niin voit avata ne.",
     unexpected: "Jokin meni vikaan: %{words}",
+    countUnknown:
+      "Vastaus katosi, joten ei tiedetä, kirjautuiko tämä käyttökerta. Määrä oli %{before} ja on nyt %{now}.",
+    inTransitMeanwhile: "Tämä nide on jo kuljetuksessa, joten sitä ei palautettu.",
+    onHoldShelfMeanwhile: "Tämä nide on jo varaushyllyssä, joten sitä ei palautettu.",
+    notLent: "Vastaus katosi, eikä nidettä ole lainattu. Skannaa se uudelleen.",
+    importEmpty: "Tuotavia niteitä ei ole, joten listaa ei luotu.",
+    fileStrayQuote:
+      "Rivi %{row}: yksinäinen lainausmerkki kohdassa ”%{value}” yhdistää useita rivejä yhdeksi. Poista se ja valitse tiedosto uudelleen.",
+    inventoryMove:
+      "Inventointi muuttuu vain skannaamalla, joten rivejä ei voi siirtää siihen eikä siitä pois.",
+    beingSent: "Työ oli jo matkalla palvelimelle, joten sitä ei poistettu.",
+    mayBeSent:
+      "Vastaus katosi, joten työ voi jo olla palvelimella. Vie se loppuun yrittämällä uudelleen tai poista se silti.",
+    serverFault: "Palvelin ilmoitti virheestä: %{words}",
+    patronCardUnchecked:
+      "Tämä näyttää kirjastokortilta, joten sitä ei tallennettu. Jos se on nide, skannaa se uudelleen, kun yhteys toimii.",
+    nothingOnShelfList:
+      "Yhdenkään tiedoston niteen ei pitäisi olla hyllyssä. Tilansa mukaan ne ovat muualla.",
+    redirected:
+      "Osoite ohjaa osoitteeseen %{host}. Jos se on kirjastosi palvelin, kirjoita se tämän tilalle.",
+    redirectedUnseen:
+      "Osoite ohjaa toiseen osoitteeseen. Avaa se uudessa välilehdessä ja kirjoita osoite, johon päädyt.",
+    certificateRefused:
+      "Laite ei luota palvelimen varmenteeseen. Tarkista osoite, laitteen päivämäärä ja se, vaatiiko Wi-Fi kirjautumista, tai kysy pääkäyttäjältä.",
   },
 };

@@ -57,6 +57,8 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     keySaved: "Klucz i sekret są zapisane na tym urządzeniu. Aby ich użyć, zostaw te pola puste.",
     submit: "Połącz",
     demo: "Wypróbuj bibliotekę demo",
+    signIn: "Twoje konto",
+    changeServer: "Zmień serwer",
   },
   home: {
     title: "Start",
@@ -72,6 +74,29 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     continueList: "Skanuj dalej",
     damage:
       "Nie udało się odczytać części zapisanych danych. Zostały odłożone i nie są nadpisane. Sprawdź, czy na listach nie brakuje egzemplarzy.",
+    recent: "Ostatnie listy",
+    noRecent: "Dotknij Nowa lista, aby zacząć skanować.",
+    scansWaiting: {
+      one: "%{count} skan czeka",
+      few: "%{count} skany czekają",
+      many: "%{count} skanów czeka",
+      other: "%{count} skanu czeka",
+    },
+    jobsWaiting: {
+      one: "%{count} zadanie czeka",
+      few: "%{count} zadania czekają",
+      many: "%{count} zadań czeka",
+      other: "%{count} zadania czeka",
+    },
+    attention: {
+      one: "%{count} skan wymaga uwagi",
+      few: "%{count} skany wymagają uwagi",
+      many: "%{count} skanów wymaga uwagi",
+      other: "%{count} skanu wymaga uwagi",
+    },
+    show: "Pokaż",
+    online: "W sieci",
+    offline: "Brak połączenia",
   },
   lists: {
     empty: "Nie ma jeszcze list. Dotknij +, aby skanować egzemplarze.",
@@ -93,6 +118,26 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     reviewFile: "Plik przeglądowy",
     paging: "Zamówienia",
     inventory: "Skontrum",
+    file: "Plik",
+    missing: "Możliwe braki",
+    proposedName: "Skany %{date}",
+    starred: {
+      one: "%{count} z gwiazdką",
+      few: "%{count} z gwiazdką",
+      many: "%{count} z gwiazdką",
+      other: "%{count} z gwiazdką",
+    },
+    found: {
+      one: "%{count} znaleziony",
+      few: "%{count} znalezione",
+      many: "%{count} znalezionych",
+      other: "%{count} znalezionego",
+    },
+    sent: "Wysłana",
+    sentAndChanged: "Wysłana, potem zmieniona",
+    showScans: "Pokaż skany",
+    deleteInventoryBody:
+      "Skontrum zostanie usunięte z tego urządzenia razem ze skanami, wynikiem i datami skontrum, które jeszcze czekają. Wysłane daty zostaną w systemie bibliotecznym.",
   },
   list: {
     empty: "Nie ma jeszcze egzemplarzy. Dotknij Skanuj więcej.",
@@ -143,6 +188,47 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       many: "%{count} skanów nadal czeka i nie jest uwzględnionych.",
       other: "%{count} skanu nadal czeka i nie jest uwzględnione.",
     },
+    remaining: "Pozostałe",
+    found: "Znalezione",
+    foundOne: "Znaleziony",
+    toMove: "Do przestawienia",
+    gone: "Brak rekordu",
+    find: "Odszukaj",
+    restart: "Odszukaj od nowa",
+    restartTitle: "Zacząć szukanie od nowa?",
+    restartBody:
+      "Dotąd znaleziono: %{done} z %{total}. Wszystkie egzemplarze będą znów do odszukania.",
+    restartConfirm: "Zacznij od nowa",
+    refresh: "Odśwież egzemplarze",
+    lastRead: "Odczyt: %{date}, %{time}",
+    goneReport: {
+      one: "%{count} rekord jest usunięty lub nieczytelny w systemie bibliotecznym. Jego pozycja zostaje z oznaczeniem.",
+      few: "%{count} rekordy są usunięte lub nieczytelne w systemie bibliotecznym. Ich pozycje zostają z oznaczeniem.",
+      many: "%{count} rekordów jest usuniętych lub nieczytelnych w systemie bibliotecznym. Ich pozycje zostają z oznaczeniem.",
+      other:
+        "%{count} rekordu jest usunięte lub nieczytelne w systemie bibliotecznym. Pozycje zostają z oznaczeniem.",
+    },
+    changedSince: "Potem zmieniona",
+    endSearch: "Zakończ wyszukiwanie",
+    goesAfter: "Powinien stać za %{callNumber}",
+    goesFirst: "Powinien stać na początku półki",
+    patronCard: "Karta czytelnika",
+    dismissAll: "Odrzuć wszystkie",
+    dismissed: {
+      one: "Odrzucono %{count} skan.",
+      few: "Odrzucono %{count} skany.",
+      many: "Odrzucono %{count} skanów.",
+      other: "Odrzucono %{count} skanu.",
+    },
+    deleted: {
+      one: "Usunięto %{count} pozycję.",
+      few: "Usunięto %{count} pozycje.",
+      many: "Usunięto %{count} pozycji.",
+      other: "Usunięto %{count} pozycji.",
+    },
+    removed: "Usunięto „%{name}”.",
+    undoScansBody:
+      "Skany zostaną cofnięte: egzemplarze przestaną się liczyć w wyniku skontrum, a ich oczekujące daty skontrum zostaną wycofane.",
   },
   move: {
     title: "Przenieś na listę",
@@ -183,6 +269,39 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     failed: "Aparat się nie uruchomił. Spróbuj ponownie lub wpisuj kody poniżej.",
     openSettings: "Otwórz ustawienia systemu",
     demoBarcodes: "Kody demo",
+    readyTyping: "Wpisz kod kreskowy lub użyj czytnika ręcznego.",
+    onHold: "Zarezerwowany",
+    found: "Znaleziony, %{found} z %{total}",
+    foundAgain: "Już znaleziony, %{found} z %{total}",
+    foundSoFar: "Znaleziono %{found} z %{total}",
+    notListed: "Nie ma na tej liście",
+    removed: "Usunięto z listy",
+    unfound: "Cofnięto znalezienie",
+    belongsAt: "Właściwa lokalizacja: %{place}",
+    filesBefore: "Powinien stać przed %{callNumber}, „%{title}”",
+    alsoIn: "Także na liście: %{lists}",
+    next: "Następny",
+    allFound: "Znaleziono wszystkie",
+    expectedSpan: "Od %{first} do %{last}",
+    misplaced: "Nie na miejscu",
+    star: "Gwiazdka",
+    undo: "Cofnij",
+    putBack: "Przywróć",
+    shelfCheck: "Kontrola półki",
+    latest: "Ostatnie skany",
+    openScans: "Skany do dokończenia",
+    needAttention: {
+      one: "%{count} wymaga uwagi",
+      few: "%{count} wymagają uwagi",
+      many: "%{count} wymaga uwagi",
+      other: "%{count} wymaga uwagi",
+    },
+    dismissAll: {
+      one: "Odrzuć %{count} skan",
+      few: "Odrzuć %{count} skany",
+      many: "Odrzuć %{count} skanów",
+      other: "Odrzuć %{count} skanu",
+    },
   },
   status: {
     available: "Dostępny",
@@ -191,6 +310,10 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     onHoldShelf: "Do odbioru",
     missing: "Zaginiony",
     other: "Niedostępny",
+    billed: "Wystawiono rachunek",
+    claimedReturned: "Zgłoszony jako zwrócony",
+    lostAndPaid: "Zagubiony i opłacony",
+    libraryUseOnly: "Tylko na miejscu",
   },
   routing: {
     shelve: "Odłóż na półkę: %{place}",
@@ -200,6 +323,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     holdTransitTo: "Zamówienie czytelnika. Wyślij do: %{place}",
     holdShelf: "Zamówienie czytelnika: odłóż na półkę odbiorów",
     stillOnLoan: "Nadal wypożyczony. Zanieś go do wypożyczalni.",
+    unread: "Zwrócono. Nie udało się odczytać, dokąd ma trafić.",
   },
   checkIn: {
     empty: "Zeskanuj egzemplarz, aby przyjąć zwrot.",
@@ -221,6 +345,8 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       other: "Zatrzymano. Pozostało %{count} egzemplarza.",
     },
     stop: "Zatrzymaj",
+    again: "Już zwrócono. Zwrotu nie wysłano ponownie.",
+    toDo: "Do zwrotu",
   },
   checkOut: {
     scanPatron: "Zeskanuj kartę czytelnika.",
@@ -233,13 +359,17 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     doubt: "Ostatniego kodu nie rozpoznano jako egzemplarza. Czyja teraz kolej?",
     samePatron: "Ten sam czytelnik",
     nextPatron: "Następny czytelnik",
+    finishing: "Kończenie ostatnich skanów…",
+    earlier: "Te skany poprzedniego czytelnika się nie powiodły.",
   },
   countUse: {
     empty: "Zeskanuj egzemplarz, aby zliczyć jedno udostępnienie.",
     count: "Udostępnienia na miejscu: %{count}",
     againTitle: "Zliczyć ten egzemplarz ponownie?",
-    againBody: "%{barcode} to także ostatnio zliczony egzemplarz.",
     again: "Zlicz ponownie",
+    chooseEach: "Skany z tym kodem kreskowym: %{scans}. Wybierz egzemplarz dla każdego z nich.",
+    addOne: "Dodaj udostępnienie",
+    leave: "Zostaw bez zmian",
   },
   paging: {
     chooseBranch: "Wybierz swoją filię",
@@ -258,6 +388,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     chooseCopy: "Który egzemplarz wzięto?",
     noCopy: "Brak egzemplarza na półce",
     picked: "Zebrany",
+    takeBack: "Cofnij",
   },
   sync: {
     pending: "Oczekuje",
@@ -272,6 +403,9 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       other: "%{count} niezakończonego zadania",
     },
     lookUps: "Skany",
+    replyLost: "Odpowiedź serwera nie dotarła. Aplikacja sama sprawdzi to ponownie.",
+    rateLimit: "Serwer prosi o przerwę. Reszta zostanie wysłana automatycznie.",
+    timeout: "Serwer zbyt długo nie odpowiada.",
   },
   importing: {
     title: "Importuj",
@@ -281,12 +415,21 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       "Kopiuje niezebrane jeszcze tytuły na nową listę, po jednym egzemplarzu na zamówienie.",
     importPaging: "Importuj zamówienia",
     skipped: {
-      one: "Pominięto %{count} rekord: jest usunięty, nieczytelny lub nie ma egzemplarza do wzięcia.",
-      few: "Pominięto %{count} rekordy: są usunięte, nieczytelne lub nie mają egzemplarza do wzięcia.",
-      many: "Pominięto %{count} rekordów: są usunięte, nieczytelne lub nie mają egzemplarza do wzięcia.",
-      other:
-        "Pominięto %{count} rekordu: są usunięte, nieczytelne lub nie mają egzemplarza do wzięcia.",
+      one: "Pominięto %{count} rekord:",
+      few: "Pominięto %{count} rekordy:",
+      many: "Pominięto %{count} rekordów:",
+      other: "Pominięto %{count} rekordu:",
     },
+    number: "Nr %{id}",
+    imported: {
+      one: "Zaimportowano %{count} egzemplarz.",
+      few: "Zaimportowano %{count} egzemplarze.",
+      many: "Zaimportowano %{count} egzemplarzy.",
+      other: "Zaimportowano %{count} egzemplarza.",
+    },
+    gone: "Usunięty lub nieczytelny",
+    unreadable: "Nieczytelny",
+    openList: "Otwórz listę",
   },
   inventory: {
     empty: "Nie ma jeszcze żadnego skontrum. Rozpocznij je poniżej.",
@@ -297,7 +440,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     rangeStart: "Pierwsza sygnatura",
     rangeEnd: "Ostatnia sygnatura",
     rangeHelp:
-      "Zostaw oba pola puste, aby objąć całą lokalizację. Ostatnia sygnatura obejmuje wszystkie, które się od niej zaczynają.",
+      "Zostaw oba pola puste, aby objąć całą lokalizację. Ostatnia sygnatura obejmuje swoje poddziały, a liczby czyta się w całości: 599 obejmuje 599.9, a PR4 obejmuje PR4 .A1, ale nie PR40.",
     start: "Rozpocznij skontrum",
     importShelfList: "Importuj wykaz zbiorów",
     whichColumn: "W której kolumnie są kody kreskowe?",
@@ -311,6 +454,34 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     sendBody:
       "Każdy znaleziony egzemplarz otrzyma w systemie bibliotecznym datę skontrum. Nic nie zostanie oznaczone jako zaginione.",
     sent: "Wysłane daty skontrum: %{done} z %{total}",
+    expectedHelp:
+      "Nie są oczekiwane egzemplarze wypożyczone, w drodze, do odbioru, z wystawionym rachunkiem, zgłoszone jako zwrócone ani zagubione i opłacone.",
+    expected: {
+      one: "%{count} oczekiwany egzemplarz",
+      few: "%{count} oczekiwane egzemplarze",
+      many: "%{count} oczekiwanych egzemplarzy",
+      other: "%{count} oczekiwanego egzemplarza",
+    },
+    sendDates: "Wyślij daty",
+    saveMissing: "Zapisz jako listę",
+    unknownLeftOut: {
+      one: "Lista pominie %{count} kod kreskowy nieznany systemowi bibliotecznemu.",
+      few: "Lista pominie %{count} kody kreskowe nieznane systemowi bibliotecznemu.",
+      many: "Lista pominie %{count} kodów kreskowych nieznanych systemowi bibliotecznemu.",
+      other: "Lista pominie %{count} kodu kreskowego nieznanego systemowi bibliotecznemu.",
+    },
+    toMove: {
+      one: "%{count} książka do przestawienia",
+      few: "%{count} książki do przestawienia",
+      many: "%{count} książek do przestawienia",
+      other: "%{count} książki do przestawienia",
+    },
+    datesFailed: {
+      one: "Nie wysłano %{count} daty skontrum",
+      few: "Nie wysłano %{count} dat skontrum",
+      many: "Nie wysłano %{count} dat skontrum",
+      other: "Nie wysłano %{count} daty skontrum",
+    },
   },
   send: {
     title: "Wyślij do systemu",
@@ -327,6 +498,12 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       few: "Pominięto %{count} pozycje:",
       many: "Pominięto %{count} pozycji:",
       other: "Pominięto %{count} pozycji:",
+    },
+    holds: {
+      one: "Zawiera %{count} egzemplarz.",
+      few: "Zawiera %{count} egzemplarze.",
+      many: "Zawiera %{count} egzemplarzy.",
+      other: "Zawiera %{count} egzemplarza.",
     },
   },
   email: {
@@ -380,6 +557,121 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       other: "%{count} listy zostanie usunięte:",
     },
     signOutUnsent: "Niewysłane zadania, które zostaną usunięte:",
+    switchUserHelp: "Zachowuje Twoje listy i ustawienia serwera",
+    switchUnsentTitle: "Część zadań nadal czeka",
+    switchUnsentBody:
+      "Zostaną na tym urządzeniu i będą wysłane dopiero wtedy, gdy znów się na nim zalogujesz.",
+    signOutHelp: "Usuwa Twoje dane z tego urządzenia",
+    signOutDemoBody:
+      "Twoje dane demo zostaną usunięte z tego urządzenia. Aby je zachować, wybierz Zmień użytkownika.",
+    versionUnknown: "Serwer jej nie podał",
+  },
+  file: {
+    tab: "Plik",
+    help: "Tworzy listę z pliku CSV lub tekstowego z kodami kreskowymi. Lista udostępniona z tej aplikacji zachowuje gwiazdki.",
+    choose: "Wybierz plik",
+    column: "Kolumna z kodami kreskowymi",
+    read: {
+      one: "Odczytano %{count} kod kreskowy",
+      few: "Odczytano %{count} kody kreskowe",
+      many: "Odczytano %{count} kodów kreskowych",
+      other: "Odczytano %{count} kodu kreskowego",
+    },
+    unknown: {
+      one: "%{count} jest nieznany bibliotece:",
+      few: "%{count} są nieznane bibliotece:",
+      many: "%{count} jest nieznanych bibliotece:",
+      other: "%{count} jest nieznane bibliotece:",
+    },
+    shared: {
+      one: "%{count} jest na kilku egzemplarzach:",
+      few: "%{count} są na kilku egzemplarzach:",
+      many: "%{count} jest na kilku egzemplarzach:",
+      other: "%{count} jest na kilku egzemplarzach:",
+    },
+    skipped: {
+      one: "Pominięto %{count} wiersz:",
+      few: "Pominięto %{count} wiersze:",
+      many: "Pominięto %{count} wierszy:",
+      other: "Pominięto %{count} wiersza:",
+    },
+    row: "Wiersz %{number}",
+    repeated: "Powtarza wcześniejszy wiersz",
+    accept: "Użyj tych kodów",
+  },
+  share: {
+    title: "Udostępnij plik",
+    part: "Tylko %{shown} z %{total}",
+    whole: {
+      one: "Cała lista: %{count} egzemplarz",
+      few: "Cała lista: %{count} egzemplarze",
+      many: "Cała lista: %{count} egzemplarzy",
+      other: "Cała lista: %{count} egzemplarza",
+    },
+    unknownLeftOut: {
+      one: "Pominięto %{count} nieznany kod kreskowy.",
+      few: "Pominięto %{count} nieznane kody kreskowe.",
+      many: "Pominięto %{count} nieznanych kodów kreskowych.",
+      other: "Pominięto %{count} nieznanego kodu kreskowego.",
+    },
+    unchosenLeftOut: {
+      one: "Pominięto %{count} skan bez wybranego egzemplarza.",
+      few: "Pominięto %{count} skany bez wybranego egzemplarza.",
+      many: "Pominięto %{count} skanów bez wybranego egzemplarza.",
+      other: "Pominięto %{count} skanu bez wybranego egzemplarza.",
+    },
+    unknownInCsv: {
+      one: "%{count} nieznany kod kreskowy jest tylko w pliku CSV.",
+      few: "%{count} nieznane kody kreskowe są tylko w pliku CSV.",
+      many: "%{count} nieznanych kodów kreskowych jest tylko w pliku CSV.",
+      other: "%{count} nieznanego kodu kreskowego jest tylko w pliku CSV.",
+    },
+    withoutBarcode: {
+      one: "%{count} egzemplarz bez kodu kreskowego jest tylko w pliku CSV.",
+      few: "%{count} egzemplarze bez kodu kreskowego są tylko w pliku CSV.",
+      many: "%{count} egzemplarzy bez kodu kreskowego jest tylko w pliku CSV.",
+      other: "%{count} egzemplarza bez kodu kreskowego jest tylko w pliku CSV.",
+    },
+    help: "Plik CSV otwiera się w arkuszu i można go ponownie zaimportować z gwiazdkami. Drugi plik ma po jednym kodzie kreskowym w wierszu.",
+    csv: "Plik CSV",
+    barcodes: "Tylko kody kreskowe",
+    authorHeading: "Autor",
+    statusHeading: "Stan",
+    starHeading: "Gwiazdka",
+    foundHeading: "Znaleziono",
+  },
+  item: {
+    title: "Szczegóły egzemplarza",
+    due: "Termin zwrotu",
+    added: "Data dodania",
+    record: "Numer rekordu",
+    unstar: "Usuń gwiazdkę",
+    reading: "Odczyt z systemu bibliotecznego…",
+    live: "Właśnie odczytano z systemu bibliotecznego.",
+    stored: "Pokazano zapisane dane. %{problem}",
+    gone: "Pokazano zapisane dane. Rekord jest usunięty lub nieczytelny w systemie bibliotecznym.",
+  },
+  book: {
+    loans: {
+      one: "%{count} wypożyczenie",
+      few: "%{count} wypożyczenia",
+      many: "%{count} wypożyczeń",
+      other: "%{count} wypożyczenia",
+    },
+    lastLoan: "ostatnie w %{year}",
+    holds: {
+      one: "%{count} rezerwacja",
+      few: "%{count} rezerwacje",
+      many: "%{count} rezerwacji",
+      other: "%{count} rezerwacji",
+    },
+    message: "Komunikat: %{message}",
+    boundWith: {
+      one: "Współoprawny z %{count} innym tytułem",
+      few: "Współoprawny z %{count} innymi tytułami",
+      many: "Współoprawny z %{count} innymi tytułami",
+      other: "Współoprawny z %{count} innego tytułu",
+    },
   },
   problem: {
     unreachable: "Brak połączenia z serwerem",
@@ -395,7 +687,8 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     addressInsecure: "Adres musi zaczynać się od https.",
     notLibrarySystem:
       "Ten adres odpowiada, ale nie jako Sierra. Sprawdź adres oraz to, czy sieć Wi-Fi nie wymaga logowania.",
-    versionUnsupported: "Nieobsługiwana wersja serwera",
+    versionUnsupported:
+      "Nieobsługiwana wersja serwera: działa na nim Sierra %{version}, a aplikacja wymaga wersji %{needed} lub nowszej.",
     wrongKey: "Błędne dane logowania: sprawdź klucz i sekret API.",
     wrongLogin: "Błędne dane logowania: sprawdź login pracownika i hasło.",
     keyLacksRole: "Klucz API nie ma roli %{role}. Zwróć się do administratora.",
@@ -416,7 +709,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     sendEmpty: "Na liście nie ma egzemplarzy do wysłania.",
     sendTooLarge: "Można wysłać najwyżej %{limit} egzemplarzy. Przenieś część na inną listę.",
     lentSincePaged:
-      "Ten egzemplarz wypożyczono po utworzeniu listy zamówień. Wypożyczenie nie zostało zakończone.",
+      "Ten egzemplarz wypożyczono po dodaniu go do listy. Wypożyczenie nie zostało zakończone.",
     notPaged: "Tego egzemplarza nie ma na liście zamówień.",
     alreadyPicked: "Ten egzemplarz jest już zebrany.",
     countNotConfirmed: "Serwer nie potwierdził nowej liczby udostępnień.",
@@ -427,8 +720,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     fileTooLarge: "Plik ma ponad %{limit} MB. Podziel go lub zapisz tylko kolumnę z kodami.",
     fileTooManyRows: "Plik ma ponad %{limit} wierszy. Podziel go na mniejsze pliki.",
     fileIsWorkbook: "To jest skoroszyt. Zapisz arkusz jako CSV i wybierz ten plik.",
-    fileNotText:
-      "To nie jest plik tekstowy ani CSV. Zapisz wykaz zbiorów jako CSV i wybierz ten plik.",
+    fileNotText: "To nie jest plik tekstowy ani CSV. Zapisz go jako CSV i wybierz ten plik.",
     fileHasNoBarcodes: "W pliku nie znaleziono kodów kreskowych.",
     fileDigitsLost:
       "Wiersz %{row}: arkusz kalkulacyjny zamienił kod na liczbę %{value} i jego cyfry przepadły. Wyeksportuj listę ponownie z kolumną kodów jako tekstem.",
@@ -442,5 +734,29 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     newerFormat:
       "Twoje listy zapisano w nowszej wersji aplikacji. Zaktualizuj aplikację, aby je otworzyć.",
     unexpected: "Coś poszło nie tak: %{words}",
+    countUnknown:
+      "Odpowiedź nie dotarła, więc nie wiadomo, czy to udostępnienie zliczono. Licznik wynosił %{before}, a teraz wynosi %{now}.",
+    inTransitMeanwhile: "Ten egzemplarz jest już w drodze, więc go nie zwrócono.",
+    onHoldShelfMeanwhile: "Ten egzemplarz czeka już na odbiór, więc go nie zwrócono.",
+    notLent: "Odpowiedź nie dotarła, a egzemplarz nie jest wypożyczony. Zeskanuj go ponownie.",
+    importEmpty: "Nie ma egzemplarzy do zaimportowania, więc nie utworzono listy.",
+    fileStrayQuote:
+      "Wiersz %{row}: pojedynczy cudzysłów przy „%{value}” łączy kilka wierszy w jeden. Usuń go i wybierz plik ponownie.",
+    inventoryMove:
+      "Skontrum zmienia się tylko przez skanowanie, więc nie można przenosić pozycji do niego ani z niego.",
+    beingSent: "To zadanie było już wysyłane na serwer, więc nie zostało usunięte.",
+    mayBeSent:
+      "Odpowiedź nie dotarła, więc serwer mógł już to przyjąć. Ponów, aby dokończyć, albo usuń mimo to.",
+    serverFault: "Serwer zgłosił błąd: %{words}",
+    patronCardUnchecked:
+      "To wygląda na kartę czytelnika, więc nie zapisano kodu. Jeśli to egzemplarz, zeskanuj go ponownie po połączeniu z siecią.",
+    nothingOnShelfList:
+      "Żaden egzemplarz z tego pliku nie powinien stać na półce. Według statusów są gdzie indziej.",
+    redirected:
+      "Ten adres przekierowuje do %{host}. Jeśli to serwer Twojej biblioteki, wpisz tamten adres.",
+    redirectedUnseen:
+      "Ten adres przekierowuje pod inny. Otwórz go w nowej karcie i wpisz adres, pod który trafisz.",
+    certificateRefused:
+      "To urządzenie nie ufa certyfikatowi serwera. Sprawdź adres, datę w urządzeniu i czy Wi-Fi nie wymaga logowania, albo zapytaj administratora.",
   },
 };

@@ -42,6 +42,8 @@ export const sv: Resource = {
       "Nyckeln och hemligheten är sparade på enheten. Lämna fälten tomma för att använda dem.",
     submit: "Anslut",
     demo: "Prova demobiblioteket",
+    signIn: "Din inloggning",
+    changeServer: "Byt server",
   },
   home: {
     title: "Hem",
@@ -57,6 +59,17 @@ export const sv: Resource = {
     continueList: "Fortsätt skanna",
     damage:
       "Vissa sparade data gick inte att läsa. De har lagts åt sidan och inte skrivits över. Kontrollera om exemplar saknas i dina listor.",
+    recent: "Senaste listor",
+    noRecent: "Tryck på Ny lista för att börja skanna.",
+    scansWaiting: { one: "%{count} skanning väntar", other: "%{count} skanningar väntar" },
+    jobsWaiting: { one: "%{count} jobb väntar", other: "%{count} jobb väntar" },
+    attention: {
+      one: "%{count} skanning behöver åtgärdas",
+      other: "%{count} skanningar behöver åtgärdas",
+    },
+    show: "Visa",
+    online: "Ansluten",
+    offline: "Ingen anslutning",
   },
   lists: {
     empty: "Inga listor än. Tryck på + för att skanna exemplar.",
@@ -78,6 +91,16 @@ export const sv: Resource = {
     reviewFile: "Granskningsfil",
     paging: "Plocklista",
     inventory: "Inventering",
+    file: "Fil",
+    missing: "Saknas kanske",
+    proposedName: "Skanningar %{date}",
+    starred: { one: "%{count} stjärnmärkt", other: "%{count} stjärnmärkta" },
+    found: { one: "%{count} hittat", other: "%{count} hittade" },
+    sent: "Skickad",
+    sentAndChanged: "Skickad, ändrad sedan dess",
+    showScans: "Visa skanningar",
+    deleteInventoryBody:
+      "Inventeringen raderas från enheten med sina skanningar, sitt resultat och de inventeringsdatum som ännu väntar. Skickade datum finns kvar i bibliotekssystemet.",
   },
   list: {
     empty: "Inga exemplar än. Tryck på Skanna fler.",
@@ -114,6 +137,35 @@ export const sv: Resource = {
       one: "%{count} skanning väntar fortfarande och kommer inte med.",
       other: "%{count} skanningar väntar fortfarande och kommer inte med.",
     },
+    remaining: "Återstår",
+    found: "Hittade",
+    foundOne: "Hittat",
+    toMove: "Ska flyttas",
+    gone: "Post saknas",
+    find: "Leta fram",
+    restart: "Börja leta från början",
+    restartTitle: "Börja leta från början?",
+    restartBody:
+      "Hittade hittills: %{done} av %{total}. Alla exemplar räknas som återstående igen.",
+    restartConfirm: "Börja om",
+    refresh: "Uppdatera exemplaren",
+    lastRead: "Läst %{date}, %{time}",
+    goneReport: {
+      one: "%{count} post är raderad eller oläsbar i bibliotekssystemet. Raden finns kvar och är markerad.",
+      other:
+        "%{count} poster är raderade eller oläsbara i bibliotekssystemet. Raderna finns kvar och är markerade.",
+    },
+    changedSince: "Ändrad sedan dess",
+    endSearch: "Avsluta sökningen",
+    goesAfter: "Ska stå efter %{callNumber}",
+    goesFirst: "Ska stå först på hyllan",
+    patronCard: "Lånekort",
+    dismissAll: "Avfärda alla",
+    dismissed: { one: "%{count} skanning avfärdades.", other: "%{count} skanningar avfärdades." },
+    deleted: { one: "%{count} rad raderades.", other: "%{count} rader raderades." },
+    removed: "”%{name}” togs bort.",
+    undoScansBody:
+      "Skanningarna ångras: exemplaren räknas inte längre i inventeringens resultat, och deras väntande inventeringsdatum dras tillbaka.",
   },
   move: {
     title: "Flytta till lista",
@@ -150,6 +202,29 @@ export const sv: Resource = {
     failed: "Kameran startade inte. Försök igen eller skriv in streckkoder nedan.",
     openSettings: "Öppna systeminställningar",
     demoBarcodes: "Demostreckkoder",
+    readyTyping: "Skriv en streckkod eller använd en handskanner.",
+    onHold: "Reserverad",
+    found: "Hittad, %{found} av %{total}",
+    foundAgain: "Redan hittad, %{found} av %{total}",
+    foundSoFar: "%{found} av %{total} hittade",
+    notListed: "Inte i den här listan",
+    removed: "Borttagen ur listan",
+    unfound: "Inte längre markerad som hittad",
+    belongsAt: "Hör hemma på %{place}",
+    filesBefore: "Ska stå före %{callNumber}, ”%{title}”",
+    alsoIn: "Finns också i %{lists}",
+    next: "Nästa",
+    allFound: "Alla hittade",
+    expectedSpan: "Från %{first} till %{last}",
+    misplaced: "Felplacerad",
+    star: "Stjärna",
+    undo: "Ångra",
+    putBack: "Återställ",
+    shelfCheck: "Hyllkoll",
+    latest: "Senaste",
+    openScans: "Skanningar att slutföra",
+    needAttention: { one: "%{count} kräver åtgärd", other: "%{count} kräver åtgärd" },
+    dismissAll: { one: "Ta bort %{count} skanning", other: "Ta bort %{count} skanningar" },
   },
   status: {
     available: "Tillgängligt",
@@ -158,6 +233,10 @@ export const sv: Resource = {
     onHoldShelf: "Att hämta",
     missing: "Saknas",
     other: "Ej tillgängligt",
+    billed: "Fakturerad",
+    claimedReturned: "Uppges återlämnad",
+    lostAndPaid: "Förlorad och betald",
+    libraryUseOnly: "Ej hemlån",
   },
   routing: {
     shelve: "Ställ upp på %{place}",
@@ -167,6 +246,7 @@ export const sv: Resource = {
     holdTransitTo: "Reserverat för låntagare: skicka till %{place}",
     holdShelf: "Reserverat för låntagare: ställ på reservationshyllan",
     stillOnLoan: "Fortfarande utlånat. Ta det till disken.",
+    unread: "Återlämnat. Det gick inte att läsa vart det ska.",
   },
   checkIn: {
     empty: "Skanna ett exemplar för att återlämna det.",
@@ -184,6 +264,8 @@ export const sv: Resource = {
       other: "Stoppat. %{count} exemplar behandlades inte.",
     },
     stop: "Stoppa",
+    again: "Redan återlämnat. Det skickades inte igen.",
+    toDo: "Att återlämna",
   },
   checkOut: {
     scanPatron: "Skanna låntagarens kort.",
@@ -196,13 +278,17 @@ export const sv: Resource = {
     doubt: "Den senaste streckkoden kändes inte igen som ett exemplar. Vems tur är det?",
     samePatron: "Samma låntagare",
     nextPatron: "Nästa låntagare",
+    finishing: "Slutför de sista skanningarna…",
+    earlier: "De här skanningarna för föregående låntagare misslyckades.",
   },
   countUse: {
     empty: "Skanna ett exemplar för att räkna en användning.",
     count: "Användningar i biblioteket: %{count}",
     againTitle: "Räkna exemplaret igen?",
-    againBody: "%{barcode} var också det senaste exemplaret du räknade.",
     again: "Räkna igen",
+    chooseEach: "Skanningar med den här streckkoden: %{scans}. Välj ett exemplar för var och en.",
+    addOne: "Lägg till en användning",
+    leave: "Behåll antalet",
   },
   paging: {
     chooseBranch: "Välj ditt bibliotek",
@@ -216,6 +302,7 @@ export const sv: Resource = {
     chooseCopy: "Vilket exemplar tog du?",
     noCopy: "Inget exemplar på hyllan",
     picked: "Plockat",
+    takeBack: "Ångra",
   },
   sync: {
     pending: "Väntar",
@@ -225,6 +312,9 @@ export const sv: Resource = {
     empty: "Inget väntar.",
     summary: { one: "%{count} jobb är inte klart", other: "%{count} jobb är inte klara" },
     lookUps: "Skanningar",
+    replyLost: "Serverns svar gick förlorat. Appen kontrollerar igen av sig själv.",
+    rateLimit: "Servern ber om en paus. Resten skickas av sig självt.",
+    timeout: "Servern svarar för långsamt.",
   },
   importing: {
     title: "Importera",
@@ -233,11 +323,12 @@ export const sv: Resource = {
     pagingHelp:
       "Kopierar de titlar som återstår att plocka till en ny lista, ett exemplar per reservation.",
     importPaging: "Importera plocklista",
-    skipped: {
-      one: "%{count} post hoppades över: den är raderad, oläslig eller saknar exemplar att plocka.",
-      other:
-        "%{count} poster hoppades över: de är raderade, oläsliga eller saknar exemplar att plocka.",
-    },
+    skipped: { one: "%{count} post hoppades över:", other: "%{count} poster hoppades över:" },
+    number: "Nr %{id}",
+    imported: { one: "%{count} exemplar importerades.", other: "%{count} exemplar importerades." },
+    gone: "Raderad eller oläslig",
+    unreadable: "Oläslig",
+    openList: "Öppna listan",
   },
   inventory: {
     empty: "Inga inventeringar än. Starta en nedan.",
@@ -247,7 +338,8 @@ export const sv: Resource = {
     locationCode: "Eller skriv en placeringskod",
     rangeStart: "Första hyllsignatur",
     rangeEnd: "Sista hyllsignatur",
-    rangeHelp: "Lämna båda tomma för hela placeringen. Den sista omfattar allt som börjar med den.",
+    rangeHelp:
+      "Lämna båda tomma för hela placeringen. Den sista omfattar sina underavdelningar, och tal läses hela: 599 omfattar 599.9, och PR4 omfattar PR4 .A1 men inte PR40.",
     start: "Starta inventering",
     importShelfList: "Importera en hyllista",
     whichColumn: "Vilken kolumn innehåller streckkoderna?",
@@ -261,6 +353,21 @@ export const sv: Resource = {
     sendBody:
       "Varje hittat exemplar får ett inventeringsdatum i bibliotekssystemet. Inget markeras som saknat.",
     sent: "Skickade inventeringsdatum: %{done} av %{total}",
+    expectedHelp:
+      "Exemplar som är utlånade, under transport, att hämta, fakturerade, uppges återlämnade eller är förkomna och betalda väntas inte.",
+    expected: { one: "%{count} väntat exemplar", other: "%{count} väntade exemplar" },
+    sendDates: "Skicka datum",
+    saveMissing: "Spara som lista",
+    unknownLeftOut: {
+      one: "%{count} streckkod som bibliotekssystemet inte känner till kommer inte med i listan.",
+      other:
+        "%{count} streckkoder som bibliotekssystemet inte känner till kommer inte med i listan.",
+    },
+    toMove: { one: "%{count} bok att flytta", other: "%{count} böcker att flytta" },
+    datesFailed: {
+      one: "%{count} inventeringsdatum skickades inte",
+      other: "%{count} inventeringsdatum skickades inte",
+    },
   },
   send: {
     title: "Skicka till systemet",
@@ -273,6 +380,7 @@ export const sv: Resource = {
     fileReady: "Sökfilen ”%{name}” är klar.",
     nothingLeft: "Ingen rad kan tas med i en sökfil.",
     leftOut: { one: "%{count} rad utelämnades:", other: "%{count} rader utelämnades:" },
+    holds: { one: "Den innehåller %{count} exemplar.", other: "Den innehåller %{count} exemplar." },
   },
   email: {
     title: "E-post",
@@ -318,6 +426,81 @@ export const sv: Resource = {
       "Dina data och serverns inloggningsuppgifter raderas från enheten. Välj Byt användare om du vill behålla dem.",
     signOutLists: { one: "%{count} lista raderas:", other: "%{count} listor raderas:" },
     signOutUnsent: "Oskickade jobb som raderas:",
+    switchUserHelp: "Behåller dina listor och serverns inställningar",
+    switchUnsentTitle: "Några jobb väntar fortfarande",
+    switchUnsentBody: "De ligger kvar på enheten och skickas först när du loggar in här igen.",
+    signOutHelp: "Raderar dina data från enheten",
+    signOutDemoBody:
+      "Dina demodata raderas från enheten. Välj Byt användare om du vill behålla dem.",
+    versionUnknown: "Servern angav ingen",
+  },
+  file: {
+    tab: "Fil",
+    help: "Skapar en lista av en CSV- eller textfil med streckkoder. En lista som delats från den här appen behåller sina stjärnor.",
+    choose: "Välj en fil",
+    column: "Kolumn med streckkoderna",
+    read: { one: "%{count} streckkod läst", other: "%{count} streckkoder lästa" },
+    unknown: {
+      one: "%{count} är okänd för biblioteket:",
+      other: "%{count} är okända för biblioteket:",
+    },
+    shared: {
+      one: "%{count} finns på flera exemplar:",
+      other: "%{count} finns på flera exemplar:",
+    },
+    skipped: { one: "%{count} rad hoppades över:", other: "%{count} rader hoppades över:" },
+    row: "Rad %{number}",
+    repeated: "Upprepar en tidigare rad",
+    accept: "Använd streckkoderna",
+  },
+  share: {
+    title: "Dela fil",
+    part: "Bara %{shown} av %{total}",
+    whole: { one: "Hela listan: %{count} exemplar", other: "Hela listan: %{count} exemplar" },
+    unknownLeftOut: {
+      one: "%{count} okänd streckkod kommer inte med.",
+      other: "%{count} okända streckkoder kommer inte med.",
+    },
+    unchosenLeftOut: {
+      one: "%{count} skanning saknar valt exemplar och kommer inte med.",
+      other: "%{count} skanningar saknar valt exemplar och kommer inte med.",
+    },
+    unknownInCsv: {
+      one: "%{count} okänd streckkod finns bara i CSV-filen.",
+      other: "%{count} okända streckkoder finns bara i CSV-filen.",
+    },
+    withoutBarcode: {
+      one: "%{count} exemplar utan streckkod finns bara i CSV-filen.",
+      other: "%{count} exemplar utan streckkod finns bara i CSV-filen.",
+    },
+    help: "CSV-filen öppnas i ett kalkylprogram och kan importeras igen med sina stjärnor. Den andra filen har en streckkod per rad.",
+    csv: "CSV-fil",
+    barcodes: "Bara streckkoder",
+    authorHeading: "Författare",
+    statusHeading: "Tillstånd",
+    starHeading: "Stjärna",
+    foundHeading: "Hittad",
+  },
+  item: {
+    title: "Om exemplaret",
+    due: "Åter senast",
+    added: "Tillagt",
+    record: "Postnummer",
+    unstar: "Ta bort stjärna",
+    reading: "Läser från bibliotekssystemet…",
+    live: "Nyss läst från bibliotekssystemet.",
+    stored: "Visar sparade uppgifter. %{problem}",
+    gone: "Visar sparade uppgifter. Posten är raderad eller oläsbar i bibliotekssystemet.",
+  },
+  book: {
+    loans: { one: "%{count} lån", other: "%{count} lån" },
+    lastLoan: "senast %{year}",
+    holds: { one: "%{count} reservation", other: "%{count} reservationer" },
+    message: "Meddelande: %{message}",
+    boundWith: {
+      one: "Sambunden med %{count} titel till",
+      other: "Sambunden med %{count} titlar till",
+    },
   },
   problem: {
     unreachable: "Kan inte nå servern",
@@ -332,7 +515,8 @@ export const sv: Resource = {
     addressInsecure: "Adressen måste börja med https.",
     notLibrarySystem:
       "Adressen svarar, men inte som Sierra. Kontrollera adressen och om wifi-nätet kräver inloggning.",
-    versionUnsupported: "Serverversionen stöds inte",
+    versionUnsupported:
+      "Serverversionen stöds inte: servern kör Sierra %{version}, och appen kräver %{needed} eller senare.",
     wrongKey: "Fel inloggningsuppgifter: kontrollera API-nyckeln och hemligheten.",
     wrongLogin: "Fel inloggningsuppgifter: kontrollera användarnamnet och lösenordet.",
     keyLacksRole: "API-nyckeln saknar rollen %{role}. Fråga din administratör.",
@@ -352,7 +536,7 @@ export const sv: Resource = {
     listGone: "Listan finns inte längre.",
     sendEmpty: "Listan har inga exemplar att skicka.",
     sendTooLarge: "Högst %{limit} exemplar kan skickas. Flytta några till en annan lista.",
-    lentSincePaged: "Exemplaret har lånats ut sedan plocklistan skapades. Lånet avslutades inte.",
+    lentSincePaged: "Exemplaret har lånats ut sedan det kom med på listan. Lånet avslutades inte.",
     notPaged: "Exemplaret finns inte på plocklistan.",
     alreadyPicked: "Exemplaret är redan plockat.",
     countNotConfirmed: "Servern bekräftade inte det nya antalet.",
@@ -364,7 +548,7 @@ export const sv: Resource = {
       "Filen är större än %{limit} MB. Dela upp den eller spara bara streckkodskolumnen.",
     fileTooManyRows: "Filen har över %{limit} rader. Dela upp den i mindre filer.",
     fileIsWorkbook: "Det är en arbetsbok. Spara bladet som CSV och välj den filen.",
-    fileNotText: "Det är ingen text- eller CSV-fil. Spara hyllistan som CSV och välj den filen.",
+    fileNotText: "Det är ingen text- eller CSV-fil. Spara den som CSV och välj den filen.",
     fileHasNoBarcodes: "Inga streckkoder hittades i filen.",
     fileDigitsLost:
       "Rad %{row}: ett kalkylprogram har gjort om streckkoden till talet %{value}, och siffrorna är borta. Exportera listan igen med streckkodskolumnen som text.",
@@ -378,5 +562,29 @@ export const sv: Resource = {
     newerFormat:
       "Dina listor sparades av en nyare version av appen. Uppdatera appen för att öppna dem.",
     unexpected: "Något gick fel: %{words}",
+    countUnknown:
+      "Svaret gick förlorat, så det är okänt om användningen räknades. Antalet var %{before} och är nu %{now}.",
+    inTransitMeanwhile: "Exemplaret är redan under transport, så det återlämnades inte.",
+    onHoldShelfMeanwhile: "Exemplaret står redan på reservationshyllan, så det återlämnades inte.",
+    notLent: "Svaret gick förlorat och exemplaret är inte utlånat. Skanna det igen.",
+    importEmpty: "Det finns inget exemplar att importera, så ingen lista skapades.",
+    fileStrayQuote:
+      "Rad %{row}: ett ensamt citattecken vid ”%{value}” gör att flera rader läses som en. Ta bort det och välj filen igen.",
+    inventoryMove:
+      "En inventering ändras bara genom skanning, så rader kan inte flyttas till eller från den.",
+    beingSent: "Jobbet var redan på väg till servern och togs därför inte bort.",
+    mayBeSent:
+      "Svaret gick förlorat, så servern kan redan ha fått jobbet. Försök igen för att slutföra det, eller ta bort det ändå.",
+    serverFault: "Servern rapporterade ett fel: %{words}",
+    patronCardUnchecked:
+      "Det ser ut som ett lånekort och sparades därför inte. Om det är ett exemplar, skanna det igen när du är uppkopplad.",
+    nothingOnShelfList:
+      "Inget av filens exemplar väntas stå på hyllan. Enligt sin status finns de någon annanstans.",
+    redirected:
+      "Adressen omdirigerar till %{host}. Om det är bibliotekets server, skriv den i stället.",
+    redirectedUnseen:
+      "Adressen omdirigerar till en annan. Öppna den i en ny flik och skriv adressen som du hamnar på.",
+    certificateRefused:
+      "Enheten litar inte på serverns certifikat. Kontrollera adressen, enhetens datum och om wifi-nätet kräver inloggning, eller fråga administratören.",
   },
 };
