@@ -1,7 +1,10 @@
-import { byShelf } from "@/catalog/shelf-order";
+import { byShelfInSlices } from "@/catalog/shelf-order";
 import { entryLine, unsettledLines, type Line, type ListContents } from "@/lists/lines";
-import { shelfMarks, type ShelfMark } from "@/lists/shelf-check";
+import { shelfMarksInSlices, type ShelfMarks } from "@/lists/shelf-check";
 import type { Entry, ListView } from "@/lists/work-list";
+import { mapInSlices } from "@/pacing/slices";
+
+const GROUPED_PER_SLICE = 20_000;
 
 function standsAlike(one: Entry, other: Entry | undefined): boolean {
   return (
@@ -32,45 +35,55 @@ function whileInPlace<Result>(work: Placing<Result>): Placing<Result> {
 }
 
 /** The entries' indexes, location by location and along the shelves. */
-function shelfIndexes(entries: readonly Entry[], language: string): number[] {
+async function shelfIndexes(entries: readonly Entry[], language: string): Promise<number[]> {
+  const alongShelves = await byShelfInSlices(
+    entries.map((_, at) => at),
+    (at) => entries[at]?.item.callNumber ?? "",
+    language,
+  );
   const locations = new Map<string, number[]>();
-  entries.forEach(({ item }, at) => {
-    const indexes = locations.get(item.location);
+  await mapInSlices(alongShelves, GROUPED_PER_SLICE, (at) => {
+    const location = entries[at]?.item.location ?? "";
+    const indexes = locations.get(location);
     if (indexes) indexes.push(at);
-    else locations.set(item.location, [at]);
+    else locations.set(location, [at]);
   });
   const { compare } = new Intl.Collator(language, { numeric: true });
   return [...locations]
     .sort(([one], [other]) => compare(one, other))
-    .flatMap(([, indexes]) =>
-      byShelf(indexes, (at) => entries[at]?.item.callNumber ?? "", language),
-    );
+    .flatMap(([, indexes]) => indexes);
 }
 
-/** Makes the ordering of one open list: what needs attention, then what waits, then the entries. */
+/** Makes the sorting of one open list's entries into shelf order. */
+export function shelfSorting(): Placing<Promise<Entry[]>> {
+  const indexesOf = whileInPlace(shelfIndexes);
+  return async (entries, language) =>
+    (await indexesOf(entries, language))
+      .map((at) => entries[at])
+      .filter((entry) => entry !== undefined);
+}
+
+/** What needs attention, then what waits, then these entries. */
+export function linesOf(contents: ListContents, entries: readonly Entry[]): Line[] {
+  return unsettledLines(contents).concat(entries.map(entryLine));
+}
+
+/** Makes the ordering of one list's lines. */
 export function lineOrder(): (
   contents: ListContents,
   order: ListView["order"],
   language: string,
-) => Line[] {
-  const indexesOf = whileInPlace(shelfIndexes);
-  return (contents, order, language) => {
+) => Promise<Line[]> {
+  const sorted = shelfSorting();
+  return async (contents, order, language) => {
     const entries = contents.entries.all;
-    const ordered =
-      order === "scan"
-        ? entries
-        : indexesOf(entries, language)
-            .map((at) => entries[at])
-            .filter((entry) => entry !== undefined);
-    return unsettledLines(contents).concat(ordered.map(entryLine));
+    return linesOf(contents, order === "scan" ? entries : await sorted(entries, language));
   };
 }
 
-export type ShelfMarks = ReadonlyMap<string, ShelfMark>;
-
 /** Makes the marking of one open list's books that must move. */
-export function shelfMarking(): Placing<ShelfMarks> {
+export function shelfMarking(): Placing<Promise<ShelfMarks>> {
   return whileInPlace((entries, language, shelfPass) =>
-    shelfMarks({ shelfPass }, entries, language),
+    shelfMarksInSlices({ shelfPass }, entries, language),
   );
 }

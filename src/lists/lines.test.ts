@@ -2,10 +2,12 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { NAMED } from "@/library/demo/demo-records";
 import { setStar } from "@/lists/entry-edits";
-import { lineOrder, shelfMarking } from "@/lists/line-order";
+import { lineOrder, shelfMarking, shelfSorting } from "@/lists/line-order";
 import { entryLine, latestLines, type Line } from "@/lists/lines";
-import { filterLines, filtersFor, rowKey, withHeadings } from "@/lists/list-view";
+import { saveView } from "@/lists/list-edits";
+import { filterLines, filtersFor, rowKey, viewOf, withHeadings } from "@/lists/list-view";
 import { searchLines } from "@/lists/search";
+import { shelfMarks } from "@/lists/shelf-check";
 import { newEntry, type Entry } from "@/lists/work-list";
 import { Rows } from "@/storage/rows";
 import { madeUpItem, openPhone } from "../../tests/support/phone";
@@ -34,10 +36,10 @@ it("orders by scan or shelf with open matters first, and filters by star and wor
   await phone.scan(list, NAMED.missing);
   await setStar(phone.lists, list, (await phone.entries(list))[1].id, true);
   const contents = await phone.contents(list);
-  const lines = lineOrder()(contents, "scan", "en");
+  const lines = await lineOrder()(contents, "scan", "en");
 
   expect(turns(lines)).toEqual([2, 4, 0, 1, 3]);
-  expect(turns(lineOrder()(contents, "shelf", "en"))).toEqual([2, 4, 3, 1, 0]);
+  expect(turns(await lineOrder()(contents, "shelf", "en"))).toEqual([2, 4, 3, 1, 0]);
   expect(turns(latestLines(contents, 3))).toEqual([4, 3, 2]);
   expect(turns(filterLines(lines, { filter: "starred", search: "" }))).toEqual([1]);
   expect(withHeadings(lines, "scan")[0]).toEqual({
@@ -79,13 +81,13 @@ it("finds an item by any stretch of its title", () => {
   );
 });
 
-it("groups shelf order by location, in the language's alphabet", () => {
+it("groups shelf order by location, in the language's alphabet", async () => {
   const contents = holding([
     entryAt(0, { location: "Ääni", callNumber: "1" }),
     entryAt(1, { location: "Varasto", callNumber: "84.2 ÄIJ" }),
     entryAt(2, { location: "Varasto", callNumber: "84.2 VAL" }),
   ]);
-  const rows = withHeadings(lineOrder()(contents, "shelf", "fi"), "shelf");
+  const rows = withHeadings(await lineOrder()(contents, "shelf", "fi"), "shelf");
   expect(rows.map(rowKey)).toEqual([
     "location/Varasto",
     "scan 2",
@@ -95,31 +97,60 @@ it("groups shelf order by location, in the language's alphabet", () => {
   ]);
 });
 
-it("sorts and marks again for a changed call number, but not for a star", () => {
+it("sorts and marks again for a changed call number, but not for a star", async () => {
   let reads = 0;
   const entries = ["B", "C", "A"].map((callNumber, turn) =>
     entryAt(turn, { callNumber }, { shelfSpot: { pass: 1, turn } }),
   );
   Object.defineProperty(entries[0].item, "callNumber", { get: () => ((reads += 1), "B") });
   const [inOrder, marksOf] = [lineOrder(), shelfMarking()];
-  expect(turns(inOrder(holding(entries), "shelf", "en"))).toEqual([2, 0, 1]);
-  const marks = marksOf(entries, "en", 1);
+  expect(turns(await inOrder(holding(entries), "shelf", "en"))).toEqual([2, 0, 1]);
+  const marks = await marksOf(entries, "en", 1);
 
   reads = 0;
   const starred = entries.with(1, { ...entries[1], starred: true });
-  expect(inOrder(holding(starred), "shelf", "en")[2].scan.starred).toBe(true);
-  expect(marksOf(starred, "en", 1)).toBe(marks);
+  expect((await inOrder(holding(starred), "shelf", "en"))[2].scan.starred).toBe(true);
+  expect(await marksOf(starred, "en", 1)).toBe(marks);
   expect(reads).toBe(0);
 
   const relabelled = starred.with(2, {
     ...entries[2],
     item: { ...entries[2].item, callNumber: "D" },
   });
-  expect(turns(inOrder(holding(relabelled), "shelf", "en"))).toEqual([0, 1, 2]);
-  expect([marks.size, marksOf(relabelled, "en", 1).size]).toEqual([1, 0]);
+  expect(turns(await inOrder(holding(relabelled), "shelf", "en"))).toEqual([0, 1, 2]);
+  expect([marks.size, (await marksOf(relabelled, "en", 1)).size]).toEqual([1, 0]);
 });
 
-it("offers a filter only when it tells entries apart", () => {
+it("lets other work in while it sorts and marks a long list, but never waits on a short one", async () => {
+  async function turnsLeftBy(job: () => Promise<unknown>) {
+    let others = 0;
+    const timer = setInterval(() => (others += 1));
+    await job();
+    clearInterval(timer);
+    return others;
+  }
+  const long = Array.from({ length: 6000 }, (_, turn) =>
+    entryAt(turn, { callNumber: `QA${(turn * 7) % 6000}` }, { shelfSpot: { pass: 1, turn } }),
+  );
+  for (const work of [shelfSorting, shelfMarking]) {
+    expect(await turnsLeftBy(() => work()(long, "en", 1))).toBeGreaterThan(1);
+    expect(await turnsLeftBy(() => work()(long.slice(0, 300), "en", 1))).toBe(0);
+  }
+  expect(await shelfMarking()(long, "en", 1)).toEqual(shelfMarks({ shelfPass: 1 }, long, "en"));
+});
+
+it("opens in the usual order until one is chosen for the list, whatever else is kept", async () => {
+  const phone = await openPhone();
+  const id = await phone.listOf("Cart");
+  async function viewAfter(change) {
+    await saveView(phone.lists, id, change);
+    return viewOf((await phone.rows(phone.lists.lists))[0], "shelf");
+  }
+  expect(await viewAfter({ place: "a" })).toEqual({ order: "shelf", filter: "all", place: "a" });
+  expect(await viewAfter({ order: "scan" })).toEqual({ order: "scan", filter: "all", place: "a" });
+});
+
+it("offers a filter only when it tells entries apart", async () => {
   expect(filtersFor(holding([entryAt(0)]), new Map())).toEqual(["all", "starred"]);
   const contents = holding([
     entryAt(0, {}, { foundAt: "2027-01-01" }),
@@ -127,7 +158,7 @@ it("offers a filter only when it tells entries apart", () => {
     entryAt(2),
   ]);
   const marks = new Map([["scan 2", { kind: "elsewhere" } as const]]);
-  const lines = lineOrder()(contents, "scan", "en");
+  const lines = await lineOrder()(contents, "scan", "en");
   const shown = filtersFor(contents, marks).map((filter) => [
     filter,
     turns(filterLines(lines, { filter, search: "", marks })),

@@ -1,6 +1,5 @@
 import type { ListStore } from "@/lists/list-store";
 import { amendList, listPrefix, readList } from "@/lists/list-tables";
-import { FIRST_VIEW } from "@/lists/list-view";
 import { checkName } from "@/lists/names";
 import type { ListView, WorkList } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
@@ -50,7 +49,7 @@ export function saveView(
   change: Partial<ListView>,
 ): Promise<void> {
   return store.database.transact(async (transaction) => {
-    const { view = FIRST_VIEW } = await readList(transaction, store, listId);
+    const { view } = await readList(transaction, store, listId);
     await amendList(transaction, store, listId, { view: { ...view, ...change } });
   });
 }

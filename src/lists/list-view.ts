@@ -1,12 +1,15 @@
-import type { ShelfMarks } from "@/lists/line-order";
 import { needsAttention, type Line, type ListContents } from "@/lists/lines";
 import { searchLines } from "@/lists/search";
-import type { Entry, ListView } from "@/lists/work-list";
+import type { ShelfMarks } from "@/lists/shelf-check";
+import type { Entry, ListView, WorkList } from "@/lists/work-list";
 import { rowCount } from "@/storage/rows";
 
 export type Filter = ListView["filter"];
 
-export const FIRST_VIEW: ListView = { order: "scan", filter: "all", place: null };
+/** How a list opens. It takes the usual order until staff choose one for it. */
+export function viewOf({ view }: WorkList, usualOrder: ListView["order"]): ListView {
+  return { order: usualOrder, filter: "all", place: null, ...view };
+}
 
 /** What the list screen draws, from the top. */
 export type ListRow =

@@ -1,16 +1,23 @@
 import type { Item } from "@/catalog/item";
-import { byShelf, shelfKey } from "@/catalog/shelf-order";
+import { KeySort } from "@/catalog/key-sort";
+import { shelfKey } from "@/catalog/shelf-order";
 import type { Entry, Mark, WorkList } from "@/lists/work-list";
+import { breathe } from "@/pacing/slices";
 import { rowIndex, type Rows } from "@/storage/rows";
 
 /** Where a book must go. With no neighbour, it is the first on the shelf. */
 export type ShelfMark = { kind: "after"; neighbour: Item | null } | { kind: "elsewhere" };
+
+/** By entry id. */
+export type ShelfMarks = ReadonlyMap<string, ShelfMark>;
 
 /** What is wrong with the place of the book in hand. */
 export type Misplacement = { kind: "before"; neighbour: Item } | { kind: "elsewhere" };
 
 /** How many earlier scans tell which location a shelf is. */
 const LOOK_BACK = 8;
+
+const BOOKS_PER_SLICE = 2000;
 
 /** A list's scans take the next spot while its shelf check is on. */
 export function nextSpot({ shelfPass, nextPosition }: WorkList): Pick<Mark, "shelfSpot"> {
@@ -52,6 +59,17 @@ export function misplacementOf(
   return isBefore ? { kind: "before", neighbour } : null;
 }
 
+/** Work that yields how many books it has just handled, wherever it can pause. */
+type Steps<Result> = Generator<number, Result>;
+
+function* eachSlice<Book>(books: readonly Book[], handle: (book: Book) => void): Steps<void> {
+  for (let start = 0; start < books.length; start += BOOKS_PER_SLICE) {
+    const slice = books.slice(start, start + BOOKS_PER_SLICE);
+    slice.forEach(handle);
+    yield slice.length;
+  }
+}
+
 interface Standing {
   entry: Entry;
   key: string;
@@ -61,48 +79,51 @@ interface Standing {
  * The longest run of books that are in order among themselves. It works from the shelf's end, so
  * that of two swapped books the second moves: the one that the scanner rang on.
  */
-function staying(shelf: readonly Standing[]): Set<Standing> {
+function* staying(shelf: readonly Standing[]): Steps<Set<Standing>> {
   type Run = { first: Standing; rest: Run | undefined };
   /** For each length, the run that begins latest in shelf order. */
   const runs: Run[] = [];
-  for (const book of [...shelf].reverse()) {
-    let [low, high] = [0, runs.length];
-    while (low < high) {
+  yield* eachSlice([...shelf].reverse(), (book) => {
+    let low = 0;
+    for (let high = runs.length; low < high;) {
       const middle = (low + high) >> 1;
       if (book.key <= (runs[middle]?.first.key ?? "")) low = middle + 1;
       else high = middle;
     }
     runs[low] = { first: book, rest: runs[low - 1] };
-  }
+  });
   const kept = new Set<Standing>();
   for (let run = runs.at(-1); run; run = run.rest) kept.add(run.first);
   return kept;
 }
 
-function markShelf(books: Entry[], language: string, marks: Map<string, ShelfMark>): void {
+function* markShelf(books: Entry[], language: string, marks: Map<string, ShelfMark>): Steps<void> {
   books.sort((a, b) => (a.shelfSpot?.turn ?? 0) - (b.shelfSpot?.turn ?? 0));
+  yield books.length;
   const location = locationOf(books.map(({ item }) => item));
   const shelf: Standing[] = [];
-  for (const entry of books) {
+  yield* eachSlice(books, (entry) => {
     const { item } = entry;
     if (item.location !== location) marks.set(entry.id, { kind: "elsewhere" });
     else if (item.callNumber) shelf.push({ entry, key: shelfKey(item.callNumber, language) });
-  }
+  });
 
-  const kept = staying(shelf);
+  const kept = yield* staying(shelf);
   if (kept.size === shelf.length) return;
-  byShelf(shelf, ({ entry }) => entry.item.callNumber, language).forEach((book, at, sorted) => {
-    const neighbour = sorted[at - 1]?.entry.item ?? null;
+  const sort = new KeySort(shelf.map(({ key }) => key));
+  while (!sort.advance(5 * BOOKS_PER_SLICE)) yield BOOKS_PER_SLICE;
+  let neighbour: Item | null = null;
+  yield* eachSlice(sort.order, (place) => {
+    const book = shelf[place];
+    if (!book) return;
     if (!kept.has(book)) marks.set(book.entry.id, { kind: "after", neighbour });
+    neighbour = book.entry.item;
   });
 }
 
-/** The fewest books that must move, by entry id. Each pass of the check is a shelf of its own. */
-export function shelfMarks(
-  list: Pick<WorkList, "shelfPass">,
-  entries: readonly Entry[],
-  language: string,
-): ReadonlyMap<string, ShelfMark> {
+type Checked = [list: Pick<WorkList, "shelfPass">, entries: readonly Entry[], language: string];
+
+function* marking(...[list, entries, language]: Checked): Steps<ShelfMarks> {
   const marks = new Map<string, ShelfMark>();
   if (list.shelfPass === undefined) return marks;
   const passes = new Map<number, Entry[]>();
@@ -112,6 +133,28 @@ export function shelfMarks(
     if (books) books.push(entry);
     else passes.set(entry.shelfSpot.pass, [entry]);
   }
-  for (const books of passes.values()) markShelf(books, language, marks);
+  for (const books of passes.values()) yield* markShelf(books, language, marks);
   return marks;
+}
+
+/** The fewest books that must move. Each pass of the check is a shelf of its own. */
+export function shelfMarks(...checked: Checked): ShelfMarks {
+  const steps = marking(...checked);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** The same marks, for more books than a phone checks between two scans. */
+export async function shelfMarksInSlices(...checked: Checked): Promise<ShelfMarks> {
+  const steps = marking(...checked);
+  let handled = 0;
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    handled += step.value;
+    if (handled < BOOKS_PER_SLICE) continue;
+    handled = 0;
+    await breathe();
+  }
+  return step.value;
 }

@@ -32,7 +32,7 @@ export const workListSchema = z.object({
   /** When all of its items were last read again. */
   readAt: z.string().optional(),
   /** How staff left it on the screen. */
-  view: listViewSchema.optional(),
+  view: listViewSchema.partial().optional(),
 });
 
 /** What a scan keeps all its life: while it waits, when it is set apart, and as an entry. */

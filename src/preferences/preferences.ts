@@ -16,6 +16,8 @@ const preferencesSchema = z.object({
   zoom: z.literal([0, 1, 2]).catch(0),
   listSort: z.enum(["name", "date", "count"]).catch("date"),
   listSortDescending: z.boolean().catch(true),
+  /** Chosen in version 1.0 for all lists. It holds for those that have no order of their own. */
+  entryOrder: z.enum(["scan", "shelf"]).catch("scan"),
   demoVersion: z.string().catch("6.0"),
   demoOffline: z.boolean().catch(false),
   demoReviewFilesFull: z.boolean().catch(false),

@@ -13,12 +13,12 @@ import { DeleteListSheet, RenameSheet, RestartSheet } from "@/components/lists/l
 import { OutgoingSheet } from "@/components/lists/outgoing-sheet";
 import { useListContents } from "@/components/lists/use-list-contents";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
+import { useOrderedEntries } from "@/components/lists/use-shelf-work";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useWords } from "@/i18n/use-words";
-import { lineOrder } from "@/lists/line-order";
-import { entriesIn } from "@/lists/lines";
-import { FIRST_VIEW } from "@/lists/list-view";
+import { viewOf } from "@/lists/list-view";
 import type { Entry, WorkList } from "@/lists/work-list";
+import { usePreferences } from "@/preferences/preferences";
 
 type Way = "send" | "email" | "share";
 
@@ -34,7 +34,7 @@ interface Props {
   onAction: (action: ListAction | null) => void;
   onDeleted?: () => void;
   /** Given by the list's own screen. */
-  onScreen?: { shown: Entry[]; whole: Entry[]; onErrand: (errand: Errand) => void };
+  onScreen?: { shown: Entry[]; whole: readonly Entry[]; onErrand: (errand: Errand) => void };
 }
 
 /** A list's one menu, wherever it is opened. */
@@ -82,11 +82,14 @@ interface OutgoingProps extends Pick<Props, "list" | "onScreen"> {
 
 /** Away from its screen, a list leaves whole, in the order that it would open in. */
 function Outgoing({ list, way, onScreen, onClose }: OutgoingProps): ReactNode {
-  const { language } = useWords();
   const contents = useListContents(list.id);
-  if (!contents) return null;
-  const { order } = list.view ?? FIRST_VIEW;
-  const whole = onScreen?.whole ?? entriesIn(lineOrder()(contents, order, language));
+  const { order } = viewOf(
+    list,
+    usePreferences((chosen) => chosen.entryOrder),
+  );
+  const ordered = useOrderedEntries(onScreen ? undefined : contents?.entries.all, order);
+  const whole = onScreen?.whole ?? ordered?.entries;
+  if (!contents || !whole) return null;
   return (
     <OutgoingSheet
       way={way}

@@ -15,13 +15,17 @@ export interface OpenList {
 
 /** Reads the list that the route names, and shows `screen` once it is there. */
 export function WithList({ screen: ListView }: { screen: ComponentType<OpenList> }): ReactNode {
-  const { t } = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { lists } = useCarrel();
   const list = useAllRows(lists.lists).find((row) => row.id === id);
   const contents = useListContents(id);
 
-  if (list && contents) return <ListView list={list} contents={contents} />;
+  return list && contents ? <ListView list={list} contents={contents} /> : <Opening list={list} />;
+}
+
+/** Stands in for a list that is not ready, or not there. */
+export function Opening({ list }: { list: WorkList | undefined }): ReactNode {
+  const { t } = useWords();
   return (
     <Screen title={list?.name ?? t("home.lists")}>
       <EmptyLine>{t(list ? "common.loading" : "problem.listGone")}</EmptyLine>

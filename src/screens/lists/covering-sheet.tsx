@@ -6,7 +6,6 @@ import { titleOf } from "@/components/item-facts";
 import { ListMenu, type Errand, type ListAction } from "@/components/lists/list-menu";
 import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
-import { entriesIn } from "@/lists/lines";
 import { entriesOfItem } from "@/lists/list-tables";
 import { allowsMoves } from "@/lists/move";
 import { chooseItem } from "@/lists/scan";
@@ -56,7 +55,7 @@ export function CoveringSheet(props: Props): ReactNode {
         onAction={(action) => onCover(action && { kind: "menu", action })}
         // An inventory's result lies under its scans, and has gone with them.
         onDeleted={() => router.dismissTo(list.source === "inventory" ? "/" : "/lists")}
-        onScreen={{ shown, whole: entriesIn(view.ordered), onErrand }}
+        onScreen={{ shown, whole: view.whole, onErrand }}
       />
     );
   }

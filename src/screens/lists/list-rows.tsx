@@ -24,7 +24,6 @@ const TALLEST_PINNED = 2 * TOUCH;
 
 interface Props {
   view: ShownList;
-  search: string;
   place: string | null;
   /** Null outside select mode. */
   ticked: ReadonlySet<string> | null;
@@ -53,8 +52,8 @@ export function ListRows({ toolbar, ...props }: Props & { toolbar: ReactNode }):
 }
 
 function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | null }): ReactNode {
-  const { view, search, place, ticked, edits, onToggle, onOpen, onChoose, onRefresh } = props;
-  const { order, filter, marks, lines, keepPlace } = view;
+  const { view, place, ticked, edits, onToggle, onOpen, onChoose, onRefresh } = props;
+  const { order, filter, search, marks, lines, keepPlace } = view;
   const { t } = useWords();
   const rows = withHeadings(lines, order);
   const [start] = useState(() => (place ? rows.findIndex((row) => rowKey(row) === place) : 0));
@@ -82,10 +81,10 @@ function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | nu
 
   return (
     <LongList
-      topKey={`${order} ${filter} ${search}`}
+      topKey={`${order} ${filter} ${search ?? ""}`}
       data={rows}
       ListHeaderComponent={header}
-      empty={t(view.ordered.length === 0 ? "list.empty" : "list.noMatch")}
+      empty={t(view.narrowed && view.whole.length > 0 ? "list.noMatch" : "list.empty")}
       initialScrollIndex={start > 0 ? start : undefined}
       keyExtractor={rowKey}
       getItemType={(row) => row.kind}

@@ -5,7 +5,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useCarrel } from "@/carrel/use-carrel";
 import type { Errand } from "@/components/lists/list-menu";
-import { WithList, type OpenList } from "@/components/lists/with-list";
+import { Opening, WithList, type OpenList } from "@/components/lists/with-list";
 import { onBackKey } from "@/components/ui/back-key";
 import { Screen } from "@/components/ui/screen";
 import { useTask } from "@/components/use-task";
@@ -21,21 +21,28 @@ import { ListTitle, SearchField } from "@/screens/lists/list-title";
 import { ListToolbar } from "@/screens/lists/list-toolbar";
 import { SelectionBar } from "@/screens/lists/selection-bar";
 import { useListEdits, type Report } from "@/screens/lists/use-list-edits";
-import { useListView } from "@/screens/lists/use-list-view";
+import { useListView, type ShownList } from "@/screens/lists/use-list-view";
 import { useSelection } from "@/screens/lists/use-selection";
 
 export function ListScreen(): ReactNode {
-  return <WithList screen={ListDetail} />;
+  return <WithList screen={ListInOrder} />;
 }
 
-function ListDetail({ list, contents }: OpenList): ReactNode {
+function ListInOrder({ list, contents }: OpenList): ReactNode {
+  const view = useListView({ list, contents });
+  return view ? (
+    <ListDetail list={list} contents={contents} view={view} />
+  ) : (
+    <Opening list={list} />
+  );
+}
+
+function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): ReactNode {
   const { t } = useWords();
   const { lists, library } = useCarrel();
   const { errand } = useLocalSearchParams<{ errand?: Errand }>();
-  /** Null while the header shows the title. */
-  const [search, setSearch] = useState<string | null>(null);
+  const { search, setSearch } = view;
   const [cover, setCover] = useState<Cover | null>(null);
-  const view = useListView({ list, contents }, search ?? "");
   const selection = useSelection(view);
   const [edits, outcome] = useListEdits(list.id);
   const refreshing = useTask(
@@ -152,7 +159,6 @@ function ListDetail({ list, contents }: OpenList): ReactNode {
       <ListRows
         toolbar={<ListToolbar list={list} contents={contents} view={view} />}
         view={view}
-        search={search ?? ""}
         place={list.view?.place ?? null}
         ticked={selection.ticked}
         edits={edits}

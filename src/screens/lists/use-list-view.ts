@@ -1,55 +1,68 @@
 import { useState } from "react";
 import { useCarrel } from "@/carrel/use-carrel";
+import { useOrderedEntries, useShelfMarks } from "@/components/lists/use-shelf-work";
 import type { OpenList } from "@/components/lists/with-list";
-import { useWords } from "@/i18n/use-words";
-import { lineOrder, shelfMarking, type ShelfMarks } from "@/lists/line-order";
+import { linesOf } from "@/lists/line-order";
 import { entriesIn, type Line } from "@/lists/lines";
 import { saveView } from "@/lists/list-edits";
-import { filterLines, filtersFor, FIRST_VIEW, type Filter } from "@/lists/list-view";
+import { filterLines, filtersFor, viewOf, type Filter } from "@/lists/list-view";
+import type { ShelfMarks } from "@/lists/shelf-check";
 import type { Entry, ListView } from "@/lists/work-list";
+import { usePreferences } from "@/preferences/preferences";
 
 export interface ShownList extends Pick<ListView, "order" | "filter"> {
   filters: Filter[];
+  /** Null while the header shows the title. */
+  search: string | null;
   /** Whether a filter or a search is on. */
   narrowed: boolean;
   marks: ShelfMarks;
   /** Everything in the list, and what the filter and the search leave of it. */
-  ordered: readonly Line[];
+  whole: readonly Entry[];
   lines: readonly Line[];
   shown: Entry[];
+  setSearch: (search: string | null) => void;
   change: (change: Partial<Pick<ListView, "order" | "filter">>) => void;
   keepPlace: (place: ListView["place"]) => void;
 }
 
-/** A list in the order and under the filter that staff chose, which it keeps for the next time. */
-export function useListView({ list, contents }: OpenList, search: string): ShownList {
-  const { language } = useWords();
+/**
+ * A list in the order and under the filter that staff chose, which it keeps for the next time.
+ * Null until it can first be shown so.
+ */
+export function useListView({ list, contents }: OpenList): ShownList | null {
   const { lists } = useCarrel();
-  const { id, shelfPass } = list;
-  const [chosen, setChosen] = useState(list.view ?? FIRST_VIEW);
-  const [inOrder] = useState(lineOrder);
-  const [marksOf] = useState(shelfMarking);
+  const usualOrder = usePreferences((preferences) => preferences.entryOrder);
+  const [chosen, setChosen] = useState(viewOf(list, usualOrder));
+  const [search, setSearch] = useState<string | null>(null);
+  const ordered = useOrderedEntries(contents.entries.all, chosen.order);
+  const marks = useShelfMarks(list, contents.entries.all);
+  if (!ordered || !marks) return null;
 
-  const marks = marksOf(contents.entries.all, language, shelfPass);
   const filters = filtersFor(contents, marks);
   const filter = filters.includes(chosen.filter) ? chosen.filter : "all";
-  const ordered = inOrder(contents, chosen.order, language);
-  const lines = filterLines(ordered, { filter, search, marks });
+  const lines = filterLines(linesOf(contents, ordered.entries), {
+    filter,
+    search: search ?? "",
+    marks,
+  });
 
   // The screen does not wait for this, and it is no loss worth a notice when it fails.
   function keep(change: Partial<ListView>): void {
-    void Promise.allSettled([saveView(lists, id, change)]);
+    void Promise.allSettled([saveView(lists, list.id, change)]);
   }
 
   return {
-    order: chosen.order,
+    order: ordered.order,
     filter,
     filters,
-    narrowed: filter !== "all" || search.trim() !== "",
+    search,
+    narrowed: filter !== "all" || Boolean(search?.trim()),
     marks,
-    ordered,
+    whole: ordered.entries,
     lines,
     shown: entriesIn(lines),
+    setSearch,
     change(change) {
       setChosen({ ...chosen, ...change });
       keep({ ...change, place: null });

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { entriesIn } from "@/lists/lines";
 import type { Entry } from "@/lists/work-list";
 import type { ShownList } from "@/screens/lists/use-list-view";
 
@@ -16,11 +15,11 @@ export interface Selection {
   end: () => void;
 }
 
-export function useSelection({ ordered, shown }: ShownList): Selection {
+export function useSelection({ whole, shown }: ShownList): Selection {
   const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
   return {
     ticked,
-    entries: ticked?.size ? entriesIn(ordered).filter(({ id }) => ticked.has(id)) : [],
+    entries: ticked?.size ? whole.filter(({ id }) => ticked.has(id)) : [],
     hasAllShown: Boolean(ticked?.size) && shown.every(({ id }) => ticked?.has(id)),
     toggle: ({ id }) =>
       setTicked((before) => {

@@ -1,0 +1,61 @@
+import { useEffect, useState } from "react";
+import { useWords } from "@/i18n/use-words";
+import { shelfMarking, shelfSorting } from "@/lists/line-order";
+import type { ShelfMarks } from "@/lists/shelf-check";
+import type { Entry, ListView, WorkList } from "@/lists/work-list";
+
+const NO_MARKS: ShelfMarks = new Map();
+
+/** Hands on a job's result, unless the returned function was called first. */
+function whenDone<Result>(job: Promise<Result>, take: (result: Result) => void): () => void {
+  let isWanted = true;
+  void job.then((result) => isWanted && take(result));
+  return () => {
+    isWanted = false;
+  };
+}
+
+export interface OrderedEntries {
+  order: ListView["order"];
+  entries: readonly Entry[];
+}
+
+/**
+ * Sorting a long list takes several turns of the thread. Meanwhile this gives what it gave before,
+ * and null when the list opens in shelf order, so that no order shows under the other's name.
+ */
+export function useOrderedEntries(
+  entries: readonly Entry[] | undefined,
+  order: ListView["order"],
+): OrderedEntries | null {
+  const { language } = useWords();
+  const [sorted] = useState(shelfSorting);
+  const [shown, setShown] = useState<readonly Entry[] | "asScanned" | null>(null);
+  if (order === "scan" && shown !== "asScanned") setShown("asScanned");
+  useEffect(
+    () =>
+      entries && order === "shelf" ? whenDone(sorted(entries, language), setShown) : undefined,
+    [entries, order, language, sorted],
+  );
+  if (!entries || !shown) return null;
+  return shown === "asScanned" ? { order: "scan", entries } : { order: "shelf", entries: shown };
+}
+
+/** The books that must move. Null until they are first known. */
+export function useShelfMarks(
+  { shelfPass }: WorkList,
+  entries: readonly Entry[],
+): ShelfMarks | null {
+  const { language } = useWords();
+  const [marksOf] = useState(shelfMarking);
+  const [marks, setMarks] = useState(shelfPass === undefined ? NO_MARKS : null);
+  if (shelfPass === undefined && marks !== NO_MARKS) setMarks(NO_MARKS);
+  useEffect(
+    () =>
+      shelfPass === undefined
+        ? undefined
+        : whenDone(marksOf(entries, language, shelfPass), setMarks),
+    [entries, language, shelfPass, marksOf],
+  );
+  return marks;
+}
