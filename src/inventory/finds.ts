@@ -57,10 +57,9 @@ export function candidatesFor(expected: Rows<Expected>, line: Line): readonly Ex
       : (uncataloguedWith(expected, barcodeKey(line.scan.barcode)) ?? NONE);
   }
   const spellings: Spellings = line.kind === "stray" ? [line.scan.barcode] : line.scan.spellings;
-  // Nearly every scan matches as it was read, which spares working out its other keys.
-  return (
-    byBarcode(expected).get(barcodeKey(spellings[0])) ??
-    bestMatch(spellings, (key) => byBarcode(expected).get(key) ?? uncataloguedWith(expected, key))
+  return bestMatch(
+    spellings,
+    (key) => byBarcode(expected).get(key) ?? uncataloguedWith(expected, key),
   );
 }
 

@@ -28,10 +28,11 @@ function noteOn(line: Line, isShared: boolean): ResultRow["note"] {
 }
 
 function rowOf(line: Line, match?: Expected, isShared = false): ResultRow {
+  const item = line.kind === "entry" ? line.scan.item : (match?.item ?? null);
   return {
     id: line.scan.id,
-    barcode: barcodeOf(line),
-    item: line.kind === "entry" ? line.scan.item : (match?.item ?? null),
+    barcode: item?.barcode ?? barcodeOf(line),
+    item,
     note: noteOn(line, isShared),
     scannedAt: line.scan.addedAt,
   };
