@@ -1,8 +1,17 @@
 import type { KeyValue } from "@/storage/key-value";
 import { get, put, saveFailed } from "@/storage/slots";
 
-/** About 50 KB. A browser compresses what it stores, so blanks would hold no room. */
-const RANDOM_NUMBERS = 2600;
+const LENGTH = 50_000;
+
+/** It spells no word or number, so that no search of the storage finds one in it. */
+const SIGNS = "!#$%&'()*+,.:;<=>?@[]^_`{|}~";
+
+/** A browser compresses what it stores, so blanks would hold no room. */
+function ballast(): string {
+  return Array.from({ length: LENGTH }, () => SIGNS[Math.floor(Math.random() * SIGNS.length)]).join(
+    "",
+  );
+}
 
 /** Room that is kept taken, so that it can be given up when a deletion needs some to be saved. */
 export class Reserve {
@@ -22,8 +31,7 @@ export class Reserve {
   async fill(): Promise<void> {
     try {
       if (await this.isHeld()) return;
-      const ballast = Array.from({ length: RANDOM_NUMBERS }, Math.random);
-      await put(this.storage, [[this.key, JSON.stringify(ballast)]]);
+      await put(this.storage, [[this.key, ballast()]]);
       this.held = true;
     } catch {
       this.held = undefined;

@@ -4,19 +4,19 @@ import { useCarrel } from "@/carrel/use-carrel";
 import { HoldUpNotice } from "@/components/hold-up-notice";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { ScansHeldUp } from "@/components/lists/waiting-notices";
+import { useShelfMarks } from "@/components/lists/use-shelf-work";
 import type { OpenList } from "@/components/lists/with-list";
 import { Notice } from "@/components/ui/notice";
 import { useWords } from "@/i18n/use-words";
 import type { Dates } from "@/inventory/dates";
-import { shelfMarks } from "@/lists/shelf-check";
 
 /** What waits for the server, and what staff settle among the scans themselves. */
 export function ResultNotices({ list, contents, dates }: OpenList & { dates: Dates }): ReactNode {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const { inventories } = useCarrel();
   const { waitingCount = 0, attentionCount = 0 } =
     useListSummaries().find(({ id }) => id === list.id) ?? {};
-  const toMove = shelfMarks(list, contents.entries.all, language).size;
+  const toMove = useShelfMarks(list, contents.entries.all)?.size ?? 0;
   const todo = [
     attentionCount > 0 && t("home.attention", { count: attentionCount }),
     toMove > 0 && t("inventory.toMove", { count: toMove }),
