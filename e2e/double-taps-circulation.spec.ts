@@ -24,6 +24,28 @@ function button(page, name) {
 
 test.beforeEach(({ page, sierra }) => signIn(page, sierra));
 
+test("a paging row that grows rests the button that it pushes down", async ({ page, sierra }) => {
+  await openPaging(page);
+  const [growing, below] = [pagedForBranch, pagedSingle].map((record) =>
+    rowOf(page, "paging-row", record).getByTestId("paging-check-in"),
+  );
+  await expect(below).toBeEnabled();
+  const { y } = await below.boundingBox();
+  const watch = await below.evaluateHandle((element) => {
+    const seen = { rested: false };
+    new MutationObserver(() => (seen.rested ||= element.ariaDisabled === "true")).observe(element, {
+      attributes: true,
+    });
+    return seen;
+  });
+  sierra.changeItem(pagedForBranch.barcode, { status: "inTransit" });
+  await growing.click();
+  await expectText(page, /already in transit/);
+  await expect.poll(() => watch.jsonValue()).toEqual({ rested: true });
+  expect((await below.boundingBox()).y).toBeGreaterThan(y);
+  await expect(below).toBeEnabled();
+});
+
 for (const gap of [150, 330]) {
   test.describe(`two taps ${gap} ms apart`, () => {
     test("pick one title offline, move no row, and take one pick back", async ({

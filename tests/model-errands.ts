@@ -35,7 +35,7 @@ function named<Work>(lane: Lane<Work>, keyOf: (work: Work) => string) {
 /** The work that changes something on the server: uses, picks, inventory dates and mail. */
 export class Errands {
   readonly ledger = new Ledger();
-  /** Done with no note in its job, which can then be removed unwarned: a date or mail across a kill, a second pick. */
+  /** Done with no note in its job, which can then be removed unwarned: a second pick of one copy. */
   private readonly untraceable = new Set<string>();
   private readonly mailIds = new Map<string, string>();
   private readonly uses = Array<number>(USED_ITEMS).fill(0);
@@ -191,10 +191,6 @@ export class Errands {
     collection.changes.set(paged.id, { ...paged, status });
     this.takenByOthers.set(paged.id, status);
     this.doomedPicks.add(`pick ${paged.id}`);
-  }
-
-  appRestarted(): void {
-    for (const { key } of this.jobs()) if (/^(date|mail)/.test(key)) this.untraceable.add(key);
   }
 
   /** Nothing is shown as done that is not. */

@@ -203,7 +203,6 @@ class Shift {
     const found = beliefIn(await shownLists(this.carrel));
     this.belief = this.doubts.find((doubt) => isDeepStrictEqual(doubt, found)) ?? this.belief;
     this.doubts = [];
-    this.errands.appRestarted();
     if (wasOnline) this.goOnline();
   }
 

@@ -39,8 +39,7 @@ export async function openCarrel(
   server: LibraryApi,
 ): Promise<Carrel> {
   const database = await Database.open(storage, prefix);
-  // Any read that works tells a fault of one job from a server that is down.
-  const queue = new Queue(database, () => server.findItems(["0"]));
+  const queue = new Queue(database, () => server.probe());
   // What cannot be saved now is learnt again from the item's next read.
   const library = observedLibrary(
     server,

@@ -1,6 +1,6 @@
 import type { Item } from "@/catalog/item";
 import { barcodesOf, soleHolder } from "@/catalog/sole-item";
-import type { LibraryApi } from "@/library/library-api";
+import type { LibraryApi, Watch } from "@/library/library-api";
 import { ProblemError, type ProblemCode } from "@/problems/problem";
 
 // A check-in ends a loan, a transit or a stay on the hold shelf. So one that staff asked for some
@@ -28,8 +28,8 @@ export function obstacleToCheckIn(item: Item, agreed?: Item): ProblemCode | null
 }
 
 /** The item as it is now. Throws unless its barcode still leads to it alone. */
-export async function rereadItem(library: LibraryApi, item: Item): Promise<Item> {
-  const now = soleHolder(item, await library.findItems(barcodesOf([item])));
+export async function rereadItem(library: LibraryApi, item: Item, watch?: Watch): Promise<Item> {
+  const now = soleHolder(item, await library.findItems(barcodesOf([item]), watch));
   if (typeof now === "string") throw new ProblemError(now);
   return now;
 }

@@ -1,8 +1,10 @@
-import { expect, it, vi } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { ListCheckInRun } from "@/circulation/list-check-in";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { createList } from "@/lists/list-edits";
 import { newEntry } from "@/lists/work-list";
+import { clientFor } from "../../simulator/client";
+import { startSimulator } from "../../simulator/simulator";
 import { failWith, openPhone, problem } from "../../tests/support/phone";
 
 const { plain, second, third, onLoan, inTransit, onHoldShelf, noBarcode, sharedFirst } = NAMED;
@@ -93,6 +95,24 @@ it.each([
   expect(await badges()).toEqual(expected);
   expect(checkIn).toHaveBeenCalledTimes(sent);
   expect(run.state.getState()).toMatchObject({ pace: "ended" });
+});
+
+it.each([
+  ["goes on", 2],
+  ["is stopped", 0],
+])("waits out a rate limit before a check-in, and %s", async (_, sent) => {
+  const { phone, run, checkIn } = await openRun(plain, second);
+  const sierra = await startSimulator();
+  onTestFinished(() => sierra.close());
+  await run.read();
+  vi.spyOn(phone.library, "findItems").mockImplementation(clientFor(sierra).findItems);
+  sierra.fail("rateLimit", { match: /^GET bibs/, times: 1 });
+  const running = run.confirm();
+  await vi.waitUntil(() => sierra.sent(/^GET bibs/).length > 0, { interval: 1 });
+  if (sent === 0) run.stop();
+  await running;
+  expect(run.state.getState()).toMatchObject({ pace: "ended", failures: [] });
+  expect(checkIn).toHaveBeenCalledTimes(sent);
 });
 
 it("stops when a badge cannot be saved, and still shows where that item goes", async () => {

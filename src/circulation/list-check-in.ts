@@ -152,13 +152,14 @@ export class ListCheckInRun {
     signal: AbortSignal,
   ): Promise<Pick<Action, "item" | "outcome"> | null> {
     try {
-      const item = await rereadItem(this.library, agreed);
+      // Watched, so that one rate limit among a run's many reads does not end it.
+      const item = await rereadItem(this.library, agreed, { signal });
       if (signal.aborted) return null;
       const obstacle = obstacleToCheckIn(item, agreed);
       if (obstacle) return { item, outcome: failed(new ProblemError(obstacle)) };
       return await checkInItem(this.library, item);
     } catch (error) {
-      return { item: agreed, outcome: failed(error) };
+      return signal.aborted ? null : { item: agreed, outcome: failed(error) };
     }
   }
 

@@ -93,6 +93,8 @@ type ReviewFileRoute =
  */
 export interface LibraryApi {
   readProfile(): Promise<ServerProfile>;
+  /** Changes nothing, and throws unless every step of a look-up works just now. */
+  probe(): Promise<void>;
   /** Maps each barcode, as asked, to the items that carry it. Unknown barcodes are left out. */
   findItems(barcodes: string[], watch?: Watch): Promise<Map<string, Item[]>>;
   /** In the order asked. Deleted and unreadable records are left out. */

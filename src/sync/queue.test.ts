@@ -5,6 +5,7 @@ import { ProblemError, type ProblemCode } from "@/problems/problem";
 import { Database } from "@/storage/database";
 import { Queue } from "@/sync/queue";
 import { Disk } from "../../tests/support/disk";
+import { failWith } from "../../tests/support/phone";
 import { rest } from "../../tests/support/rest";
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] }));
@@ -227,6 +228,19 @@ it("does not remove a job that is under way, nor silently one whose reply was lo
   expect(left()).toEqual([[1, "mayBeSent"]]);
   await lane.remove(first.id);
   expect([left(), server.taken]).toEqual([[], [3]]);
+});
+
+it("does not silently remove a job that was under way when the app was killed", async () => {
+  const { disk, queue, server, add } = await openQueue(1);
+  server.msPerCall = 100;
+  const [first, second] = await add([1, 2]);
+  queue.stop();
+  const { lane, left } = await openQueue(1, new Disk([...disk.values]), {
+    send: failWith("unreachable"),
+  });
+  await lane.remove(second.id);
+  await lane.remove(first.id);
+  expect(left()).toEqual([[1, "mayBeSent"]]);
 });
 
 it("is draining only while a backlog moves", async () => {

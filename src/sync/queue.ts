@@ -7,7 +7,7 @@ import { Lane } from "@/sync/lane";
 
 export type AnyLane = Pick<
   Lane<unknown>,
-  "table" | "status" | "backlog" | "underWay" | "retry" | "remove" | "wake" | "stop"
+  "table" | "status" | "backlog" | "underWay" | "retry" | "remove" | "load" | "wake" | "stop"
 >;
 
 interface QueueState {
@@ -39,7 +39,7 @@ export class Queue {
   }
 
   async start(): Promise<void> {
-    await Promise.all(this.lanes.map((lane) => this.database.load(lane.table)));
+    await Promise.all(this.lanes.map((lane) => lane.load()));
     this.wake();
   }
 

@@ -29,6 +29,12 @@ export function queryCeiling(mostLinks: number, mostItems: number): number {
   return mostLinks >= QUERY_SIZE ? Math.max(mostLinks, mostItems) : mostLinks;
 }
 
+/**
+ * What is asked for to see whether the server works. A barcode that no item has, and a record that
+ * may or may not exist, are taken to be answered without an internal error.
+ */
+export const PROBE = { barcode: "NOSUCHITEM", recordId: "1000001" };
+
 /** Taken to exist on every supported release. */
 export const API_VERSION = "v6";
 /** For a token that comes without one. A call that then gets 401 is taken to have done nothing. */

@@ -1,7 +1,7 @@
 import type { Item } from "@/catalog/item";
 import { barcodeKey, itemKeys } from "@/catalog/same-barcode";
 import type { LibraryApi, Watch } from "@/library/library-api";
-import { BATCH_SIZE } from "@/library/sierra/assumptions";
+import { BATCH_SIZE, PROBE } from "@/library/sierra/assumptions";
 import { chunks } from "@/library/sierra/lists";
 import { LONG, Reading } from "@/library/sierra/reading";
 import type { RecordReads } from "@/library/sierra/record-reads";
@@ -25,7 +25,7 @@ function isWatched(watch: Watch | undefined): boolean {
 export function catalogCalls(
   session: Session,
   reads: RecordReads,
-): Pick<LibraryApi, "findItems" | "readItems" | "listItemsAt"> {
+): Pick<LibraryApi, "probe" | "findItems" | "readItems" | "listItemsAt"> {
   async function findGroup(reading: Reading, barcodes: string[]): Promise<[string, Item[]][]> {
     const items = await withTitles(reads, reading, await reads.byBarcodes(reading, barcodes));
     const byKey = new Map<string, Item[]>();
@@ -45,6 +45,12 @@ export function catalogCalls(
   }
 
   return {
+    async probe() {
+      const reading = new Reading(session);
+      await reads.byBarcodes(reading, [PROBE.barcode]);
+      await reads.items(reading, [PROBE.recordId]);
+      await reads.bibs(reading, [PROBE.recordId]);
+    },
     async findItems(barcodes, watch) {
       const asked = [...new Set(barcodes)].filter((barcode) => barcode.trim() !== "");
       // A scan often comes in two spellings of which one matches, so a group fills one read.

@@ -22,6 +22,15 @@ test("a backlog and a large import keep within their numbers of requests", async
   expect((await measure()).map(({ met }) => met)).toEqual([true, true, true, true]);
 }, 60_000);
 
+test.each(["POST items/query", "GET items", "GET bibs"])(
+  "the probe notices that only %s is failing",
+  async (call) => {
+    await library.probe();
+    sierra.fail({ status: 500, body: { code: 109 } }, { match: new RegExp(`^${call}$`) });
+    await expect(library.probe()).rejects.toThrow("serverFault");
+  },
+);
+
 test("odd records are shown as far as they can be, and spare their batch", async () => {
   const nulls = { bibIds: null, status: null, location: 7, callNumber: null, varFields: "?" };
   sierra.addItem({ id: 901, barcode: 555, ...nulls }, ["555"]);

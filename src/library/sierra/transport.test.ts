@@ -53,7 +53,8 @@ test.each(["unreachable", "cancelled"])(
 );
 
 test.each([
-  "javax.net.ssl.SSLHandshakeException: Trust anchor for certification path not found.",
+  "javax.net.ssl.SSLHandshakeException: java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.",
+  "javax.net.ssl.SSLHandshakeException: Chain validation failed",
   "javax.net.ssl.SSLPeerUnverifiedException: Hostname library.example.org not verified",
   "The certificate for this server is invalid.",
   "Tämän palvelimen varmenne on virheellinen.",
@@ -67,9 +68,18 @@ test.each([
   });
 });
 
-test("a secure connection that broke is no certificate error", async () => {
-  const { fetch, library } = await connected();
-  fetch.mockRejectedValue(new Error("javax.net.ssl.SSLException: Read error: Connection reset"));
+test.each([
+  ["A TLS error caused the secure connection to fail.", "certificateRefused"],
+  [
+    "An SSL error has occurred and a secure connection to the server cannot be made.",
+    "certificateRefused",
+  ],
+  ["javax.net.ssl.SSLException: Read error: Connection reset", "unreachable"],
+  ["java.net.SocketTimeoutException: SSL handshake timed out", "unreachable"],
+])("%s is %s on Connect, and leaves a write in doubt", async (message, code) => {
+  const { fetch, library, signIn } = await connected();
+  fetch.mockRejectedValue(new Error(`fetch failed: ${message}`));
+  await expect(signIn()).rejects.toThrow(code);
   await expect(library.stampInventory(id, "2027-01-05")).rejects.toThrow("outcomeUnknown");
 });
 

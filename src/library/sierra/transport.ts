@@ -11,7 +11,13 @@ const RETRY_PAUSE_MS = 250;
  * description in the app's language. A browser tells nothing. "SSL" alone would not do, since
  * Android also says that of a connection that broke.
  */
-const CERTIFICATE_ERROR = /[cs]ert[iy]fi[ck]a|varmen[nt]|CertPath|SSLPeerUnverified/i;
+const CERTIFICATE_ERROR =
+  /[cs]ert[iy]fi[ck]a|varmen[nt]|CertPath|Chain validation|SSLPeerUnverified/i;
+/**
+ * iOS reports some bad certificates only as "a TLS error" or "an SSL error". That does not prove
+ * that nothing was sent, so it counts for reads alone.
+ */
+const IOS_SECURITY_ERROR = /^(?!.*(javax?\.|ssl=)).*\b(SSL|TLS)\b/;
 
 export interface Exchange {
   url: string;
@@ -76,7 +82,10 @@ async function fetchReply(exchange: Exchange, signal: AbortSignal): Promise<Repl
     return toReply(response, await response.text(), isRead);
   } catch (error) {
     // The platform's error can quote the request, so it goes no further.
-    if (!CERTIFICATE_ERROR.test(String(error))) return null;
+    const message = String(error);
+    const isCertificate =
+      CERTIFICATE_ERROR.test(message) || (isRead && IOS_SECURITY_ERROR.test(message));
+    if (!isCertificate) return null;
     throw new ProblemError("unreachable", { cause: "certificate" });
   }
 }
