@@ -1,5 +1,18 @@
+import { NAMED } from "@/library/demo/demo-records";
 import { generatedBarcode } from "@/library/demo/generated-records";
-import { byId, byText, goBack, newList, openDemo, PHONE, press, scan } from "./support/app";
+import {
+  barcodesOf,
+  byId,
+  byText,
+  expectCard,
+  goBack,
+  newList,
+  openDemo,
+  PHONE,
+  press,
+  scan,
+  tap,
+} from "./support/app";
 import { filmFlags, makeFilm, UPRIGHT } from "./support/film";
 import { test as base, expect } from "./support/test";
 
@@ -130,6 +143,32 @@ for (const [device, viewport] of Object.entries({
     }
   });
 }
+
+test("Find items and the shelf check are one pass along the shelf", async ({ page, context }) => {
+  const { shelfFirst, shelfSecond, shelfThird, plain } = NAMED;
+  const shelf = [shelfFirst, plain, shelfThird, shelfSecond].map(({ barcode }) => ({
+    label: { symbology: "codabar", text: barcode },
+    ms: 700,
+  }));
+  await uprightFilm({ ms: 2000 }, ...shelf, { ms: 10_000 });
+  await context.clearPermissions();
+  await openScanner(page);
+  await scan(page, ...barcodesOf(shelfSecond, shelfThird, shelfFirst));
+  await expect(byId(page, "scan-count")).toHaveText("3");
+  await tap(page, "shelf-check");
+  await goBack(page);
+  await context.grantPermissions(["camera"]);
+  await tap(page, "find-items");
+
+  const verdict = `Found, 3 of 3 · MisplacedFiles before ${shelfThird.callNumber}`;
+  await expectCard(page, verdict, shelfSecond);
+  await expect(byId(page, "scan-note")).toHaveText(`${plain.barcode}Not on this list`);
+  await expect(byId(page, "scan-count")).toHaveText("3");
+  await tap(page, "scan-done");
+  await expect(byId(page, "entry-row").filter({ hasText: "Goes after" })).toContainText(
+    shelfSecond.title,
+  );
+});
 
 test("labels are read in a browser that cannot stream frames to a worker", async ({ page }) => {
   await film({ label: CODABAR, ms: 700 }, { label: CODE_39, ms: 700 });

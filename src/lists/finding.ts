@@ -4,6 +4,7 @@ import { entriesScanned, foundEntries, markFound, Route, setFind } from "@/lists
 import { lineOrder } from "@/lists/line-order";
 import { entriesIn } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
+import { entriesOfItem } from "@/lists/list-tables";
 import { adding, type Outcome, type Purpose } from "@/lists/purpose";
 import { waitingWithBarcode } from "@/lists/scan-index";
 
@@ -43,11 +44,17 @@ export function finding(store: ListStore, listId: string): Purpose {
     choose: (strayId, item) => (strayId ? plain.choose(strayId, item) : hit(item)),
     async undo(line) {
       if (line.kind !== "entry" || !line.scan.foundAt) return plain.undo(line);
-      await setFind(store, listId, { item: line.scan.item });
-      return { verdict: "unfound", restore: () => setFind(store, listId, line.scan) };
+      const { item } = line.scan;
+      await setFind(store, listId, { item });
+      return {
+        verdict: "unfound",
+        restore: () => setFind(store, listId, line.scan),
+        returned: ({ entries }) => entriesOfItem(entries, item.id).find((one) => one.foundAt)?.id,
+      };
     },
     judge(line, met, isHeldUp) {
-      if (line.kind !== "entry" || !line.scan.foundAt) return plain.judge(line, met, isHeldUp);
+      if (line.kind !== "entry") return plain.judge(line, met, isHeldUp);
+      if (!line.scan.foundAt) return plain.judge(line, "tapped", isHeldUp);
       // On a list of missing books every hit is missing, so a hit keeps its own sound.
       return {
         verdict: met === "again" ? "foundAgain" : "found",

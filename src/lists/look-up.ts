@@ -1,38 +1,32 @@
-import { typedSpellings } from "@/catalog/barcode";
-import type { Item } from "@/catalog/item";
 import { matchScans, type Match } from "@/catalog/match-scans";
-import { barcodeKey, bestMatch, scanKey } from "@/catalog/same-barcode";
+import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { LibraryApi } from "@/library/library-api";
-import { entriesOfItem, entriesWithBarcode, insertEntry, readList } from "@/lists/list-tables";
+import { entriesOfItem, insertEntry } from "@/lists/list-tables";
 import type { ListTables } from "@/lists/list-tables";
 import type { PatronCards } from "@/lists/patron-cards";
 import { straysWithBarcode } from "@/lists/scan-index";
+import { landmarkOf, ScannedAfter } from "@/lists/scanned-after";
 import { withSpot } from "@/lists/shelf-check";
 import { byPosition, markOf, newEntry } from "@/lists/work-list";
-import type { Entry, Stray, WaitingScan } from "@/lists/work-list";
+import type { Entry, WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 import type { Job, Settle } from "@/sync/lane";
 
 /** Hears that a waiting scan was of a listed book. The entry is null where it may be either of two. */
 type DuplicateListener = (scanId: string, entryId: string | null) => void;
 
-/** Enough for "Scanned after" to name a book that was undone. */
-const BOOKS_REMEMBERED = 500;
-
-function after({ title, barcode, callNumber }: Item): Pick<Stray, "after" | "afterCallNumber"> {
-  return { after: title || barcode, afterCallNumber: callNumber || undefined };
-}
-
 /** Asks the library about waiting scans, and turns each into an entry or a stray. */
 export class LookUps {
   readonly duplicateListeners = new Set<DuplicateListener>();
-  private readonly latestBooks = new Map<string, Item>();
+  readonly scannedAfter: ScannedAfter;
 
   constructor(
     private readonly tables: ListTables,
     private readonly library: LibraryApi,
     private readonly cards: PatronCards,
-  ) {}
+  ) {
+    this.scannedAfter = new ScannedAfter(tables);
+  }
 
   async send(batch: Job<WaitingScan>[]): Promise<Settle<WaitingScan>> {
     const found = await matchScans(
@@ -45,7 +39,6 @@ export class LookUps {
       // Only an earlier release can have stored a card. Its stray says so, and holds no number.
       const isCard = items.length === 0 && (await this.cards.mayBeCard(work.spellings));
       matches.set(work.id, { barcode: isCard ? "" : barcode, items });
-      if (items[0] && items.length === 1) this.remember(scanKey(work.spellings), items[0]);
     }
     return async (transaction, jobs) => {
       for (const scan of jobs.map(({ work }) => work).sort(byPosition)) {
@@ -62,36 +55,34 @@ export class LookUps {
     };
   }
 
-  private remember(key: string, item: Item): void {
-    this.latestBooks.set(key, item);
-    const [oldest = ""] = this.latestBooks.keys();
-    if (this.latestBooks.size > BOOKS_REMEMBERED) this.latestBooks.delete(oldest);
-  }
-
   private async settle(transaction: Transaction, scan: WaitingScan, match: Match): Promise<void> {
     const { barcode, items } = match;
+    const [item] = items;
+    const isClear = item && items.length === 1;
+    const place = isClear ? landmarkOf(item) : await this.scannedAfter.before(transaction, scan);
+    if (items.length <= 1) {
+      await this.scannedAfter.learn(transaction, scan.listId, scanKey(scan.spellings), place);
+    }
+
     const entryTable = this.tables.entries(scan.listId);
     const strayTable = this.tables.strays(scan.listId);
     const entries = await transaction.read(entryTable);
     const listed = items.flatMap(({ id }) => entriesOfItem(entries, id));
     if (items.length > 0 && listed.length >= items.length) {
-      return this.settleDuplicate(transaction, scan, items.length === 1 ? listed[0] : undefined);
+      return this.settleDuplicate(transaction, scan, isClear ? listed[0] : undefined);
     }
 
     // An earlier stray with this barcode gives way to the newer answer, and hands on its star.
     const strays = await transaction.read(strayTable);
     const earlier = barcode === "" ? [] : straysWithBarcode(strays, barcodeKey(barcode));
     const mark = { ...markOf(scan), starred: [scan, ...earlier].some(({ starred }) => starred) };
-    const [item] = items;
-    const isClear = item && items.length === 1;
-    const place = isClear ? null : await this.bookBefore(transaction, scan);
     if (earlier.length > 0) {
       await transaction.edit(strayTable, (row) => (earlier.includes(row) ? null : row));
     }
     if (isClear) return insertEntry(transaction, entryTable, newEntry(mark, item, false));
     const repeats = item && scan.repeats;
     await transaction.append(strayTable, [
-      { ...mark, barcode, candidates: items, repeats, after: null, ...place },
+      { ...mark, barcode, candidates: items, repeats, ...place },
     ]);
   }
 
@@ -107,28 +98,5 @@ export class LookUps {
     await transaction.editByKey(this.tables.entries(scan.listId), new Set([entry.item.id]), (row) =>
       withSpot(scan.starred ? { ...row, starred: true } : row, scan),
     );
-  }
-
-  /** The book that staff scanned last before this scan, which tells where on the shelf to look. */
-  private async bookBefore(
-    transaction: Transaction,
-    { listId, follows, position }: WaitingScan,
-  ): Promise<Pick<Stray, "after" | "afterCallNumber"> | null> {
-    const entries = await transaction.read(this.tables.entries(listId));
-    if (follows === undefined) {
-      // Format 1 does not say what was scanned last. In a list made by scanning, its order does.
-      const { source } = await readList(transaction, this.tables, listId);
-      const wasScanned = source === "scanned" || source === "inventory";
-      const entry = wasScanned ? entries.findLast((one) => one.position < position) : undefined;
-      return entry ? after(entry.item) : null;
-    }
-    const key = barcodeKey(follows);
-    const holders = bestMatch(typedSpellings(follows), (one) => entriesWithBarcode(entries, one));
-    const item = this.latestBooks.get(key) ?? holders.at(-1)?.item;
-    if (item) return after(item);
-    const [stray] = straysWithBarcode(await transaction.read(this.tables.strays(listId)), key);
-    return stray
-      ? { after: stray.after, afterCallNumber: stray.afterCallNumber }
-      : { after: follows };
   }
 }

@@ -4,6 +4,7 @@ import { removeScans, restoreScans } from "@/lists/entry-edits";
 import type { Line, ListContents } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { chooseItem, saveScan } from "@/lists/scan";
+import { lineLike, type ScanTables } from "@/lists/scan-index";
 import { isNotable, type Card, type Verdict } from "@/lists/verdict";
 
 /** How a line came into hand: by its first scan, by another, or by a tap. */
@@ -24,6 +25,8 @@ export interface Hunt {
 export interface Undone {
   verdict: "removed" | "unfound";
   restore: () => Promise<void>;
+  /** The id of the line that stands for the book again, if one does. */
+  returned: (tables: ScanTables) => string | undefined;
 }
 
 /** What sets adding, finding and inventory apart. All else is the one scan session. */
@@ -62,10 +65,14 @@ export function adding(store: ListStore, listId: string): Purpose {
       await chooseItem(store, listId, lineId, item);
       return { kind: "line", lineId, met: "new" };
     },
-    async undo({ scan }) {
-      const removed = await removeScans(store, listId, new Set([scan.id]));
+    async undo(line) {
+      const removed = await removeScans(store, listId, new Set([line.scan.id]));
       if (Object.values(removed).every((scans) => scans.length === 0)) return null;
-      return { verdict: "removed", restore: () => restoreScans(store, listId, removed) };
+      return {
+        verdict: "removed",
+        restore: () => restoreScans(store, listId, removed),
+        returned: (tables) => lineLike(tables, listId, line),
+      };
     },
     judge(line, met, isHeldUp) {
       const item = line.kind === "entry" ? line.scan.item : null;

@@ -1,11 +1,10 @@
 import { looksLikePatronCard } from "@/catalog/barcode";
-import type { Item } from "@/catalog/item";
-
-import { barcodeOf } from "@/lists/lines";
+import { barcodeOf, entryLine, type Line } from "@/lists/lines";
 import type { Outcome, Purpose, Undone } from "@/lists/purpose";
 import { lineWithId, type ScanTables } from "@/lists/scan-index";
-import { misplacementOf, type Misplacement } from "@/lists/shelf-check";
+import { misplacementOf, type Misplacement } from "@/lists/scan-place";
 import type { Card, Signal } from "@/lists/verdict";
+import type { Entry } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 
 /** What a session knows of one scan beyond what is stored. */
@@ -16,11 +15,13 @@ export interface Scan {
     | Outcome
     | { kind: "saving" }
     | { kind: "failed"; problem: Problem }
-    | ({ kind: "undone"; lineId: string; item: Item | null } & Undone);
+    | ({ kind: "undone"; lineId: string; line: Line } & Undone);
   /** A quick save goes straight to its verdict, without a flash of "Saving". */
   isShown: boolean;
   turn?: number;
   sounded?: Signal;
+  /** What it signalled when it was last in the card. */
+  seen?: Signal;
   /** Worked out once, when its item is first known. */
   misplaced?: Misplacement | null;
 }
@@ -44,13 +45,31 @@ const BLANK = {
   choices: NONE,
 };
 
+/** A book that an inventory did not expect has had its warning, and says nothing of the next. */
+function placeOf(entry: Entry, { entries, language, purpose }: Scene): Misplacement | null {
+  return misplacementOf(
+    entry,
+    entries,
+    language,
+    (earlier) => purpose.judge(entryLine(earlier), "new", false).verdict !== "notExpected",
+  );
+}
+
 /** A scan as things stand now. Null when its line has left the list in another way than by Undo. */
 export function cardOf(scan: Scan, scene: Scene): Card | null {
+  // Once its book is back, by Restore or by another scan, an undone scan shows that line.
+  const back = scan.outcome.kind === "undone" && scan.outcome.returned(scene);
+  if (back) scan.outcome = { kind: "line", lineId: back, met: "tapped" };
+
   const { id, outcome } = scan;
   const bare = { ...BLANK, id, barcode: looksLikePatronCard(scan.barcode) ? "" : scan.barcode };
   if (outcome.kind === "saving") return { ...bare, verdict: "saving" };
   if (outcome.kind === "failed") return { ...bare, verdict: "failed", problem: outcome.problem };
-  if (outcome.kind === "undone") return { ...bare, verdict: outcome.verdict, item: outcome.item };
+  if (outcome.kind === "undone") {
+    const { verdict, line } = outcome;
+    const item = line.kind === "entry" ? line.scan.item : null;
+    return { ...bare, verdict, barcode: barcodeOf(line), item };
+  }
   if (outcome.kind === "told") {
     return { ...bare, verdict: outcome.verdict, choices: outcome.choices ?? NONE };
   }
@@ -60,7 +79,7 @@ export function cardOf(scan: Scan, scene: Scene): Card | null {
   if (line.kind === "entry" && scan.misplaced === undefined) {
     // Only the scan that gave the book its spot on the shelf says anything of that.
     const isFirstLook = scan.turn !== undefined && line.scan.shelfSpot?.turn === scan.turn;
-    scan.misplaced = isFirstLook ? misplacementOf(line.scan, scene.entries, scene.language) : null;
+    scan.misplaced = isFirstLook ? placeOf(line.scan, scene) : null;
   }
   return {
     ...bare,

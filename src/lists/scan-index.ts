@@ -1,5 +1,6 @@
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
-import type { Line } from "@/lists/lines";
+import { barcodeOf, type Line } from "@/lists/lines";
+import { entriesOfItem, entriesWithBarcode } from "@/lists/list-tables";
 import type { Entry, Stray, WaitingScan } from "@/lists/work-list";
 import { rowIndex, type Rows } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
@@ -35,4 +36,16 @@ export function lineWithId({ entries, strays, jobs }: ScanTables, id: string): L
   if (stray) return { kind: "stray", scan: stray };
   const [job] = jobsWithScanId(jobs, id);
   return job && { kind: "waiting", scan: job.work, problem: job.problem };
+}
+
+/** The id of the list's line for the same book as `line`: that line itself, or a later scan's. */
+export function lineLike(tables: ScanTables, listId: string, line: Line): string | undefined {
+  const { entries, strays, jobs } = tables;
+  if (lineWithId(tables, line.scan.id)) return line.scan.id;
+  if (line.kind === "entry") return entriesOfItem(entries, line.scan.item.id)[0]?.id;
+  const key = barcodeKey(barcodeOf(line));
+  if (key === "") return undefined;
+  const entry = entriesWithBarcode(entries, key).find(({ sharesBarcode }) => !sharesBarcode);
+  const [stray] = straysWithBarcode(strays, key);
+  return (entry ?? stray ?? waitingWithBarcode(jobs, listId, key)?.work)?.id;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
+import { generatedBarcode } from "@/library/demo/generated-records";
 import { importItems } from "@/lists/import";
 import { otherListsWith } from "@/lists/other-lists";
 import { setShelfCheck } from "@/lists/scan";
@@ -95,6 +96,48 @@ describe("adding", () => {
       await Promise.all([session.restore(id), session.restore(id)]);
     }
     expect(await phone.contents(list)).toMatchObject({ strays: { size: 1 }, waiting: [{}] });
+  });
+
+  it("leaves the card to a scan that lands while Undo is being saved", async () => {
+    const { session, scan, view } = await openCart();
+    const undoing = session.undo((await scan(plain)).id);
+    expect(await scan(second)).toMatchObject(about(second, "added", "added"));
+    await undoing;
+    expect(view().latest.map(({ verdict }) => verdict)).toEqual(["added", "removed"]);
+  });
+
+  it.each([plain, "NOPE"])("offers no Restore once the book is scanned again", async (label) => {
+    const { session, scan, hand, view } = await openCart();
+    const { id } = await scan(label);
+    await session.undo(id);
+    const again = await scan(label);
+    expect(view().latest).toMatchObject([{ id: again.id }]);
+    session.recall(id);
+    expect(hand().lineId).toBe(again.lineId);
+  });
+
+  it("rings and keeps in view a find that a burst overtook, until it has been in hand", async () => {
+    const { phone, session, scan, heard, view } = await openCart();
+    let answer: () => void;
+    const answering = new Promise<void>((resolve) => (answer = resolve));
+    phone.library.findItems = (barcodes) => answering.then(() => phone.server.findItems(barcodes));
+    const { id } = await scan(NAMED.billed);
+    for (let n = 0; n < 14; n += 1) await scan(generatedBarcode(n));
+    answer();
+    await vi.waitUntil(() => phone.queue.size() === 0);
+    expect(heard).toContain("attention");
+    expect(view().latest.at(10)).toMatchObject({ id, notable: true });
+    session.recall(id);
+    await scan(plain);
+    expect(view().latest.map((card) => card.id)).not.toContain(id);
+  });
+
+  it("opens again with an empty card, and its last verdict among the rows", async () => {
+    const { scan, view, leave, comeBack } = await openCart();
+    await scan(plain);
+    leave();
+    comeBack();
+    expect(view()).toMatchObject({ hand: null, latest: [{ item: { id: plain.id } }] });
   });
 
   it("lets a refusal replace the last verdict", async () => {
@@ -252,17 +295,21 @@ describe("Find items", () => {
   });
 
   it("takes a find back without removing the entry", async () => {
-    const { session, scan, hand, view } = await openHunt(plain, second);
+    const { session, scan, hand, heard, view } = await openHunt(plain, second);
     const { id } = await scan(plain);
     await session.undo(id);
     expect([hand().verdict, view().hunt]).toMatchObject(["unfound", { found: 0, total: 2 }]);
     await session.restore(id);
     expect([hand().verdict, view().hunt]).toMatchObject(["found", { found: 1, total: 2 }]);
+    expect(heard).toEqual(["found"]);
   });
 
-  it("asks which book it is when two on the list share the barcode", async () => {
+  it("asks once which book a shared barcode is, and keeps asking through a burst", async () => {
     const { session, scan, hand, view } = await openHunt(sharedFirst, sharedSecond);
+    await scan(sharedSecond);
     const { id, choices } = await scan(sharedSecond);
+    for (let n = 0; n < 12; n += 1) await scan(`NOPE${n}`);
+    expect(view().latest.filter(({ verdict }) => verdict === "shared")).toMatchObject([{ id }]);
     expect(view().hunt.found).toBe(0);
     await session.choose(id, choices[1]);
     expect(hand()).toMatchObject({ verdict: "found", item: { id: sharedSecond.id } });
@@ -276,9 +323,11 @@ it("gives an inventory's verdicts while the book is in hand, offline too", async
     "Nature",
     items.map((item) => ({ barcode: item.barcode, item })),
   );
+  await setShelfCheck(phone.lists, list, true);
   const { scan, view } = await openScanner(phone, list);
-  expect(await scan(shelfFirst)).toMatchObject(about(shelfFirst, "found", "found"));
+  // It is of another location, which must not make the next book look misplaced.
   expect(await scan(plain)).toMatchObject(about(plain, "notExpected", "miss"));
+  expect(await scan(shelfFirst)).toMatchObject(about(shelfFirst, "found", "found"));
   expect(await scan(shelfFirst)).toMatchObject(about(shelfFirst, "foundAgain", "duplicate"));
   phone.conditions.reachable = false;
   expect(await scan(shelfThird)).toMatchObject(about(shelfThird, "found", "found"));
@@ -331,7 +380,7 @@ describe("the shelf check", () => {
       "added",
     ]);
     expect(cards[2].misplaced).toMatchObject({ kind: "before", neighbour: { id: "A8" } });
-    expect(cards[4].misplaced).toEqual({ kind: "elsewhere" });
+    expect(cards[4].misplaced).toMatchObject({ kind: "elsewhere", neighbour: { id: "A3" } });
     expect(await marks()).toEqual(["A8 after A5", "A4X elsewhere"]);
   });
 
@@ -344,6 +393,11 @@ describe("the shelf check", () => {
   it("does not take a second look at a book for its place on the shelf", async () => {
     const { cards, marks } = await readShelf(["A1", "A2", "A1", "A3"]);
     expect([cards[2].misplaced, await marks()]).toEqual([null, []]);
+  });
+
+  it("finds the neighbour beyond a run of scans that are no new book", async () => {
+    const { cards } = await readShelf(["A1", "A5", ...Array(12).fill("A5"), "A2"]);
+    expect(cards.at(-1).misplaced).toMatchObject({ kind: "before", neighbour: { id: "A5" } });
   });
 
   it("follows the language's alphabet", async () => {

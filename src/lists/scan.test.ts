@@ -151,6 +151,30 @@ it("names the book really scanned before an unknown one, with its call number", 
   expect(await phone.strays(imported)).toMatchObject([{ after: null }, { after: "Title M0" }]);
 });
 
+it("names that book after a dismissal, and once a shared barcode is chosen", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", plain, "NOPE1");
+  await removeScans(phone.lists, list, new Set([(await phone.strays(list))[0].id]));
+  for (const label of ["NOPE2", sharedFirst, "NOPE3"]) await phone.scan(list, label);
+  const [first, question, last] = await phone.strays(list);
+  expect([first.after, last.after]).toEqual([plain.title, sharedFirst.barcode]);
+  await chooseItem(phone.lists, list, question.id, question.candidates[1]);
+  expect((await phone.strays(list))[1]).toMatchObject({ after: sharedSecond.title });
+});
+
+it("names that book when it is looked up later than the unknown one", async () => {
+  const phone = await openPhone();
+  phone.conditions.reachable = false;
+  const list = await phone.listOf("Cart", plain, "NOPE1", "NOPE2");
+  phone.conditions.reachable = true;
+  for (const job of [...(await phone.rows(phone.lists.waiting.table))].reverse()) {
+    const settle = await phone.lists.lookUps.send([job]);
+    await phone.lists.database.transact((transaction) => settle(transaction, [job]));
+  }
+  const named = { after: plain.title, afterCallNumber: plain.callNumber };
+  expect(await phone.strays(list)).toMatchObject([named, named]);
+});
+
 it("shows a scan that could not be saved as failed, and takes the next", async () => {
   const phone = await openPhone();
   const list = await phone.listOf("Cart");

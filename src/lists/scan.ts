@@ -1,10 +1,11 @@
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
-import { scanKey } from "@/catalog/same-barcode";
+import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
 import { amendList, entriesOfItem, entriesWithBarcode, insertEntry } from "@/lists/list-tables";
 import { readList, updateList } from "@/lists/list-tables";
 import { straysWithBarcode, straysWithId, waitingWithBarcode } from "@/lists/scan-index";
+import { landmarkOf } from "@/lists/scanned-after";
 import { nextSpot, withSpot } from "@/lists/shelf-check";
 import { MAX_ENTRIES, newEntry, type WorkList } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
@@ -133,6 +134,8 @@ export function chooseItem(
     const left = repeats > 0 && unlisted.length > 1 ? { ...another, shelfSpot: undefined } : null;
     await transaction.edit(store.strays(listId), (row) => (row === stray ? left : row));
     await insertEntry(transaction, store.entries(listId), newEntry(stray, item, true));
+    const key = barcodeKey(stray.barcode);
+    await store.lookUps.scannedAfter.learn(transaction, listId, key, landmarkOf(item));
     await updateList(transaction, store, listId, { nextPosition: position + 1 });
   });
 }

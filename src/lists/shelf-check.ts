@@ -3,19 +3,12 @@ import { KeySort } from "@/catalog/key-sort";
 import { shelfKey } from "@/catalog/shelf-order";
 import type { Entry, Mark, WorkList } from "@/lists/work-list";
 import { breathe } from "@/pacing/slices";
-import { rowIndex, type Rows } from "@/storage/rows";
 
 /** Where a book must go. With no neighbour, it is the first on the shelf. */
 export type ShelfMark = { kind: "after"; neighbour: Item | null } | { kind: "elsewhere" };
 
 /** By entry id. */
 export type ShelfMarks = ReadonlyMap<string, ShelfMark>;
-
-/** What is wrong with the place of the book in hand. */
-export type Misplacement = { kind: "before"; neighbour: Item } | { kind: "elsewhere" };
-
-/** How many earlier scans tell which location a shelf is. */
-const LOOK_BACK = 8;
 
 const BOOKS_PER_SLICE = 2000;
 
@@ -30,33 +23,10 @@ export function withSpot(entry: Entry, { shelfSpot }: Pick<Mark, "shelfSpot">): 
 }
 
 /** The location of most of the books. In a tie, the one that was met first. */
-function locationOf(books: readonly Item[]): string | undefined {
+export function locationOf(books: readonly Item[]): string | undefined {
   const votes = new Map<string, number>();
   for (const { location } of books) votes.set(location, (votes.get(location) ?? 0) + 1);
   return [...votes].sort((a, b) => b[1] - a[1])[0]?.[0];
-}
-
-const entriesAtSpot = rowIndex<Entry>(({ shelfSpot }) =>
-  shelfSpot ? [`${shelfSpot.pass}/${shelfSpot.turn}`] : [],
-);
-
-/** Holds one book against those scanned just before it. */
-export function misplacementOf(
-  { item, shelfSpot }: Entry,
-  entries: Rows<Entry>,
-  language: string,
-): Misplacement | null {
-  if (!shelfSpot) return null;
-  const { pass, turn } = shelfSpot;
-  const earlier = Array.from({ length: LOOK_BACK }, (_, step) => turn - LOOK_BACK + step)
-    .flatMap((spot) => entriesAtSpot(entries, `${pass}/${spot}`))
-    .map((entry) => entry.item);
-  if (item.location !== locationOf([...earlier, item])) return { kind: "elsewhere" };
-
-  const neighbour = earlier.findLast((book) => book.location === item.location && book.callNumber);
-  const isBefore =
-    neighbour && shelfKey(item.callNumber, language) < shelfKey(neighbour.callNumber, language);
-  return isBefore ? { kind: "before", neighbour } : null;
 }
 
 /** Work that yields how many books it has just handled, wherever it can pause. */

@@ -1,5 +1,5 @@
 import { hasUsualStatus, type Item } from "@/catalog/item";
-import type { Misplacement } from "@/lists/shelf-check";
+import type { Misplacement } from "@/lists/scan-place";
 import type { Stray } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 
@@ -41,6 +41,11 @@ export interface Card {
   stray: Stray | null;
   /** The items that a shared barcode may mean. */
   choices: readonly Item[];
+}
+
+/** Its verdict is still to come. */
+export function isPassing(card: Card | null): boolean {
+  return card?.verdict === "saving" || card?.verdict === "lookingUp";
 }
 
 export function isNotable(item: Item | null): boolean {

@@ -97,6 +97,8 @@ test("a read without corners counts, unless the other reader has just placed it 
   await emit("onBarcodeScanned", { type: "Codabar", data: "451" });
   await emit("onBarcodeScanned", { type: "Codabar", data: "452" });
   await emit("onBarcodeScanned", { type: "codabar", data: "453", cornerPoints: [] });
+  resize(328, 0);
+  await emit("onBarcodeScanned", { type: "Codabar", data: "454" });
   expect(seen.reads.map((read) => read.text)).toEqual(["452", "453"]);
 });
 

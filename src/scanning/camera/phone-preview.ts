@@ -22,6 +22,8 @@ export class PhonePreview {
     for (const [label, at] of this.lastOutside) {
       if (now - at > READER_LAG_MS) this.lastOutside.delete(label);
     }
+    // A keyboard can squeeze the preview away.
+    if (this.size.height === 0) return false;
     if (!corners?.length) return !this.lastOutside.has(labelKey(read));
 
     const x = corners.reduce((sum, corner) => sum + corner.x, 0) / corners.length;

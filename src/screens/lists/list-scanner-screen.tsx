@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useCarrel, useRows, useSignedIn } from "@/carrel/use-carrel";
 import { mainSpelling } from "@/catalog/barcode";
-import type { Item } from "@/catalog/item";
 import { holdUpText } from "@/components/hold-up-notice";
 import { WithList, type OpenList } from "@/components/lists/with-list";
 import { Scanner } from "@/components/scanner/scanner";
@@ -47,7 +46,7 @@ function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): R
   const { t } = words;
   const { lists, inventories, scanning } = useCarrel();
   const { session, hand, latest, hunt } = useScanSession(list, mode);
-  const alsoIn = useOtherLists(list.id, hand?.item?.id);
+  const alsoIn = useOtherLists(list.id, hand);
   const expected = useRows(inventories.expected(list.id));
   const holdUp = useStore(lists.waiting.status, (status) => status.holdUp);
   const unsaved = useStore(scanning.state).unsaved.filter(({ listId }) => listId === list.id);
@@ -63,10 +62,6 @@ function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): R
   const waiting = contents.waiting.length - failed;
   const span = expected && expectedSpan(expected);
   const lastUnsaved = unsaved.at(-1);
-
-  function isListed(item: Item): boolean {
-    return mode === "add" && entriesOfItem(contents.entries, item.id).length > 0;
-  }
 
   const notices = (
     <>
@@ -133,7 +128,7 @@ function ListScanner({ list, contents, mode }: OpenList & { mode: ScanMode }): R
           }
           alsoIn={alsoIn}
           waiting={waiting}
-          isListed={isListed}
+          entryOf={({ id }) => entriesOfItem(contents.entries, id)[0]}
           onChoose={(item) => hand && saves.save(session.choose(hand.id, item))}
           onRestore={() => hand && saves.save(session.restore(hand.id))}
           onRetry={() => saves.save(lists.waiting.retry(({ work }) => work.listId === list.id))}

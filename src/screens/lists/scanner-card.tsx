@@ -10,7 +10,8 @@ import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useWords } from "@/i18n/use-words";
 import type { Words } from "@/i18n/words";
 import type { Hunt } from "@/lists/purpose";
-import type { Card } from "@/lists/verdict";
+import { isPassing, type Card } from "@/lists/verdict";
+import type { Entry } from "@/lists/work-list";
 import { ScannedAfter } from "@/screens/lists/line-facts";
 import { ScannerChoice } from "@/screens/lists/scanner-choice";
 import { lookOf } from "@/screens/lists/scanner-look";
@@ -27,7 +28,8 @@ interface BookProps {
   alsoIn: readonly string[];
   /** How many of the list's scans wait. */
   waiting: number;
-  isListed: (item: Item) => boolean;
+  /** The list's entry for an item, if it has one. */
+  entryOf: (item: Item) => Entry | undefined;
   onChoose: (item: Item) => void;
   onRestore: () => void;
   onRetry: () => void;
@@ -37,10 +39,6 @@ interface Props extends Omit<BookProps, "card"> {
   card: Card | null;
   /** What the card says before the first scan, under its invitation. */
   opening?: string;
-}
-
-function isPassing(card: Card | null): boolean {
-  return card?.verdict === "saving" || card?.verdict === "lookingUp";
 }
 
 /** The book in hand. It keeps its height, and grows only where it would otherwise hide something. */
@@ -96,8 +94,8 @@ function placeNote({ item, misplaced, verdict }: Card, words: Words): string | n
 }
 
 function Book(props: BookProps): ReactNode {
-  const { card, hunt, alsoIn, waiting, isListed, onChoose, onRestore, onRetry } = props;
-  const { id, item, barcode, verdict, choices } = card;
+  const { card, hunt, alsoIn, waiting, entryOf, onChoose, onRestore, onRetry } = props;
+  const { id, item, barcode, verdict, choices, misplaced } = card;
   const styles = useStyles();
   const colors = useColors();
   const words = useWords();
@@ -135,6 +133,14 @@ function Book(props: BookProps): ReactNode {
           {place}
         </Text>
       )}
+      {misplaced?.kind === "elsewhere" && (
+        <Text size="small" tone={tone} numberOfLines={2}>
+          {t("scanner.bookBefore", {
+            book: misplaced.neighbour.callNumber || titleOf(misplaced.neighbour, words),
+            place: misplaced.neighbour.location,
+          })}
+        </Text>
+      )}
       {item ? (
         <BookFacts item={item} titleLines={2} />
       ) : (
@@ -158,7 +164,8 @@ function Book(props: BookProps): ReactNode {
           key={choice.id}
           scanId={id}
           item={choice}
-          listed={isListed(choice)}
+          entry={entryOf(choice)}
+          adds={card.stray !== null}
           onPress={() => onChoose(choice)}
         />
       ))}

@@ -5,26 +5,30 @@ import { titleOf } from "@/components/item-facts";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
+import type { Entry } from "@/lists/work-list";
 import { layout } from "@/styles/layout";
 import { radius, space, themed } from "@/styles/theme";
 
 interface Props {
   scanId: string;
   item: Item;
-  listed: boolean;
+  entry: Entry | undefined;
+  /** Whether choosing lists the item. Otherwise it marks it as found. */
+  adds: boolean;
   onPress: () => void;
 }
 
 /** One of the items that a shared barcode may mean, asked in the card so that scanning goes on. */
-export function ScannerChoice({ scanId, item, listed, onPress }: Props): ReactNode {
+export function ScannerChoice({ scanId, item, entry, adds, onPress }: Props): ReactNode {
   const styles = useStyles();
   const words = useWords();
   const facts = [item.callNumber, item.location, words.t("list.record", { id: item.id })];
+  const isTaken = Boolean(adds ? entry : entry?.foundAt);
   return (
     <Touchable
       guard={scanId}
       testID="item-choice"
-      disabled={listed}
+      disabled={adds && isTaken}
       onPress={onPress}
       style={styles.choice}
     >
@@ -32,9 +36,9 @@ export function ScannerChoice({ scanId, item, listed, onPress }: Props): ReactNo
         <Text numberOfLines={1} style={layout.fill}>
           {titleOf(item, words)}
         </Text>
-        {listed && (
+        {isTaken && (
           <Text size="small" face="medium">
-            {words.t("problem.alreadyInList")}
+            {words.t(adds ? "problem.alreadyInList" : "inventory.found")}
           </Text>
         )}
       </View>

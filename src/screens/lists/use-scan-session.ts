@@ -4,8 +4,10 @@ import { useStore } from "zustand";
 import { useCarrel } from "@/carrel/use-carrel";
 import { useWords } from "@/i18n/use-words";
 import { otherListsWith } from "@/lists/other-lists";
-import type { ScanSession, ScanView } from "@/lists/scan-session";
+import type { ScanSession } from "@/lists/scan-session";
+import type { ScanView } from "@/lists/scan-view";
 import type { ScanMode } from "@/lists/scanning";
+import type { Card } from "@/lists/verdict";
 import type { WorkList } from "@/lists/work-list";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
 
@@ -27,19 +29,22 @@ export function useScanSession(
 
 const NONE: readonly string[] = [];
 
-/** The names of the other lists that hold the item. The verdict does not wait for them. */
-export function useOtherLists(listId: string, itemId: string | undefined): readonly string[] {
+/** The names of the other lists that hold the book. Each scan asks anew, and its verdict does not wait. */
+export function useOtherLists(listId: string, card: Card | null): readonly string[] {
   const { lists } = useCarrel();
-  const [known, setKnown] = useState<{ itemId?: string; names: readonly string[] }>({
-    names: NONE,
-  });
+  const [known, setKnown] = useState<{ scanId: string; names: readonly string[] }>();
+  const [scanId, itemId] = [card?.id, card?.item?.id];
   useEffect(() => {
-    if (itemId === undefined) return;
+    if (scanId === undefined || itemId === undefined) return undefined;
+    let isInHand = true;
     otherListsWith(lists, listId, itemId).then(
-      (names) => names.length > 0 && setKnown({ itemId, names }),
+      (names) => isInHand && setKnown(names.length > 0 ? { scanId, names } : undefined),
       // A list that cannot be read says so when it is opened.
       () => {},
     );
-  }, [lists, listId, itemId]);
-  return known.itemId === itemId ? known.names : NONE;
+    return () => {
+      isInHand = false;
+    };
+  }, [lists, listId, scanId, itemId]);
+  return known && known.scanId === scanId ? known.names : NONE;
 }
