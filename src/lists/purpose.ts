@@ -71,7 +71,7 @@ export function adding(store: ListStore, listId: string): Purpose {
       return {
         verdict: "removed",
         restore: () => restoreScans(store, listId, removed),
-        returned: (tables) => lineLike(tables, listId, line),
+        returned: (tables) => lineLike(tables, line),
       };
     },
     judge(line, met, isHeldUp) {

@@ -1,10 +1,10 @@
 import { looksLikePatronCard } from "@/catalog/barcode";
-import { barcodeOf, entryLine, type Line } from "@/lists/lines";
+import type { Item } from "@/catalog/item";
+import { barcodeOf, type Line } from "@/lists/lines";
 import type { Outcome, Purpose, Undone } from "@/lists/purpose";
-import { lineWithId, type ScanTables } from "@/lists/scan-index";
+import { lineAt, lineWithId, type ScanTables, type ShelfSpot } from "@/lists/scan-index";
 import { misplacementOf, type Misplacement } from "@/lists/scan-place";
 import type { Card, Signal } from "@/lists/verdict";
-import type { Entry } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 
 /** What a session knows of one scan beyond what is stored. */
@@ -32,6 +32,8 @@ export interface Scene extends ScanTables {
   isHeldUp: boolean;
 }
 
+const DIGITS_SHOWN = 4;
+
 const NONE: readonly never[] = [];
 
 const BLANK = {
@@ -46,13 +48,10 @@ const BLANK = {
 };
 
 /** A book that an inventory did not expect has had its warning, and says nothing of the next. */
-function placeOf(entry: Entry, { entries, language, purpose }: Scene): Misplacement | null {
-  return misplacementOf(
-    entry,
-    entries,
-    language,
-    (earlier) => purpose.judge(entryLine(earlier), "new", false).verdict !== "notExpected",
-  );
+function bookAt(spot: ShelfSpot, scene: Scene): Item | null {
+  const line = lineAt(scene, spot);
+  const judged = line && scene.purpose.judge(line, "new", scene.isHeldUp);
+  return judged && judged.verdict !== "notExpected" ? judged.item : null;
 }
 
 /** A scan as things stand now. Null when its line has left the list in another way than by Undo. */
@@ -71,19 +70,27 @@ export function cardOf(scan: Scan, scene: Scene): Card | null {
     return { ...bare, verdict, barcode: barcodeOf(line), item };
   }
   if (outcome.kind === "told") {
-    return { ...bare, verdict: outcome.verdict, choices: outcome.choices ?? NONE };
+    // It may as well be a book's label, and its last digits tell which.
+    const barcode = bare.barcode || `…${scan.barcode.slice(-DIGITS_SHOWN)}`;
+    return { ...bare, barcode, verdict: outcome.verdict, choices: outcome.choices ?? NONE };
   }
 
   const line = lineWithId(scene, outcome.lineId);
   if (!line) return null;
-  if (line.kind === "entry" && scan.misplaced === undefined) {
-    // Only the scan that gave the book its spot on the shelf says anything of that.
-    const isFirstLook = scan.turn !== undefined && line.scan.shelfSpot?.turn === scan.turn;
-    scan.misplaced = isFirstLook ? placeOf(line.scan, scene) : null;
+  const judged = scene.purpose.judge(line, outcome.met, scene.isHeldUp);
+  const { shelfSpot } = line.scan;
+  // Only the scan that gave the book its spot on the shelf says anything of that.
+  if (judged.item && shelfSpot && shelfSpot.turn === scan.turn && scan.misplaced === undefined) {
+    scan.misplaced = misplacementOf(
+      judged.item,
+      shelfSpot,
+      (spot) => bookAt(spot, scene),
+      scene.language,
+    );
   }
   return {
     ...bare,
-    ...scene.purpose.judge(line, outcome.met, scene.isHeldUp),
+    ...judged,
     barcode: barcodeOf(line),
     problem: line.kind === "waiting" ? line.problem : null,
     lineId: outcome.lineId,

@@ -1,7 +1,7 @@
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import { barcodeOf, type Line } from "@/lists/lines";
 import { entriesOfItem, entriesWithBarcode } from "@/lists/list-tables";
-import type { Entry, Stray, WaitingScan } from "@/lists/work-list";
+import type { Entry, Mark, Stray, WaitingScan } from "@/lists/work-list";
 import { rowIndex, type Rows } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
 
@@ -23,6 +23,7 @@ export function waitingWithBarcode(
 }
 
 export interface ScanTables {
+  listId: string;
   entries: Rows<Entry>;
   strays: Rows<Stray>;
   /** Of every list. */
@@ -39,8 +40,8 @@ export function lineWithId({ entries, strays, jobs }: ScanTables, id: string): L
 }
 
 /** The id of the list's line for the same book as `line`: that line itself, or a later scan's. */
-export function lineLike(tables: ScanTables, listId: string, line: Line): string | undefined {
-  const { entries, strays, jobs } = tables;
+export function lineLike(tables: ScanTables, line: Line): string | undefined {
+  const { listId, entries, strays, jobs } = tables;
   if (lineWithId(tables, line.scan.id)) return line.scan.id;
   if (line.kind === "entry") return entriesOfItem(entries, line.scan.item.id)[0]?.id;
   const key = barcodeKey(barcodeOf(line));
@@ -48,4 +49,22 @@ export function lineLike(tables: ScanTables, listId: string, line: Line): string
   const entry = entriesWithBarcode(entries, key).find(({ sharesBarcode }) => !sharesBarcode);
   const [stray] = straysWithBarcode(strays, key);
   return (entry ?? stray ?? waitingWithBarcode(jobs, listId, key)?.work)?.id;
+}
+
+export type ShelfSpot = NonNullable<Mark["shelfSpot"]>;
+
+function spotKeys({ shelfSpot }: Pick<Mark, "shelfSpot">): string[] {
+  return shelfSpot ? [`${shelfSpot.pass}/${shelfSpot.turn}`] : [];
+}
+
+const entriesAtSpot = rowIndex<Entry>(spotKeys);
+const jobsAtSpot = rowIndex<Job<WaitingScan>>(({ work }) => spotKeys(work));
+
+/** The entry or waiting scan that took this turn of the shelf check. */
+export function lineAt(tables: ScanTables, shelfSpot: ShelfSpot): Line | undefined {
+  const [key = ""] = spotKeys({ shelfSpot });
+  const [entry] = entriesAtSpot(tables.entries, key);
+  if (entry) return { kind: "entry", scan: entry };
+  const job = jobsAtSpot(tables.jobs, key).find(({ work }) => work.listId === tables.listId);
+  return job && { kind: "waiting", scan: job.work, problem: job.problem };
 }

@@ -1,8 +1,7 @@
 import type { Item } from "@/catalog/item";
 import { shelfKey } from "@/catalog/shelf-order";
+import type { ShelfSpot } from "@/lists/scan-index";
 import { locationOf } from "@/lists/shelf-check";
-import type { Entry } from "@/lists/work-list";
-import { rowIndex, type Rows } from "@/storage/rows";
 
 /** What is wrong with the place of the book in hand, and the book that shows it. */
 export interface Misplacement {
@@ -15,24 +14,18 @@ const BOOKS_ASKED = 8;
 /** Rescans and unknown labels take turns too. The limit keeps a scan quick after thousands of them. */
 const TURNS_SEARCHED = 200;
 
-const entriesAtSpot = rowIndex<Entry>(({ shelfSpot }) =>
-  shelfSpot ? [`${shelfSpot.pass}/${shelfSpot.turn}`] : [],
-);
-
-/** Holds one book against those scanned just before it, of the ones that `belong` on the shelf. */
+/** Holds one book against those scanned just before it. `bookAt` gives the one at a spot, if any. */
 export function misplacementOf(
-  { item, shelfSpot }: Entry,
-  entries: Rows<Entry>,
+  item: Item,
+  { pass, turn }: ShelfSpot,
+  bookAt: (spot: ShelfSpot) => Item | null,
   language: string,
-  belongs: (entry: Entry) => boolean,
 ): Misplacement | null {
-  if (!shelfSpot) return null;
-  const { pass, turn } = shelfSpot;
   const earlier: Item[] = [];
   const first = Math.max(pass, turn - TURNS_SEARCHED);
-  for (let spot = turn - 1; spot >= first && earlier.length < BOOKS_ASKED; spot -= 1) {
-    const entry = entriesAtSpot(entries, `${pass}/${spot}`).find(belongs);
-    if (entry) earlier.unshift(entry.item);
+  for (let at = turn - 1; at >= first && earlier.length < BOOKS_ASKED; at -= 1) {
+    const book = bookAt({ pass, turn: at });
+    if (book) earlier.unshift(book);
   }
 
   const location = locationOf([...earlier, item]);

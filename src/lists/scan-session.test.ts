@@ -272,6 +272,7 @@ describe("Find items", () => {
     expect(await scan(NAMED.missing)).toMatchObject(
       about(NAMED.missing, "foundAgain", "duplicate"),
     );
+    expect((await scan(PATRONS.clear)).barcode).toBe(`…${PATRONS.clear.barcode.slice(-4)}`);
     expect(view().hunt).toMatchObject({ found: 2, total: 3 });
     expect(asked).not.toHaveBeenCalled();
     await phone.restart();
@@ -333,6 +334,10 @@ it("gives an inventory's verdicts while the book is in hand, offline too", async
   expect(await scan(shelfThird)).toMatchObject(about(shelfThird, "found", "found"));
   expect(await scan(second)).toMatchObject({ verdict: "notExpected", heard: ["miss"] });
   expect(view().hunt).toEqual({ found: 2, total: 3 });
+  expect(await scan(shelfSecond)).toMatchObject({
+    ...about(shelfSecond, "found", "misplaced"),
+    misplaced: { neighbour: { id: shelfThird.id } },
+  });
 });
 
 describe("the shelf check", () => {

@@ -139,7 +139,7 @@ export class ScanSession {
     const jobs = store.waiting.table.saved;
     if (!audience || !entries || !strays || !jobs) return null;
     const isHeldUp = store.waiting.status.getState().holdUp !== null;
-    return { entries, strays, jobs, purpose, isHeldUp, language: audience.language };
+    return { listId, entries, strays, jobs, purpose, isHeldUp, language: audience.language };
   }
 
   private readonly refresh = (): void => {
