@@ -28,10 +28,13 @@ test("a list reopens with its own order, filter and place", async ({ page }) => 
   await importList(page, LONG);
   await tap(page, "list-order");
   await expect(byId(page, "location-heading")).toHaveCount(1);
-  const [first] = await entriesInView(page);
   await byId(page, "entry-row").first().hover();
-  await page.mouse.wheel(0, 10_000);
-  await expect.poll(async () => (await entriesInView(page)).join()).not.toContain(first);
+  // As a dragged scrollbar does it: far down, back, and past the end.
+  for (const jump of [30_000, 200_000, -100_000, 600_000, -250_000]) {
+    const [before] = await entriesInView(page);
+    await page.mouse.wheel(0, jump);
+    await expect.poll(async () => (await entriesInView(page))[0] ?? before).not.toBe(before);
+  }
   // The place is kept once the list has stood still.
   await page.waitForTimeout(1000);
   const place = (await entriesInView(page))[1];
