@@ -261,6 +261,19 @@ test.describe("on a small phone", () => {
     await expect(byId(page, "location-heading")).toBeVisible();
     await expect.poll(() => entriesInView(page)).toHaveLength(6);
 
+    // Out of order, so that Remaining, Found and To move join the filters.
+    const shelf = (await entriesInView(page)).map((text) => /391571\d{8}/.exec(text)[0]);
+    await tap(page, "find-items");
+    await tap(page, "shelf-check");
+    await expect(byId(page, "shelf-check")).toBeChecked();
+    await scan(page, shelf[1], shelf[2], shelf[3], shelf[0]);
+    await expect(byId(page, "scan-result")).toContainText(/4 of 10,000/);
+    await goBack(page);
+    await expect(page.getByRole("tab", { name: "To move" })).toBeInViewport({ ratio: 0.95 });
+    await press(page, "Remaining", "tab");
+    await expect(byId(page, "list-count")).toHaveText("9,996 of 10,000");
+    await expect.poll(() => entriesInView(page)).toHaveLength(6);
+
     const name = "W".repeat(60);
     await listMenu(page, "Rename");
     await submitName(page, name);

@@ -7,7 +7,10 @@ test.use({ actionTimeout: 30_000 });
 
 const SETTLE_MS = 200;
 
-/** Texts that stick out of the screen's sides or out of their own box, or that have no translation. */
+/**
+ * Texts that stick out of the screen's sides or out of their own box, or that have no translation.
+ * A row of tabs may go on past the side, since it scrolls.
+ */
 function findFaultyTexts() {
   const faulty = [];
   for (const node of document.querySelectorAll("[dir=auto]")) {
@@ -20,8 +23,9 @@ function findFaultyTexts() {
     const endsInDots = getComputedStyle(node).textOverflow === "ellipsis";
     const overflows = !endsInDots && node.scrollWidth > node.clientWidth + 1;
     const untranslated = /\[missing|%\{/.test(node.textContent);
-    if (left < -1 || right > innerWidth + 1 || overflows || untranslated)
-      faulty.push(node.textContent);
+    const sticksOut =
+      !node.closest("[data-testid=tab-row]") && (left < -1 || right > innerWidth + 1);
+    if (sticksOut || overflows || untranslated) faulty.push(node.textContent);
   }
   return faulty;
 }

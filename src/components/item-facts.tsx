@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { hasUsualStatus, type Item, type ItemStatus } from "@/catalog/item";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
@@ -83,7 +83,7 @@ export function ItemFacts(props: Props): ReactNode {
   const shelfLine = badge ? (
     <View style={layout.facts}>
       {callNumber}
-      {badge}
+      <View style={styles.badge}>{badge}</View>
     </View>
   ) : (
     callNumber
@@ -107,3 +107,8 @@ export function ItemFacts(props: Props): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A pill is taller than the line, and must not make its row so.
+  badge: { marginVertical: -2 },
+});

@@ -20,7 +20,7 @@ const STILL_MS = 400;
 const HALF_SEEN = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 /** A toolbar that is taller than this, as large text makes it, scrolls away with the rows. */
-const TALLEST_PINNED = 2 * TOUCH;
+const TALLEST_PINNED = 1.5 * TOUCH;
 
 interface Props {
   view: ShownList;
@@ -84,7 +84,7 @@ function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | nu
       topKey={`${order} ${filter} ${search ?? ""}`}
       data={rows}
       ListHeaderComponent={header}
-      empty={t(view.narrowed && view.whole.length > 0 ? "list.noMatch" : "list.empty")}
+      empty={t(view.narrowed ? "list.noMatch" : "list.empty")}
       initialScrollIndex={start > 0 ? start : undefined}
       keyExtractor={rowKey}
       getItemType={(row) => row.kind}

@@ -97,6 +97,7 @@ function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): R
         }
       : {
           testID: "search-close",
+          guard: true,
           icon: X,
           label: t("list.endSearch"),
           onPress: () => setSearch(null),

@@ -15,11 +15,11 @@ export function ListTitle({ list }: { list: WorkList }): ReactNode {
   const read = lastRead(list);
   return (
     <View style={styles.title}>
-      <Text role="heading" size="large" numberOfLines={2}>
+      <Text role="heading" size="large" numberOfLines={read ? 1 : 2}>
         {list.name}
       </Text>
       {read && (
-        <Text testID="list-read" size="small" muted>
+        <Text testID="list-read" size="small" muted numberOfLines={1}>
           {t("list.lastRead", {
             date: date(read),
             time: new Date(read).toLocaleTimeString(language, TIME),

@@ -2,7 +2,7 @@ import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/ui/button";
-import { Tabs } from "@/components/ui/tabs";
+import { TabRow } from "@/components/ui/tabs";
 import { Text } from "@/components/ui/text";
 import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
@@ -52,8 +52,8 @@ export function ListToolbar({ list, contents, view }: OpenList & { view: ShownLi
   };
   return (
     <View style={styles.bar}>
-      <View style={options.length > 2 ? layout.fill : styles.tabs}>
-        <Tabs
+      <View style={isCrowded ? layout.fill : styles.tabs}>
+        <TabRow
           options={options}
           value={view.filter}
           onChange={(filter) => view.change({ filter })}
@@ -76,7 +76,7 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  tabs: { flexShrink: 1 },
+  tabs: { maxWidth: "100%" },
   between: { flexGrow: 1, flexBasis: 72, textAlign: "center", paddingHorizontal: space.xs },
-  below: { width: "100%", paddingHorizontal: space.sm, paddingVertical: space.xs },
+  below: { width: "100%", paddingHorizontal: space.sm, marginTop: -2, marginBottom: 2 },
 }));

@@ -29,6 +29,7 @@ export function SelectionBar({ selection, canMove, onAction }: Props): ReactNode
           {t("list.selected", { count })}
         </Text>
         <SlimButton
+          guard={String(hasAllShown)}
           testID="select-all"
           label={t(hasAllShown ? "list.selectNone" : "list.selectAll")}
           onPress={hasAllShown ? selection.clear : selection.addShown}
