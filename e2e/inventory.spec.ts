@@ -85,6 +85,7 @@ test("a shelf list expects no billed item, and its 451 is the book 0000451", asy
   await (await chooser).setFiles({ name: "shelf.csv", mimeType: "text/csv", buffer });
   await tap(page, "file-confirm");
   await scanAndLeave(page, 1, shortBarcode);
+  await expect(page.getByRole("heading", { name: "shelf", exact: true })).toBeVisible();
   await expectRows(page, "missing-row", [shelfFirst]);
   await inventoryGroup(page, "Found");
   await expectRows(page, "found-row", [shortBarcode]);

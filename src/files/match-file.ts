@@ -31,6 +31,7 @@ interface SkippedRow {
 }
 
 export interface MatchedFile {
+  /** Without its extension, as a list or an inventory is called after it. */
   name: string;
   /** Distinct, and in the file's order. */
   rows: MatchedRow[];
@@ -111,5 +112,6 @@ export async function matchFile(
       skipped.push({ number, text, why: "noBarcode" });
     }
   }
-  return { name: file.name, rows: [...distinct.values()], skipped };
+  const name = file.name.replace(/(.)\.\w{1,4}$/, "$1");
+  return { name, rows: [...distinct.values()], skipped };
 }

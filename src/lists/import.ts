@@ -119,6 +119,5 @@ export async function importFile(store: ListStore, { name, rows }: MatchedFile):
       strays.push({ ...mark, barcode, candidates, after: null, fileRow });
     }
   });
-  const naming = { name: name.replace(/(.)\.\w{1,4}$/, "$1"), source: "file" } as const;
-  return saveList(store, naming, entries, strays);
+  return saveList(store, { name, source: "file" }, entries, strays);
 }
