@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from "vitest";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { generatedBarcode } from "@/library/demo/generated-records";
 import { importItems } from "@/lists/import";
+import { restartFinding } from "@/lists/list-edits";
 import { otherListsWith } from "@/lists/other-lists";
 import { setShelfCheck } from "@/lists/scan";
 import { shelfMarks } from "@/lists/shelf-check";
@@ -303,6 +304,15 @@ describe("Find items", () => {
     await session.restore(id);
     expect([hand().verdict, view().hunt]).toMatchObject(["found", { found: 1, total: 2 }]);
     expect(heard).toEqual(["found"]);
+  });
+
+  it("forgets the rows of finds that the list has cleared", async () => {
+    const { phone, list, scan, view, leave, comeBack } = await openHunt(plain, second);
+    await scan(plain);
+    leave();
+    await restartFinding(phone.lists, list);
+    comeBack();
+    expect(view()).toMatchObject({ hand: null, latest: [], hunt: { found: 0 } });
   });
 
   it("asks once which book a shared barcode is, and keeps asking through a burst", async () => {

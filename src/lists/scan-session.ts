@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
 import { setStar } from "@/lists/entry-edits";
-import { latestLines, waitingOfList, type Line } from "@/lists/lines";
+import { latestLines, waitingOfList, type Line, type ListContents } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import type { Purpose } from "@/lists/purpose";
 import { cardOf, type Scan, type Scene } from "@/lists/scan-card";
@@ -116,7 +116,7 @@ export class ScanSession {
   }
 
   async choose(id: string, item: Item): Promise<void> {
-    const scan = this.log.takeUp(id);
+    const scan = this.log.scanWith(id);
     const outcome = await this.purpose.choose(this.lineOf(id)?.scan.id ?? null, item);
     if (outcome.kind === "line") scan.turn ??= outcome.turn;
     scan.outcome = outcome;
@@ -149,12 +149,19 @@ export class ScanSession {
     if (signal) this.audience?.onSignal(signal);
 
     const contents = { ...scene, waiting: waitingOfList(scene.jobs, this.listId) };
-    const lines = this.purpose.addsLines ? latestLines(contents, LATEST_SHOWN) : [];
-    const listed = lines.flatMap(({ scan }) => cardOf(this.log.scanWith(scan.id), scene) ?? []);
-    const rows = oneEach([...oneEach([...latest, ...listed]).slice(0, LATEST_SHOWN), ...overtaken]);
+    const rows = oneEach([...this.rowsOf(latest, contents, scene), ...overtaken]);
     const hunt = this.purpose.hunt?.(contents) ?? null;
     this.state.setState((before) => steadyView({ hand, latest: rows, hunt }, before));
   };
+
+  /** The list's last lines fill up the rows. In Find items a find that was cleared has none. */
+  private rowsOf(scanned: Card[], contents: ListContents, scene: Scene): Card[] {
+    if (!this.purpose.addsLines) return scanned.filter(({ verdict }) => verdict !== "listed");
+    const listed = latestLines(contents, LATEST_SHOWN).flatMap(
+      ({ scan }) => cardOf(this.log.scanWith(scan.id), scene) ?? [],
+    );
+    return oneEach([...scanned, ...listed]).slice(0, LATEST_SHOWN);
+  }
 }
 
 function isUnsettled(card: Card): boolean {
