@@ -11,6 +11,8 @@ export type ShelfMark = { kind: "after"; neighbour: Item | null } | { kind: "els
 export type ShelfMarks = ReadonlyMap<string, ShelfMark>;
 
 const BOOKS_PER_SLICE = 2000;
+const SORTED_PER_SLICE = 10_000;
+const TURN_DIGITS = 9;
 
 /** A list's scans take the next spot while its shelf check is on. */
 export function nextSpot({ shelfPass, nextPosition }: WorkList): Pick<Mark, "shelfSpot"> {
@@ -40,6 +42,14 @@ function* eachSlice<Book>(books: readonly Book[], handle: (book: Book) => void):
   }
 }
 
+function* sorted<Book>(books: readonly Book[], keyOf: (book: Book) => string): Steps<Book[]> {
+  const keys: string[] = [];
+  yield* eachSlice(books, (book) => keys.push(keyOf(book)));
+  const sort = new KeySort(keys);
+  while (!sort.advance(SORTED_PER_SLICE)) yield BOOKS_PER_SLICE;
+  return sort.order.map((place) => books[place]).filter((book) => book !== undefined);
+}
+
 interface Standing {
   entry: Entry;
   key: string;
@@ -67,9 +77,8 @@ function* staying(shelf: readonly Standing[]): Steps<Set<Standing>> {
   return kept;
 }
 
-function* markShelf(books: Entry[], language: string, marks: Map<string, ShelfMark>): Steps<void> {
-  books.sort((a, b) => (a.shelfSpot?.turn ?? 0) - (b.shelfSpot?.turn ?? 0));
-  yield books.length;
+function* markShelf(pass: Entry[], language: string, marks: Map<string, ShelfMark>): Steps<void> {
+  const books = yield* sorted(pass, ({ shelfSpot }) => `${shelfSpot?.turn}`.padStart(TURN_DIGITS));
   const location = locationOf(books.map(({ item }) => item));
   const shelf: Standing[] = [];
   yield* eachSlice(books, (entry) => {
@@ -80,12 +89,8 @@ function* markShelf(books: Entry[], language: string, marks: Map<string, ShelfMa
 
   const kept = yield* staying(shelf);
   if (kept.size === shelf.length) return;
-  const sort = new KeySort(shelf.map(({ key }) => key));
-  while (!sort.advance(5 * BOOKS_PER_SLICE)) yield BOOKS_PER_SLICE;
   let neighbour: Item | null = null;
-  yield* eachSlice(sort.order, (place) => {
-    const book = shelf[place];
-    if (!book) return;
+  yield* eachSlice(yield* sorted(shelf, ({ key }) => key), (book) => {
     if (!kept.has(book)) marks.set(book.entry.id, { kind: "after", neighbour });
     neighbour = book.entry.item;
   });
