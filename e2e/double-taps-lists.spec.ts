@@ -58,6 +58,19 @@ for (const gap of [150, 330]) {
   });
 }
 
+test("two taps on a list, on Search and on Select all do what one does", async ({ page }) => {
+  await listOf(page, "A", barcodesOf(plain, second, third));
+  await goBack(page);
+  await goBack(page);
+  await doubleTap(page, byId(page, "recent-list"), 330);
+  await doubleTap(page, byId(page, "search-open"));
+  await expect(byId(page, "list-search")).toBeVisible();
+  await byId(page, "select").click();
+  await doubleTap(page, byId(page, "select-all"));
+  await expect(byId(page, "select-all")).toBeEnabled();
+  await expectText(page, "3 selected");
+});
+
 test("stars down a list are not slowed", async ({ page }) => {
   await listOf(page, "A", barcodesOf(plain, second, third));
   for (const { title } of [plain, second, third]) {

@@ -2,7 +2,7 @@ import { NAMED } from "@/library/demo/demo-records";
 import { barcodesOf, byId, byText, expectRows, expectText, goBack, listMenu } from "./support/app";
 import { listOf, newList, openDemo, openList, press, restart, rowOf, scan } from "./support/app";
 import { signIn, submitName, tap } from "./support/app";
-import { entriesInView, importList, search } from "./support/lists";
+import { entriesInView, importList, search, startShelfCheck } from "./support/lists";
 import { expect, test } from "./support/test";
 
 const { plain, second, third, onLoan, missing, shelfFirst, shelfSecond, shelfThird } = NAMED;
@@ -205,8 +205,7 @@ test.describe("in the demo", () => {
     page,
   }) => {
     await newList(page, "Nature");
-    await tap(page, "shelf-check");
-    await expect(byId(page, "shelf-check")).toBeChecked();
+    await startShelfCheck(page);
     await scan(page, ...barcodesOf(shelfFirst, shelfThird, plain, shelfSecond));
     await expect(byId(page, "scan-count")).toHaveText("4");
     await goBack(page);
@@ -264,8 +263,7 @@ test.describe("on a small phone", () => {
     // Out of order, so that Remaining, Found and To move join the filters.
     const shelf = (await entriesInView(page)).map((text) => /391571\d{8}/.exec(text)[0]);
     await tap(page, "find-items");
-    await tap(page, "shelf-check");
-    await expect(byId(page, "shelf-check")).toBeChecked();
+    await startShelfCheck(page);
     await scan(page, shelf[1], shelf[2], shelf[3], shelf[0]);
     await expect(byId(page, "scan-result")).toContainText(/4 of 10,000/);
     await goBack(page);
@@ -279,6 +277,9 @@ test.describe("on a small phone", () => {
     await submitName(page, name);
     await expect(page.getByRole("heading", { name })).toBeVisible();
     await expect(byId(page, "list-menu")).toBeInViewport({ ratio: 1 });
+    await tap(page, "list-menu");
+    await expect(page.getByRole("button", { name: "Close" })).toBeInViewport({ ratio: 1 });
+    await press(page, "Close");
     await goBack(page);
     await expect(page.getByRole("button", { name: `Actions for ${name}` })).toBeInViewport({
       ratio: 1,

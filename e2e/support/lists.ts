@@ -1,4 +1,5 @@
-import { byId, rowOf, tap } from "./app";
+import { expect } from "@playwright/test";
+import { byId, byText, rowOf, tap } from "./app";
 
 /** From Home to the list that a review file becomes. */
 export async function importList(page, name) {
@@ -22,4 +23,16 @@ export function entriesInView(page) {
       .sort((one, other) => one.box.top - other.box.top)
       .map(({ text }) => text);
   });
+}
+
+/** The switch moves once the camera is known to be missing, and a click during that is lost. */
+export async function startShelfCheck(page, noCamera = /^No camera was found/) {
+  function isPlaying() {
+    return page.evaluate(() => document.querySelector("video")?.paused === false);
+  }
+  await expect
+    .poll(async () => (await byText(page, noCamera).isVisible()) || isPlaying())
+    .toBe(true);
+  await tap(page, "shelf-check");
+  await expect(byId(page, "shelf-check")).toBeChecked();
 }

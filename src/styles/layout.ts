@@ -2,7 +2,8 @@ import { StyleSheet } from "react-native";
 import { CONTENT_WIDTH, space } from "@/styles/theme";
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // A browser would not let a word without spaces shrink, and it would push its neighbours out.
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   rail: { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },

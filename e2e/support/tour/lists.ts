@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { NAMED } from "../../../src/library/demo/demo-records";
 import { barcodesOf, byId, press, rowOf, scan } from "../app";
+import { startShelfCheck } from "../lists";
 
 const { plain, second, third, onLoan, firstVolume } = NAMED;
 
@@ -26,8 +27,7 @@ export async function lists({ page, t, at, tap, back, close, sheet }) {
   await tap("import-open");
   await rowOf(page, "review-file-row", "Display: classics").click();
   await tap("find-items");
-  await tap("shelf-check");
-  await expect(byId(page, "shelf-check")).toBeChecked();
+  await startShelfCheck(page, t("scanner.missing"));
   await scan(page, ...barcodesOf(firstVolume, plain, third, second));
   await expect(byId(page, "scan-result")).toContainText(second.title);
   await back();
