@@ -114,12 +114,11 @@ export class Lane<Work> {
     return taken;
   }
 
-  /** Reads the stored jobs. The app may have been killed while it was sending the first of them. */
+  /** Reads the stored jobs. The app may have been killed while it was sending any of them. */
   async load(): Promise<void> {
     const jobs = await this.database.load(this.table);
-    const { batchSize, atOnce = 1, readsOnly, mayBeDone } = this.rules;
-    if (readsOnly || mayBeDone) return;
-    for (const { id } of this.firstPending(jobs, batchSize * atOnce)) this.inDoubt.add(id);
+    if (this.rules.readsOnly || this.rules.mayBeDone) return;
+    for (const { id } of jobs.all) this.inDoubt.add(id);
   }
 
   /** Tries now, whatever pause the lane is in. */
