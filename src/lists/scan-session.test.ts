@@ -322,6 +322,7 @@ describe("Find items", () => {
     for (let n = 0; n < 12; n += 1) await scan(`NOPE${n}`);
     expect(view().latest.filter(({ verdict }) => verdict === "shared")).toMatchObject([{ id }]);
     expect(view().hunt.found).toBe(0);
+    session.recall(id);
     await session.choose(id, choices[1]);
     expect(hand()).toMatchObject({ verdict: "found", item: { id: sharedSecond.id } });
   });
