@@ -45,6 +45,10 @@ export class LookUps {
         const match = matches.get(scan.id);
         if (match) await this.settle(transaction, scan, match);
       }
+      for (const { id, listId, spellings } of jobs.map(({ work }) => work)) {
+        if ((matches.get(id)?.items.length ?? 0) > 1) continue;
+        await this.scannedAfter.nameFollowers(transaction, listId, scanKey(spellings));
+      }
       // A list that was sent while these waited did not have them.
       const listIds = new Set(jobs.map(({ work }) => work.listId));
       await transaction.edit(this.tables.lists, (list) =>
@@ -60,9 +64,7 @@ export class LookUps {
     const [item] = items;
     const isClear = item && items.length === 1;
     const place = isClear ? landmarkOf(item) : await this.scannedAfter.before(transaction, scan);
-    if (items.length <= 1) {
-      await this.scannedAfter.learn(transaction, scan.listId, scanKey(scan.spellings), place);
-    }
+    if (items.length <= 1) this.scannedAfter.learn(scan.listId, scanKey(scan.spellings), place);
 
     const entryTable = this.tables.entries(scan.listId);
     const strayTable = this.tables.strays(scan.listId);

@@ -135,7 +135,8 @@ export function chooseItem(
     await transaction.edit(store.strays(listId), (row) => (row === stray ? left : row));
     await insertEntry(transaction, store.entries(listId), newEntry(stray, item, true));
     const key = barcodeKey(stray.barcode);
-    await store.lookUps.scannedAfter.learn(transaction, listId, key, landmarkOf(item));
+    store.lookUps.scannedAfter.learn(listId, key, landmarkOf(item));
+    await store.lookUps.scannedAfter.nameFollowers(transaction, listId, key);
     await updateList(transaction, store, listId, { nextPosition: position + 1 });
   });
 }

@@ -25,25 +25,23 @@ export class ScannedAfter {
 
   constructor(private readonly tables: ListTables) {}
 
-  /**
-   * Says what a barcode turned out to be: a book, or for an unknown one, the book before it. The
-   * newest scans are answered first, so those that follow it may be waiting for that name.
-   */
-  async learn(
-    transaction: Transaction,
-    listId: string,
-    key: string,
-    landmark: Landmark,
-  ): Promise<void> {
+  /** Says what a barcode turned out to be: a book, or for an unknown one, the book before it. */
+  learn(listId: string, key: string, landmark: Landmark): void {
     this.latest.delete(`${listId}/${key}`);
     this.latest.set(`${listId}/${key}`, landmark);
     const [oldest = ""] = this.latest.keys();
     if (this.latest.size > SCANS_REMEMBERED) this.latest.delete(oldest);
+  }
 
+  /** The newest scans are answered first, so some name only the barcode that has now been learnt. */
+  async nameFollowers(transaction: Transaction, listId: string, key: string): Promise<void> {
+    const landmark = this.latest.get(`${listId}/${key}`);
     const table = this.tables.strays(listId);
-    const followers = new Set(straysAfter(await transaction.read(table), key));
-    if (followers.size === 0) return;
-    await transaction.edit(table, (row) => (followers.has(row) ? { ...row, ...landmark } : row));
+    const followers = straysAfter(await transaction.read(table), key);
+    if (!landmark || followers.length === 0) return;
+    await transaction.edit(table, (row) =>
+      followers.includes(row) ? { ...row, ...landmark } : row,
+    );
   }
 
   async before(
