@@ -39,7 +39,7 @@ function rowsAt<Row>(rows: readonly Row[], order: readonly number[]): Row[] {
 }
 
 /** Rows with the same call number keep their order. */
-export function byShelf<Row>(
+function byShelf<Row>(
   rows: readonly Row[],
   callNumberOf: (row: Row) => string,
   language: string,
