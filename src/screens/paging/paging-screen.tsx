@@ -52,6 +52,11 @@ function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
     setOpen(null);
   }
 
+  function retry(): void {
+    report.run();
+    paging.lane.wake();
+  }
+
   function pick(row: PageRow): void {
     const [copy, another] = row.copies;
     // A failed row shows the copy that failed, so staff are shown the one that they would take.
@@ -90,12 +95,12 @@ function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
         <>
           <Failure problem={saves.problem} onDismiss={saves.dismiss} />
           <UnsavedNotice results={paging.results} />
-          <Failure
-            problem={report.problem}
-            onRetry={() => report.run()}
-            onDismiss={report.cancel}
-          />
-          <HoldUpNotice lane={paging.lane} />
+          {/* One outage causes both, and one notice is enough. */}
+          {report.problem ? (
+            <Failure problem={report.problem} onRetry={retry} onDismiss={report.cancel} />
+          ) : (
+            <HoldUpNotice lane={paging.lane} />
+          )}
         </>
       }
       footer={
