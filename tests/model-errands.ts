@@ -35,7 +35,7 @@ function named<Work>(lane: Lane<Work>, keyOf: (work: Work) => string) {
 /** The work that changes something on the server: uses, picks, inventory dates and mail. */
 export class Errands {
   readonly ledger = new Ledger();
-  /** Done with no note in its job, which can then be removed unwarned: a second pick of one copy. */
+  /** Done by an earlier job that staff removed after a warning. A later one can be removed unwarned. */
   private readonly untraceable = new Set<string>();
   private readonly mailIds = new Map<string, string>();
   private readonly uses = Array<number>(USED_ITEMS).fill(0);
@@ -155,7 +155,8 @@ export class Errands {
       this.untraceable.has(key) ||
       (key.startsWith("date") && before !== "owed");
     if (!mayBeDone) assert.ok(!this.ledger.done.has(key), `${key} was removed, but is done`);
-    if (!this.ledger.done.has(key)) this.ledger.promised.set(key, "withdrawn");
+    if (this.ledger.done.has(key)) this.untraceable.add(key);
+    else this.ledger.promised.set(key, "withdrawn");
     return true;
   }
 
