@@ -3,8 +3,8 @@ import { chromium, expect } from "@playwright/test";
 import { chromiumPath, QUIET_FLAGS } from "../scripts/chromium";
 import { serveBuild } from "../scripts/static-host";
 import { NAMED } from "../src/library/demo/demo-records";
-import { byId, goBack, newList, openDemo, PHONE, press, scan } from "./support/app";
-import { filmFlags, makeFilm } from "./support/film";
+import { byId, goBack, newList, openDemo, PHONE, press, rowOf, scan, tap } from "./support/app";
+import { filmFlags, makeFilm, UPRIGHT } from "./support/film";
 import { doubleText, tour } from "./support/tour";
 
 const FILM = ".scratch/screenshots.mjpeg";
@@ -12,7 +12,7 @@ const SETTLE_MS = 350;
 
 async function launch(label) {
   await mkdir(".scratch", { recursive: true });
-  await makeFilm(FILM, [{ ms: 300, label, tilt: 3 }]);
+  await makeFilm(FILM, [{ ms: 300, label, tilt: 3 }], UPRIGHT);
   return chromium.launch({
     executablePath: chromiumPath(),
     args: [...QUIET_FLAGS, ...filmFlags(FILM)],
@@ -26,25 +26,30 @@ async function shoot(page, path) {
 }
 
 async function forReadme(url) {
-  const browser = await launch({ symbology: "codabar", text: NAMED.plain.barcode });
+  const browser = await launch({ symbology: "codabar", text: NAMED.secondVolume.barcode });
   const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
   await openDemo(page, url);
+  await tap(page, "tile-lists");
+  await tap(page, "import-open");
+  await rowOf(page, "review-file-row", "Display: classics").click();
+  await expect(byId(page, "find-items")).toBeVisible();
+  await goBack(page);
   await newList(page, "Weeding, 2nd floor");
   await press(page, "Camera", "switch");
   const records = [
     NAMED.letteredBarcode,
-    NAMED.firstVolume,
+    NAMED.plain,
     NAMED.missing,
     NAMED.second,
     NAMED.onLoan,
-    NAMED.third,
+    NAMED.billed,
+    NAMED.firstVolume,
   ];
   await scan(page, ...records.map(({ barcode }) => barcode));
-  await press(page, `Star ${NAMED.missing.title}`);
+  await press(page, `Star ${NAMED.firstVolume.title}`);
   await page.context().grantPermissions(["camera"]);
   await press(page, "Camera", "switch");
   await expect(byId(page, "scan-count")).toHaveText(String(records.length + 1));
-  await byId(page, "scan-count").scrollIntoViewIfNeeded();
   await byId(page, "barcode-field").focus();
   await shoot(page, "docs/images/scanner.png");
   await goBack(page);
