@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { byId, byText, rowOf, tap } from "./app";
+import { byId, rowOf, tap } from "./app";
 
 /** From Home to the list that a review file becomes. */
 export async function importList(page, name) {
@@ -25,14 +25,7 @@ export function entriesInView(page) {
   });
 }
 
-/** The switch moves once the camera is known to be missing, and a click during that is lost. */
-export async function startShelfCheck(page, noCamera = /^No camera was found/) {
-  function isPlaying() {
-    return page.evaluate(() => document.querySelector("video")?.paused === false);
-  }
-  await expect
-    .poll(async () => (await byText(page, noCamera).isVisible()) || isPlaying())
-    .toBe(true);
+export async function startShelfCheck(page) {
   await tap(page, "shelf-check");
   await expect(byId(page, "shelf-check")).toBeChecked();
 }

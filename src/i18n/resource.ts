@@ -1,5 +1,4 @@
 import type { en } from "@/i18n/resources/en";
-import type { STAGED } from "@/i18n/staged/all";
 
 type English = typeof en;
 
@@ -12,9 +11,6 @@ export type Resource<Forms extends string = "one" | "other"> = {
   };
 };
 
-type KeysOf<Texts> = Texts extends unknown
-  ? { [Group in keyof Texts & string]: `${Group}.${keyof Texts[Group] & string}` }[keyof Texts &
-      string]
-  : never;
-
-export type TextKey = KeysOf<English | (typeof STAGED)[number]["en"]>;
+export type TextKey = {
+  [Group in keyof English]: `${Group}.${keyof English[Group] & string}`;
+}[keyof English];

@@ -4,7 +4,6 @@ import { I18n, useMakePlural as pluralizerFor } from "i18n-js";
 import type { Language } from "@/preferences/languages";
 import { LOCALES } from "@/i18n/locales";
 import type { TextKey } from "@/i18n/resource";
-import { STAGED } from "@/i18n/staged/all";
 import type { Problem } from "@/problems/problem";
 
 /** Everything that staff read, in one language. */
@@ -21,11 +20,7 @@ const made = new Map<Language, Words>();
 function makeWords(language: Language): Words {
   const { texts, plural, dates, datePattern = "PP" } = LOCALES[language];
   const numbers = new Intl.NumberFormat(language);
-  const i18n = new I18n(JSON.parse(JSON.stringify({ [language]: texts })), { locale: language });
-  for (const from of ["en", language === "fr-CA" ? "fr" : language, language] as const) {
-    for (const staged of STAGED)
-      i18n.store({ [language]: JSON.parse(JSON.stringify(staged[from])) });
-  }
+  const i18n = new I18n({ [language]: texts }, { locale: language });
   i18n.pluralization.register(language, pluralizerFor({ pluralizer: plural, includeZero: false }));
   // One pass, so that a title which itself holds "%{…}" or "$&" stays as it is.
   i18n.interpolate = (_, text, values) =>

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { STAGED_CODES } from "@/i18n/staged/all";
 
 /** Everything that can go wrong for staff. Screens turn a code into words; nothing else does. */
 const problemCodeSchema = z.enum([
@@ -69,7 +68,6 @@ const problemCodeSchema = z.enum([
   "redirectedUnseen",
   "certificateRefused",
   "unexpected",
-  ...STAGED_CODES,
 ]);
 
 export const problemSchema = z.object({

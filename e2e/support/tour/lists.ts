@@ -27,7 +27,7 @@ export async function lists({ page, t, at, tap, back, close, sheet }) {
   await tap("import-open");
   await rowOf(page, "review-file-row", "Display: classics").click();
   await tap("find-items");
-  await startShelfCheck(page, t("scanner.missing"));
+  await startShelfCheck(page);
   await scan(page, ...barcodesOf(firstVolume, plain, third, second));
   await expect(byId(page, "scan-result")).toContainText(second.title);
   await back();

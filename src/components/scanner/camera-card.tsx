@@ -46,7 +46,7 @@ export function CameraCard({ inView, state, onState, onLabel }: Props): ReactNod
       : { label: t("common.retry"), onPress: () => setAttempt(attempt + 1) };
 
   return (
-    <View style={[styles.card, showsPicture ? styles.lit : styles.unlit]}>
+    <View style={[styles.card, cameraOn ? styles.on : styles.off, showsPicture && styles.lit]}>
       <View style={showsPicture ? styles.picture : styles.noPicture}>
         {cameraOn && inView && (
           <Camera
@@ -99,18 +99,26 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.surface,
     overflow: "hidden",
   },
-  // It gives way first, to a keyboard or to large text.
-  lit: {
+  // It keeps its size when the camera fails, so that nothing moves under a thumb. It gives way first,
+  // to a keyboard or to large text.
+  on: {
     flexGrow: 1,
     flexShrink: 100,
     flexBasis: 132,
     maxHeight: 320,
-    backgroundColor: colors.camera,
+    backgroundColor: colors.raised,
   },
-  unlit: { flexShrink: 0, maxHeight: "30%", backgroundColor: colors.raised },
+  off: { flexShrink: 0, maxHeight: "30%", backgroundColor: colors.raised },
+  lit: { backgroundColor: colors.camera },
   picture: { flex: 1 },
   noPicture: { height: 0, overflow: "hidden" },
-  message: { alignItems: "center", gap: space.sm, padding: space.sm },
+  message: {
+    flexGrow: 1,
+    justifyContent: "center",
+    alignItems: "center",
+    gap: space.sm,
+    padding: space.sm,
+  },
   centred: { textAlign: "center" },
   frame: {
     position: "absolute",

@@ -83,11 +83,7 @@ export function Scanner(props: Props): ReactNode {
 
   return (
     <KeysStayBelow value>
-      <Screen
-        {...screen}
-        actions={cameraOn && camera === "missing" ? actions : [cameraSwitch, ...actions]}
-        footer={controls}
-      >
+      <Screen {...screen} actions={[cameraSwitch, ...actions]} footer={controls}>
         <CameraCard inView={inView} state={camera} onState={setCamera} onLabel={takeLabel} />
         <View style={styles.results}>
           <HasCamera value={cameraOn && isWorking(camera)}>{children}</HasCamera>

@@ -231,6 +231,7 @@ export const ca: Resource = {
     openScans: "Lectures per resoldre",
     needAttention: { one: "%{count} requereix atenció", other: "%{count} requereixen atenció" },
     dismissAll: { one: "Descarta %{count} lectura", other: "Descarta %{count} lectures" },
+    bookBefore: "Exemplar anterior: %{book} · %{place}",
   },
   status: {
     available: "Disponible",
@@ -433,7 +434,7 @@ export const ca: Resource = {
       one: "Se suprimirà %{count} llista:",
       other: "Se suprimiran %{count} llistes:",
     },
-    signOutUnsent: "Tasques sense enviar que se suprimiran:",
+    signOutUnsent: "Tasques en espera que se suprimiran:",
     switchUserHelp: "Conserva les teves llistes i la configuració del servidor",
     switchUnsentTitle: "Encara hi ha tasques en espera",
     switchUnsentBody:
@@ -590,7 +591,7 @@ export const ca: Resource = {
       "Un inventari només canvia escanejant: no s’hi poden moure entrades ni treure’n.",
     beingSent: "Ja s’estava enviant al servidor i no s’ha tret.",
     mayBeSent:
-      "S’ha perdut la resposta i pot ser que el servidor ja ho tingui. Reintenta-ho per acabar-ho o treu-ho igualment.",
+      "Pot ser que el servidor ja ho tingui. Reintenta-ho per acabar-ho o treu-ho igualment.",
     serverFault: "El servidor ha informat d’un error: %{words}",
     patronCardUnchecked:
       "Sembla un carnet d’usuari i no s’ha desat. Si és un exemplar, torna’l a escanejar quan tinguis connexió.",

@@ -217,6 +217,7 @@ export const en = {
     openScans: "Scans to finish",
     needAttention: { one: "%{count} needs attention", other: "%{count} need attention" },
     dismissAll: { one: "Dismiss %{count} scan", other: "Dismiss %{count} scans" },
+    bookBefore: "Book before: %{book} · %{place}",
   },
   status: {
     available: "Available",
@@ -419,7 +420,7 @@ export const en = {
       one: "%{count} list will be deleted:",
       other: "%{count} lists will be deleted:",
     },
-    signOutUnsent: "Unsent work that will be deleted:",
+    signOutUnsent: "Waiting work that will be deleted:",
     switchUserHelp: "Keeps your lists and the server's settings",
     switchUnsentTitle: "Some work is still waiting",
     switchUnsentBody: "It stays on this device, and is sent only when you sign in here again.",
@@ -557,8 +558,7 @@ export const en = {
       "Row %{row}: a lone quotation mark at “%{value}” makes several rows read as one. Remove it and choose the file again.",
     inventoryMove: "Only scanning changes an inventory, so entries cannot move into or out of one.",
     beingSent: "That was already on its way to the server, so it was not removed.",
-    mayBeSent:
-      "The reply was lost, so the server may have this already. Retry to finish it, or remove it all the same.",
+    mayBeSent: "The server may have this already. Retry to finish it, or remove it all the same.",
     serverFault: "The server reported an error: %{words}",
     patronCardUnchecked:
       "That looks like a patron's card, so it was not kept. If it is an item, scan it again when you are online.",

@@ -231,6 +231,7 @@ export const es: Resource = {
     openScans: "Lecturas por resolver",
     needAttention: { one: "%{count} requiere atención", other: "%{count} requieren atención" },
     dismissAll: { one: "Descartar %{count} lectura", other: "Descartar %{count} lecturas" },
+    bookBefore: "Ejemplar anterior: %{book} · %{place}",
   },
   status: {
     available: "Disponible",
@@ -437,7 +438,7 @@ export const es: Resource = {
     signOutBody:
       "Tus datos y las credenciales del servidor se eliminan de este dispositivo. Para conservarlos, usa Cambiar de usuario.",
     signOutLists: { one: "Se eliminará %{count} lista:", other: "Se eliminarán %{count} listas:" },
-    signOutUnsent: "Tareas sin enviar que se eliminarán:",
+    signOutUnsent: "Tareas en espera que se eliminarán:",
     switchUserHelp: "Conserva tus listas y la configuración del servidor",
     switchUnsentTitle: "Aún hay tareas en espera",
     switchUnsentBody:
@@ -591,7 +592,7 @@ export const es: Resource = {
       "Un inventario solo cambia al escanear: no se pueden mover entradas hacia él ni desde él.",
     beingSent: "Ya se estaba enviando al servidor, así que no se ha quitado.",
     mayBeSent:
-      "Se ha perdido la respuesta y puede que el servidor ya lo tenga. Reinténtalo para terminarlo o quítalo de todos modos.",
+      "Puede que el servidor ya lo tenga. Reinténtalo para terminarlo o quítalo de todos modos.",
     serverFault: "El servidor informó de un error: %{words}",
     patronCardUnchecked:
       "Parece un carné de usuario y no se ha guardado. Si es un ejemplar, vuelve a escanearlo cuando tengas conexión.",

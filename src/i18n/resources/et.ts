@@ -224,6 +224,7 @@ export const et: Resource = {
     openScans: "Lõpetamata skannimised",
     needAttention: { one: "%{count} vajab tähelepanu", other: "%{count} vajavad tähelepanu" },
     dismissAll: { one: "Eemalda %{count} skannimine", other: "Eemalda %{count} skannimist" },
+    bookBefore: "Eelmine eksemplar: %{book} · %{place}",
   },
   status: {
     available: "Kohal",
@@ -426,7 +427,7 @@ export const et: Resource = {
       one: "Kustutatakse %{count} nimekiri:",
       other: "Kustutatakse %{count} nimekirja:",
     },
-    signOutUnsent: "Saatmata tööd, mis kustutatakse:",
+    signOutUnsent: "Ootel tööd, mis kustutatakse:",
     switchUserHelp: "Säilitab sinu nimekirjad ja serveri seaded",
     switchUnsentTitle: "Osa töid on veel ootel",
     switchUnsentBody:
@@ -577,8 +578,7 @@ export const et: Resource = {
     inventoryMove:
       "Inventuuri muudab ainult skannimine, seega ei saa ridu sinna ega sealt teisaldada.",
     beingSent: "See oli juba teel serverisse, seega seda ei eemaldatud.",
-    mayBeSent:
-      "Vastus läks kaduma, seega võib see juba serveris olla. Lõpetamiseks proovi uuesti või eemalda see siiski.",
+    mayBeSent: "See võib juba serveris olla. Lõpetamiseks proovi uuesti või eemalda see siiski.",
     serverFault: "Server teatas veast: %{words}",
     patronCardUnchecked:
       "See näib olevat lugejakaart, seega seda ei salvestatud. Kui see on eksemplar, skanni see uuesti, kui ühendus on olemas.",

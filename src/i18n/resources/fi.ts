@@ -224,6 +224,7 @@ export const fi: Resource = {
     openScans: "Keskeneräiset skannaukset",
     needAttention: { one: "%{count} vaatii huomiota", other: "%{count} vaatii huomiota" },
     dismissAll: { one: "Hylkää %{count} skannaus", other: "Hylkää %{count} skannausta" },
+    bookBefore: "Edellinen nide: %{book} · %{place}",
   },
   status: {
     available: "Hyllyssä",
@@ -420,7 +421,7 @@ export const fi: Resource = {
     signOutBody:
       "Tietosi ja palvelimen tunnukset poistetaan tältä laitteelta. Jos haluat säilyttää ne, valitse Vaihda käyttäjää.",
     signOutLists: { one: "%{count} lista poistetaan:", other: "%{count} listaa poistetaan:" },
-    signOutUnsent: "Lähettämättömät työt, jotka poistetaan:",
+    signOutUnsent: "Odottavat työt, jotka poistetaan:",
     switchUserHelp: "Säilyttää listasi ja palvelimen asetukset",
     switchUnsentTitle: "Töitä odottaa vielä",
     switchUnsentBody:
@@ -566,7 +567,7 @@ export const fi: Resource = {
       "Inventointi muuttuu vain skannaamalla, joten rivejä ei voi siirtää siihen eikä siitä pois.",
     beingSent: "Työ oli jo matkalla palvelimelle, joten sitä ei poistettu.",
     mayBeSent:
-      "Vastaus katosi, joten työ voi jo olla palvelimella. Vie se loppuun yrittämällä uudelleen tai poista se silti.",
+      "Työ voi jo olla palvelimella. Vie se loppuun yrittämällä uudelleen tai poista se silti.",
     serverFault: "Palvelin ilmoitti virheestä: %{words}",
     patronCardUnchecked:
       "Tämä näyttää kirjastokortilta, joten sitä ei tallennettu. Jos se on nide, skannaa se uudelleen, kun yhteys toimii.",

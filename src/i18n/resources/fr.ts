@@ -226,6 +226,7 @@ export const fr: Resource = {
     openScans: "Scans à terminer",
     needAttention: { one: "%{count} à vérifier", other: "%{count} à vérifier" },
     dismissAll: { one: "Écarter %{count} scan", other: "Écarter %{count} scans" },
+    bookBefore: "Exemplaire précédent\u00a0: %{book} · %{place}",
   },
   status: {
     available: "Disponible",
@@ -431,7 +432,7 @@ export const fr: Resource = {
       one: "%{count} liste sera supprimée\u00a0:",
       other: "%{count} listes seront supprimées\u00a0:",
     },
-    signOutUnsent: "Tâches non envoyées qui seront supprimées\u00a0:",
+    signOutUnsent: "Tâches en attente qui seront supprimées\u00a0:",
     switchUserHelp: "Conserve vos listes et la configuration du serveur",
     switchUnsentTitle: "Des tâches sont encore en attente",
     switchUnsentBody:
@@ -592,7 +593,7 @@ export const fr: Resource = {
       "Seuls les scans modifient un récolement\u00a0: aucune entrée ne peut y être déplacée ni en sortir.",
     beingSent: "L’envoi au serveur était déjà en cours. La tâche n’a pas été retirée.",
     mayBeSent:
-      "La réponse s’est perdue et le serveur a peut-être déjà reçu cette tâche. Réessayez pour la terminer, ou retirez-la quand même.",
+      "Le serveur a peut-être déjà reçu cette tâche. Réessayez pour la terminer, ou retirez-la quand même.",
     serverFault: "Le serveur signale une erreur\u00a0: %{words}",
     patronCardUnchecked:
       "Cela ressemble à une carte de lecteur et n’a pas été conservé. Si c’est un exemplaire, scannez-le à nouveau une fois en ligne.",

@@ -302,6 +302,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       many: "Odrzuć %{count} skanów",
       other: "Odrzuć %{count} skanu",
     },
+    bookBefore: "Poprzedni egzemplarz: %{book} · %{place}",
   },
   status: {
     available: "Dostępny",
@@ -556,7 +557,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
       many: "%{count} list zostanie usuniętych:",
       other: "%{count} listy zostanie usunięte:",
     },
-    signOutUnsent: "Niewysłane zadania, które zostaną usunięte:",
+    signOutUnsent: "Oczekujące zadania, które zostaną usunięte:",
     switchUserHelp: "Zachowuje Twoje listy i ustawienia serwera",
     switchUnsentTitle: "Część zadań nadal czeka",
     switchUnsentBody:
@@ -745,8 +746,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     inventoryMove:
       "Skontrum zmienia się tylko przez skanowanie, więc nie można przenosić pozycji do niego ani z niego.",
     beingSent: "To zadanie było już wysyłane na serwer, więc nie zostało usunięte.",
-    mayBeSent:
-      "Odpowiedź nie dotarła, więc serwer mógł już to przyjąć. Ponów, aby dokończyć, albo usuń mimo to.",
+    mayBeSent: "Serwer mógł już to przyjąć. Ponów, aby dokończyć, albo usuń mimo to.",
     serverFault: "Serwer zgłosił błąd: %{words}",
     patronCardUnchecked:
       "To wygląda na kartę czytelnika, więc nie zapisano kodu. Jeśli to egzemplarz, zeskanuj go ponownie po połączeniu z siecią.",

@@ -225,6 +225,7 @@ export const sv: Resource = {
     openScans: "Skanningar att slutföra",
     needAttention: { one: "%{count} kräver åtgärd", other: "%{count} kräver åtgärd" },
     dismissAll: { one: "Ta bort %{count} skanning", other: "Ta bort %{count} skanningar" },
+    bookBefore: "Föregående exemplar: %{book} · %{place}",
   },
   status: {
     available: "Tillgängligt",
@@ -425,7 +426,7 @@ export const sv: Resource = {
     signOutBody:
       "Dina data och serverns inloggningsuppgifter raderas från enheten. Välj Byt användare om du vill behålla dem.",
     signOutLists: { one: "%{count} lista raderas:", other: "%{count} listor raderas:" },
-    signOutUnsent: "Oskickade jobb som raderas:",
+    signOutUnsent: "Väntande jobb som raderas:",
     switchUserHelp: "Behåller dina listor och serverns inställningar",
     switchUnsentTitle: "Några jobb väntar fortfarande",
     switchUnsentBody: "De ligger kvar på enheten och skickas först när du loggar in här igen.",
@@ -574,7 +575,7 @@ export const sv: Resource = {
       "En inventering ändras bara genom skanning, så rader kan inte flyttas till eller från den.",
     beingSent: "Jobbet var redan på väg till servern och togs därför inte bort.",
     mayBeSent:
-      "Svaret gick förlorat, så servern kan redan ha fått jobbet. Försök igen för att slutföra det, eller ta bort det ändå.",
+      "Servern kan redan ha fått jobbet. Försök igen för att slutföra det, eller ta bort det ändå.",
     serverFault: "Servern rapporterade ett fel: %{words}",
     patronCardUnchecked:
       "Det ser ut som ett lånekort och sparades därför inte. Om det är ett exemplar, skanna det igen när du är uppkopplad.",
