@@ -4,17 +4,17 @@ import Star from "lucide-react-native/icons/star";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { titleOf } from "@/components/item-facts";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
-import type { Card } from "@/lists/verdict";
+import type { ScanSession } from "@/lists/scan-session";
 import { iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
 
 interface Props {
-  card: Card | null;
-  onStar: (card: Card) => void;
-  onUndo: (card: Card) => void;
+  session: ScanSession;
+  save: (saving: Promise<unknown>) => void;
 }
 
 function leave(): void {
@@ -23,11 +23,12 @@ function leave(): void {
 }
 
 /** Three thumb-sized thirds that never move. Star and Undo act on the book in the card, and on no other. */
-export function ScannerButtons({ card, onStar, onUndo }: Props): ReactNode {
+export function ScannerButtons({ session, save }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const words = useWords();
   const { t } = words;
+  const card = useStore(session.state, (view) => view.hand);
   const held = card?.lineId ? card : null;
   const name = held?.item ? titleOf(held.item, words) : held?.barcode;
   const starred = held?.starred ?? false;
@@ -37,7 +38,7 @@ export function ScannerButtons({ card, onStar, onUndo }: Props): ReactNode {
         testID="scan-star"
         aria-label={name ? t(starred ? "list.unstar" : "list.star", { name }) : undefined}
         disabled={!held}
-        onPress={() => held && onStar(held)}
+        onPress={() => held && save(session.setStar(held.id, !starred))}
         style={styles.button}
       >
         <Star size={iconSize.normal} color={colors.text} fill={starred ? colors.accent : "none"} />
@@ -50,7 +51,7 @@ export function ScannerButtons({ card, onStar, onUndo }: Props): ReactNode {
         aria-label={name ? t("list.undo", { name }) : undefined}
         guard={held?.id ?? true}
         disabled={!held}
-        onPress={() => held && onUndo(held)}
+        onPress={() => held && save(session.undo(held.id))}
         style={styles.button}
       >
         <Undo2 size={iconSize.normal} color={colors.text} />

@@ -1,20 +1,19 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { useStore } from "zustand";
 import { useCarrel } from "@/carrel/use-carrel";
 import { useWords } from "@/i18n/use-words";
 import { otherListsWith } from "@/lists/other-lists";
 import type { ScanSession } from "@/lists/scan-session";
-import type { ScanView } from "@/lists/scan-view";
 import type { ScanMode } from "@/lists/scanning";
 import type { Card } from "@/lists/verdict";
 import type { WorkList } from "@/lists/work-list";
 import { useFeedback } from "@/scanning/feedback/use-feedback";
 
 export function useScanSession(
-  { id, source }: WorkList,
+  id: string,
+  source: WorkList["source"],
   mode: ScanMode,
-): ScanView & { session: ScanSession } {
+): ScanSession {
   const { scanning } = useCarrel();
   const { language } = useWords();
   const onSignal = useFeedback();
@@ -24,7 +23,7 @@ export function useScanSession(
     () => (focused ? session.open({ language, onSignal }) : undefined),
     [session, focused, language, onSignal],
   );
-  return { ...useStore(session.state), session };
+  return session;
 }
 
 const NONE: readonly string[] = [];
