@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { z } from "zod";
 import { fileName, type TextFile } from "@/files/text-file";
-import { mapInSlices } from "@/pacing/slices";
+import { breathe } from "@/pacing/slices";
 
 /** The headings of a list's CSV, or the cells of one row. An early mail has only the first four. */
 export const listCellsSchema = z.object({
@@ -43,13 +43,17 @@ export async function listCsv(
   rows: readonly ListCells[],
 ): Promise<TextFile> {
   const columns = COLUMNS.filter((column) => headings[column] !== undefined);
-  function line(cells: string[]): string {
-    return `${Papa.unparse([cells], { quotes: true, escapeFormulae: FORMULA })}\r\n`;
+  function linesOf(table: string[][]): string {
+    return `${Papa.unparse(table, { quotes: true, escapeFormulae: FORMULA })}\r\n`;
   }
-  const lines = await mapInSlices(rows, ROWS_AT_ONCE, (row) =>
-    line(columns.map((column) => keptAsText(row[column] ?? "", column))),
-  );
   // Excel reads a CSV as UTF-8 only when it starts with this mark.
-  const top = Papa.BYTE_ORDER_MARK + line(columns.map((column) => headings[column] ?? ""));
-  return { name: fileName(listName, "csv"), mimeType: "text/csv", text: top + lines.join("") };
+  let text = Papa.BYTE_ORDER_MARK + linesOf([columns.map((column) => headings[column] ?? "")]);
+  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+    if (start > 0) await breathe();
+    const some = rows.slice(start, start + ROWS_AT_ONCE);
+    text += linesOf(
+      some.map((row) => columns.map((column) => keptAsText(row[column] ?? "", column))),
+    );
+  }
+  return { name: fileName(listName, "csv"), mimeType: "text/csv", text };
 }

@@ -11,6 +11,7 @@ import { shelfMarks } from "@/lists/shelf-check";
 import { newEntry, type Entry } from "@/lists/work-list";
 import { Rows } from "@/storage/rows";
 import { madeUpItem, openPhone } from "../../tests/support/phone";
+import { slowClock } from "../../tests/support/slow-clock";
 
 function turns(lines: readonly Line[]) {
   return lines.map(({ scan }) => scan.position);
@@ -122,6 +123,7 @@ it("sorts and marks again for a changed call number, but not for a star", async 
 });
 
 it("lets other work in while it sorts and marks a long list, but never waits on a short one", async () => {
+  slowClock();
   async function turnsLeftBy(job: () => Promise<unknown>) {
     let others = 0;
     const timer = setInterval(() => (others += 1));

@@ -1,9 +1,11 @@
 import { createStore } from "zustand/vanilla";
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
+import { scanKey } from "@/catalog/same-barcode";
 import { setStar } from "@/lists/entry-edits";
 import { latestLines, waitingOfList, type Line, type ListContents } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
+import { entriesWithBarcode } from "@/lists/list-tables";
 import type { Purpose } from "@/lists/purpose";
 import { cardOf, type Scan, type Scene } from "@/lists/scan-card";
 import { lineWithId } from "@/lists/scan-index";
@@ -67,6 +69,10 @@ export class ScanSession {
 
   async scan(spellings: Spellings): Promise<void> {
     const scan = this.log.begin(mainSpelling(spellings), { kind: "saving" });
+    const entries = this.store.entries(this.listId).saved;
+    const isListed = entries && entriesWithBarcode(entries, scanKey(spellings)).length > 0;
+    // A new book's verdict waits for the server, so its barcode shows first.
+    if (this.purpose.addsLines && !isListed) this.show(scan);
     const slow = setTimeout(() => this.show(scan), SLOW_SAVE_MS);
     try {
       const outcome = await this.purpose.take(scan.id, spellings);

@@ -1,6 +1,13 @@
+/** Slices are cut for a phone's engine. A faster one does several in this time, and skips their pauses. */
+const BREATH_MS = 15;
+
+let breathedAt = -Infinity;
+
 /** Lets scans, taps and drawing have their turn on the one JavaScript thread. */
-export function breathe(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+export async function breathe(): Promise<void> {
+  if (Math.abs(Date.now() - breathedAt) < BREATH_MS) return;
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  breathedAt = Date.now();
 }
 
 /** Maps a long list `size` rows at a time, and breathes between them. A short one never waits. */

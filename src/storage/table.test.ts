@@ -4,6 +4,7 @@ import { z } from "zod";
 import { Database } from "@/storage/database";
 import { Disk, storedLayout } from "../../tests/support/disk";
 import { rest } from "../../tests/support/rest";
+import { slowClock } from "../../tests/support/slow-clock";
 
 const bookSchema = z.object({ id: z.number(), starred: z.boolean() });
 type Book = z.infer<typeof bookSchema>;
@@ -125,6 +126,7 @@ it("reads only the chunk of a key, and writes and announces nothing for no chang
 });
 
 it("saves other things while a long table is read, and reads what was saved meanwhile", async () => {
+  slowClock();
   const { database, shelf, shelves } = await stocked(4000);
   const loading = database.load(shelf);
   await database.transact((transaction) => transaction.append(shelves("cart"), books(1)));

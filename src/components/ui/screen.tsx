@@ -34,7 +34,7 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-function goBack(): void {
+export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

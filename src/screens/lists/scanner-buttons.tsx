@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Star from "lucide-react-native/icons/star";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -6,6 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { titleOf } from "@/components/item-facts";
+import { goBack } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
@@ -15,11 +15,6 @@ import { iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/them
 interface Props {
   session: ScanSession;
   save: (saving: Promise<unknown>) => void;
-}
-
-function leave(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
 }
 
 /** Three thumb-sized thirds that never move. Star and Undo act on the book in the card, and on no other. */
@@ -59,7 +54,7 @@ export function ScannerButtons({ session, save }: Props): ReactNode {
           {t("scanner.undo")}
         </Text>
       </Touchable>
-      <Touchable testID="scan-done" guard onPress={leave} style={[styles.button, styles.done]}>
+      <Touchable testID="scan-done" guard onPress={goBack} style={[styles.button, styles.done]}>
         <Check size={iconSize.normal} color={colors.onAccent} />
         <Text size="small" style={[styles.label, { color: colors.onAccent }]}>
           {t("common.done")}
