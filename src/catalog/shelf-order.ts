@@ -34,8 +34,14 @@ export function shelfKey(callNumber: string, language = "en"): string {
   return filingIn(language).keyOf(callNumber);
 }
 
-function rowsAt<Row>(rows: readonly Row[], order: readonly number[]): Row[] {
-  return order.map((place) => rows[place]).filter((row) => row !== undefined);
+export function rowsAt<Row>(rows: readonly Row[], order: readonly number[]): Row[] {
+  // One plain pass: on a phone's engine each call of a callback costs as much as its work here.
+  const picked: Row[] = [];
+  for (let at = 0; at < order.length; at += 1) {
+    const row = rows[order[at] ?? -1];
+    if (row !== undefined) picked.push(row);
+  }
+  return picked;
 }
 
 /** Rows with the same call number keep their order. */
@@ -50,17 +56,25 @@ function byShelf<Row>(
   return rowsAt(rows, sort.order);
 }
 
-/** The same order, for more rows than a phone sorts between two scans. */
+/** The rows' indexes in the same order, for more rows than a phone sorts between two scans. */
+export async function placesByShelf<Row>(
+  rows: readonly Row[],
+  callNumberOf: (row: Row) => string,
+  language: string,
+): Promise<number[]> {
+  const { keyOf } = filingIn(language);
+  const keys = await mapInSlices(rows, KEYS_PER_SLICE, (row) => keyOf(callNumberOf(row)));
+  const sort = new KeySort(keys);
+  while (!sort.advance(SORTED_PER_SLICE)) await breathe();
+  return sort.order;
+}
+
 export async function byShelfInSlices<Row>(
   rows: readonly Row[],
   callNumberOf: (row: Row) => string,
   language: string,
 ): Promise<Row[]> {
-  const { keyOf } = filingIn(language);
-  const keys = await mapInSlices(rows, KEYS_PER_SLICE, (row) => keyOf(callNumberOf(row)));
-  const sort = new KeySort(keys);
-  while (!sort.advance(SORTED_PER_SLICE)) await breathe();
-  return rowsAt(rows, sort.order);
+  return rowsAt(rows, await placesByShelf(rows, callNumberOf, language));
 }
 
 export function inShelfOrder<Row extends { callNumber: string }>(

@@ -28,10 +28,16 @@ function makeWords(language: Language): Words {
       const value: unknown = values[name];
       return typeof value === "number" ? numbers.format(value) : String(value ?? "");
     });
+  // A long list asks for the same few texts thousands of times, and each look-up is slow.
+  const plainTexts = new Map<TextKey, string>();
 
   return {
     language,
-    t: (key, values) => i18n.t(key, values),
+    t(key, values) {
+      const text = values ? i18n.t(key, values) : (plainTexts.get(key) ?? i18n.t(key));
+      if (!values) plainTexts.set(key, text);
+      return text;
+    },
     problem: ({ code, values }) =>
       i18n.t(
         `problem.${values.cause === "certificate" ? "certificateRefused" : code}` satisfies TextKey,

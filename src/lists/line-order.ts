@@ -1,10 +1,10 @@
-import { byShelfInSlices } from "@/catalog/shelf-order";
+import { placesByShelf, rowsAt } from "@/catalog/shelf-order";
 import { entryLine, unsettledLines, type Line, type ListContents } from "@/lists/lines";
 import { shelfMarksInSlices, type ShelfMarks } from "@/lists/shelf-check";
 import type { Entry, ListView } from "@/lists/work-list";
-import { mapInSlices } from "@/pacing/slices";
+import { breathe } from "@/pacing/slices";
 
-const GROUPED_PER_SLICE = 20_000;
+const GROUPED_AT_ONCE = 20_000;
 
 function standsAlike(one: Entry, other: Entry | undefined): boolean {
   return (
@@ -36,31 +36,24 @@ function whileInPlace<Result>(work: Placing<Result>): Placing<Result> {
 
 /** The entries' indexes, location by location and along the shelves. */
 async function shelfIndexes(entries: readonly Entry[], language: string): Promise<number[]> {
-  const alongShelves = await byShelfInSlices(
-    entries.map((_, at) => at),
-    (at) => entries[at]?.item.callNumber ?? "",
-    language,
-  );
+  const alongShelves = await placesByShelf(entries, (entry) => entry.item.callNumber, language);
+  if (entries.length > GROUPED_AT_ONCE) await breathe();
   const locations = new Map<string, number[]>();
-  await mapInSlices(alongShelves, GROUPED_PER_SLICE, (at) => {
+  alongShelves.forEach((at) => {
     const location = entries[at]?.item.location ?? "";
     const indexes = locations.get(location);
     if (indexes) indexes.push(at);
     else locations.set(location, [at]);
   });
   const { compare } = new Intl.Collator(language, { numeric: true });
-  return [...locations]
-    .sort(([one], [other]) => compare(one, other))
-    .flatMap(([, indexes]) => indexes);
+  const inOrder = [...locations.keys()].sort(compare).map((name) => locations.get(name) ?? []);
+  return Array<number>().concat(...inOrder);
 }
 
 /** Makes the sorting of one open list's entries into shelf order. */
 export function shelfSorting(): Placing<Promise<Entry[]>> {
   const indexesOf = whileInPlace(shelfIndexes);
-  return async (entries, language) =>
-    (await indexesOf(entries, language))
-      .map((at) => entries[at])
-      .filter((entry) => entry !== undefined);
+  return async (entries, language) => rowsAt(entries, await indexesOf(entries, language));
 }
 
 /** What needs attention, then what waits, then these entries. */

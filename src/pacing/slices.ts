@@ -19,7 +19,7 @@ export async function mapInSlices<Row, Result>(
   const results: Result[] = [];
   for (let start = 0; start < rows.length; start += size) {
     if (start > 0) await breathe();
-    results.push(...rows.slice(start, start + size).map((row, at) => map(row, start + at)));
+    rows.slice(start, start + size).forEach((row, at) => results.push(map(row, start + at)));
   }
   return results;
 }
