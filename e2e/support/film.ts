@@ -30,7 +30,7 @@ const WIDE: Picture = { width: 1280, height: 720 };
 /** What the camera of a phone that is held upright gives. */
 export const UPRIGHT: Picture = { width: 720, height: 1280 };
 /** Chromium plays an .mjpeg file at this rate, in a loop. */
-const FRAMES_PER_SECOND = 30;
+export const FRAMES_PER_SECOND = 30;
 /** A hand never holds still: a shot's frames take turns at these extra tilts, with new noise. */
 const SHAKES = [0, 0.5, -0.3, 0.2];
 const NOISE = 12;

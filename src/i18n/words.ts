@@ -34,8 +34,9 @@ function makeWords(language: Language): Words {
   return {
     language,
     t(key, values) {
-      const text = values ? i18n.t(key, values) : (plainTexts.get(key) ?? i18n.t(key));
-      if (!values) plainTexts.set(key, text);
+      if (values) return i18n.t(key, values);
+      const text: string = plainTexts.get(key) ?? i18n.t<string>(key);
+      plainTexts.set(key, text);
       return text;
     },
     problem: ({ code, values }) =>
