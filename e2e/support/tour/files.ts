@@ -3,9 +3,7 @@ import { byId, press } from "../app";
 import { chooseFile } from "../files";
 
 const { plain, second, sharedFirst } = NAMED;
-const FILE = [
-  "Shelf 12",
-  "A,B,Star",
+const ROWS = [
   `Emma,${plain.barcode},x`,
   `Kim,${second.barcode},`,
   "Lost,451,",
@@ -32,7 +30,8 @@ export async function files({ page, t, at, tap, back, close, sheet }) {
   await press(page, t("file.tab"), "tab");
   await chooseFile(page, "import-file", "Damaged.csv", "3.9157E+13");
   await at("import-file", page.getByRole("alert"));
-  await chooseFile(page, "import-file", "Shelf 12.csv", FILE.join("\n"));
+  const lines = ["Shelf 12", `A,B,${t("share.starHeading")}`, ...ROWS];
+  await chooseFile(page, "import-file", "Shelf 12.csv", lines.join("\n"));
   await at("file-column", byId(page, "column-row"));
   await byId(page, "column-row").nth(1).click();
   await at("file-summary", byId(page, "file-confirm"));
