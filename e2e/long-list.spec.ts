@@ -1,6 +1,6 @@
 import { NAMED } from "@/library/demo/demo-records";
-import { byId, expectText, goBack, listMenu, openDemo, openList } from "./support/app";
-import { press, scan, signIn, tap } from "./support/app";
+import { byId, expectCard, expectText, goBack, listMenu, openDemo, openList } from "./support/app";
+import { holdReads, press, restart, scan, signIn, tap } from "./support/app";
 import { entriesInView, importList, search } from "./support/lists";
 import { expect, test } from "./support/test";
 
@@ -21,6 +21,23 @@ test("a list of 10,000 draws only the rows in view, also under its scanner", asy
   await goBack(page);
   await search(page, "seitseman");
   await expect(drawn).toHaveText([/Seitsemän veljestä/]);
+});
+
+test("a scanner takes scans while its long list is still being read", async ({ page }) => {
+  await openDemo(page);
+  await importList(page, LONG);
+  await tap(page, "scan-more");
+  await scan(page, "T51840");
+  await expect(byId(page, "scan-count")).toHaveText(/^10,?001$/);
+  await restart(page);
+
+  const letRead = await holdReads(page);
+  await tap(page, "continue-list");
+  await expectText(page, "Loading…");
+  await scan(page, NAMED.plain.barcode);
+  await letRead();
+  await expectCard(page, "Added", NAMED.plain);
+  await expect(byId(page, "scan-count")).toHaveText(/^10,?002$/);
 });
 
 test("a list reopens with its own order, filter and place", async ({ page }) => {

@@ -193,6 +193,22 @@ export async function breakMethod(page, owner, method) {
   return () => mend.evaluate((restore) => restore());
 }
 
+/** Keeps the app's storage busy, so that nothing can be read until the returned function is called. */
+export async function holdReads(page) {
+  const hold = await page.evaluateHandle(async () => {
+    const opening = indexedDB.open("library-inventory-worklist");
+    await new Promise((resolve) => opening.addEventListener("success", resolve));
+    const store = opening.result.transaction("values", "readwrite").objectStore("values");
+    const state = { isHeld: true };
+    function keepOpen() {
+      if (state.isHeld) store.get("").addEventListener("success", keepOpen);
+    }
+    keepOpen();
+    return state;
+  });
+  return () => hold.evaluate((state) => void (state.isHeld = false));
+}
+
 /** Two real touches on one spot, as an impatient thumb makes them. */
 export async function doubleTap(page, control, gapMs = 200) {
   await control.tap({ trial: true });

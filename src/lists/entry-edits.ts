@@ -11,7 +11,7 @@ import type { Transaction } from "@/storage/database";
 const FEW = 100;
 
 /** A scan may stop waiting between a tap and its save, so an edit looks for it everywhere. */
-async function editScans(
+export async function editScans(
   transaction: Transaction,
   store: ListStore,
   listId: string,

@@ -1,14 +1,10 @@
-import type { Item } from "@/catalog/item";
-import { scanKey } from "@/catalog/same-barcode";
-import { entriesScanned, foundEntries, markFound, Route, setFind } from "@/lists/find";
+import { foundEntries, linesScanned, markFound, Route, setFind } from "@/lists/find";
 import { lineOrder } from "@/lists/line-order";
-import { entriesIn } from "@/lists/lines";
+import { entriesIn, entryLine, type Line } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { entriesOfItem } from "@/lists/list-tables";
 import { adding, type Outcome, type Purpose } from "@/lists/purpose";
-import { waitingWithBarcode } from "@/lists/scan-index";
-
-const MISS: Outcome = { kind: "told", verdict: "notListed" };
+import { lineLike, lineWithId, type ScanTables } from "@/lists/scan-index";
 
 /** Scans against the list and adds nothing, so it asks the server nothing. */
 export function finding(store: ListStore, listId: string): Purpose {
@@ -16,11 +12,14 @@ export function finding(store: ListStore, listId: string): Purpose {
   const plain = adding(store, listId);
   let route: Route | undefined;
 
-  async function hit(item: Item): Promise<Outcome> {
-    const { entry, turn } = await markFound(store, listId, item);
-    return entry
-      ? { kind: "line", lineId: entry.id, turn, met: entry.foundAt ? "again" : "new" }
-      : MISS;
+  async function seek(choose: (tables: ScanTables) => readonly Line[]): Promise<Outcome> {
+    const { lines, turn } = await markFound(store, listId, choose);
+    const [line, another] = lines;
+    if (!line) return { kind: "told", verdict: "notListed" };
+    if (another) {
+      return { kind: "told", verdict: "shared", choices: entriesIn(lines).map(({ item }) => item) };
+    }
+    return { kind: "line", lineId: line.scan.id, turn, met: line.scan.foundAt ? "again" : "new" };
   }
 
   return {
@@ -32,28 +31,25 @@ export function finding(store: ListStore, listId: string): Purpose {
         entriesIn(await lineOrder()({ entries, strays, waiting: [] }, "shelf", language)),
       );
     },
-    async take(_, spellings) {
-      const hits = entriesScanned(await database.load(store.entries(listId)), spellings);
-      const choices = hits.map(({ item }) => item);
-      if (choices.length > 1) return { kind: "told", verdict: "shared", choices };
-      if (choices[0]) return hit(choices[0]);
-      const jobs = await database.load(store.waiting.table);
-      const job = waitingWithBarcode(jobs, listId, scanKey(spellings));
-      return job ? { kind: "line", lineId: job.work.id, met: "again" } : MISS;
-    },
-    choose: (strayId, item) => (strayId ? plain.choose(strayId, item) : hit(item)),
+    take: (_, spellings) => seek((tables) => linesScanned(tables, spellings)),
+    choose: (strayId, item) =>
+      strayId
+        ? plain.choose(strayId, item)
+        : seek(({ entries }) => entriesOfItem(entries, item.id).map(entryLine)),
     async undo(line) {
-      if (line.kind !== "entry" || !line.scan.foundAt) return plain.undo(line);
-      const { item } = line.scan;
-      await setFind(store, listId, { item });
+      if (!line.scan.foundAt) return plain.undo(line);
+      await setFind(store, listId, { id: line.scan.id });
       return {
         verdict: "unfound",
         restore: () => setFind(store, listId, line.scan),
-        returned: ({ entries }) => entriesOfItem(entries, item.id).find((one) => one.foundAt)?.id,
+        returned(tables) {
+          const id = lineLike(tables, line);
+          return id && lineWithId(tables, id)?.scan.foundAt && id;
+        },
       };
     },
     judge(line, met, isHeldUp) {
-      if (line.kind !== "entry") return plain.judge(line, met, isHeldUp);
+      if (line.kind !== "entry") return plain.judge(line, "new", isHeldUp);
       if (!line.scan.foundAt) return plain.judge(line, "tapped", isHeldUp);
       // On a list of missing books every hit is missing, so a hit keeps its own sound.
       return {

@@ -109,11 +109,11 @@ export async function importFile(store: ListStore, { name, rows }: MatchedFile):
   const entries: Entry[] = [];
   const strays: Stray[] = [];
   await mapInSlices(rows, ROWS_AT_ONCE, (row, position) => {
-    const mark = { id: newId(), position, addedAt, starred: row.starred };
+    const foundAt = row.found ? addedAt : undefined;
+    const mark = { id: newId(), position, addedAt, starred: row.starred, foundAt };
     const [item, another] = row.items;
     if (item && !another) {
-      const entry = newEntry(mark, item, row.isShared);
-      entries.push(row.found ? { ...entry, foundAt: addedAt } : entry);
+      entries.push(newEntry(mark, item, row.isShared));
     } else {
       const { barcode, items: candidates, number: fileRow } = row;
       strays.push({ ...mark, barcode, candidates, after: null, fileRow });

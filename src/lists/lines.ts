@@ -23,11 +23,11 @@ export function entryLine(scan: Entry): Line {
   return { kind: "entry", scan };
 }
 
-function strayLine(scan: Stray): Line {
+export function strayLine(scan: Stray): Line {
   return { kind: "stray", scan };
 }
 
-function waitingLine({ work, problem }: Job<WaitingScan>): Line {
+export function waitingLine({ work, problem }: Job<WaitingScan>): Line {
   return { kind: "waiting", scan: work, problem };
 }
 

@@ -1,3 +1,4 @@
+import { editScans } from "@/lists/entry-edits";
 import type { ListStore } from "@/lists/list-store";
 import { amendList, listPrefix, readList } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
@@ -57,8 +58,8 @@ export function saveView(
 /** Makes every entry one that is still to be found. */
 export function restartFinding(store: ListStore, listId: string): Promise<void> {
   return store.database.transact((transaction) =>
-    transaction.edit(store.entries(listId), (entry) =>
-      entry.foundAt ? { ...entry, foundAt: undefined } : entry,
+    editScans(transaction, store, listId, (scan) =>
+      scan.foundAt ? { ...scan, foundAt: undefined } : scan,
     ),
   );
 }

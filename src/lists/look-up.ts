@@ -7,8 +7,8 @@ import type { PatronCards } from "@/lists/patron-cards";
 import { straysWithBarcode } from "@/lists/scan-index";
 import { landmarkOf, ScannedAfter } from "@/lists/scanned-after";
 import { withSpot } from "@/lists/shelf-check";
-import { byPosition, markOf, newEntry } from "@/lists/work-list";
-import type { Entry, WaitingScan } from "@/lists/work-list";
+import { byPosition, markOf, newEntry, withMarksOf } from "@/lists/work-list";
+import type { Entry, Mark, WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 import type { Job, Settle } from "@/sync/lane";
 
@@ -74,10 +74,10 @@ export class LookUps {
       return this.settleDuplicate(transaction, scan, isClear ? listed[0] : undefined);
     }
 
-    // An earlier stray with this barcode gives way to the newer answer, and hands on its star.
+    // An earlier stray with this barcode gives way to the newer answer.
     const strays = await transaction.read(strayTable);
     const earlier = barcode === "" ? [] : straysWithBarcode(strays, barcodeKey(barcode));
-    const mark = { ...markOf(scan), starred: [scan, ...earlier].some(({ starred }) => starred) };
+    const mark = earlier.reduce<Mark>(withMarksOf, markOf(scan));
     if (earlier.length > 0) {
       await transaction.edit(strayTable, (row) => (earlier.includes(row) ? null : row));
     }
@@ -98,7 +98,7 @@ export class LookUps {
     );
     if (!entry) return;
     await transaction.editByKey(this.tables.entries(scan.listId), new Set([entry.item.id]), (row) =>
-      withSpot(scan.starred ? { ...row, starred: true } : row, scan),
+      withSpot(withMarksOf(row, scan), scan),
     );
   }
 }

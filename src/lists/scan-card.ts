@@ -20,6 +20,7 @@ export interface Scan {
   isShown: boolean;
   turn?: number;
   sounded?: Signal;
+  isHushed?: boolean;
   /** What it signalled when it was last in the card. */
   seen?: Signal;
   /** Worked out once, when its item is first known. */

@@ -58,6 +58,11 @@ export class ScanLog {
     return this.scans.find((scan) => scan.id === id) ?? { id, barcode: "", outcome, isShown: true };
   }
 
+  /** What was settled while nobody watched makes no sound when it is next reviewed. */
+  hush(): void {
+    for (const scan of this.scans) scan.isHushed = scan.outcome.kind !== "saving";
+  }
+
   retell(lineId: string, outcome: Outcome): void {
     for (const scan of this.scans) {
       if (scan.id === lineId || lineIdOf(scan) === lineId) scan.outcome = outcome;
@@ -94,8 +99,10 @@ export class ScanLog {
 
 /** The signal that the scan has not made yet. A line that was only tapped makes none. */
 function newSignal(scan: Scan, card: Card): Signal | undefined {
-  const [signal, before] = [signalOf(card), scan.sounded];
-  scan.sounded = signal ?? before;
+  const signal = signalOf(card);
+  const before = scan.isHushed ? signal : scan.sounded;
+  scan.sounded = signal ?? scan.sounded;
+  scan.isHushed = false;
   const isTapped = scan.outcome.kind === "line" && scan.outcome.met === "tapped";
   return signal === before || isTapped ? undefined : signal;
 }

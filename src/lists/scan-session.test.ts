@@ -180,6 +180,23 @@ describe("adding", () => {
     expect({ ...hand(), heard }).toMatchObject(about(plain, "added", "waiting"));
   });
 
+  it("gives a scan its verdict when the list had yet to be read, and sounds no older one", async () => {
+    const { phone, list, session, scan, heard, leave, comeBack } = await openCart();
+    phone.conditions.reachable = false;
+    await scan(plain);
+    leave();
+    await phone.reconnect();
+    phone.lists.entries(list).unload();
+    heard.length = 0;
+    comeBack();
+    await phone.contents(list);
+    expect(heard).toEqual([]);
+
+    phone.lists.entries(list).unload();
+    expect(await scan(plain)).toMatchObject(about(plain, "duplicate", "duplicate"));
+    expect(session.state.getState().latest).toHaveLength(1);
+  });
+
   it("keeps scans that could not be saved until they are", async () => {
     const { phone, list, scan, leave } = await openCart();
     phone.disk.capacity = 0;
@@ -304,6 +321,36 @@ describe("Find items", () => {
     await session.restore(id);
     expect([hand().verdict, view().hunt]).toMatchObject(["found", { found: 1, total: 2 }]);
     expect(heard).toEqual(["found"]);
+  });
+
+  it("keeps the find of a book that still waits, which counts once it is looked up", async () => {
+    const { phone, list, scan, hand, view } = await openHunt(plain);
+    await phone.scan(list, second);
+    expect(await scan(second)).toMatchObject({ verdict: "waiting", heard: ["waiting"] });
+    await phone.reconnect();
+    expect([hand(), view().hunt]).toMatchObject([
+      { verdict: "found", item: { id: second.id } },
+      { found: 1, total: 2 },
+    ]);
+  });
+
+  it("takes back the find of a book that still waits, and leaves it on the list", async () => {
+    const { phone, list, session, scan, hand, view } = await openHunt(plain);
+    await phone.scan(list, second);
+    await session.undo((await scan(second)).id);
+    await phone.reconnect();
+    expect([hand().verdict, view().hunt]).toMatchObject(["unfound", { found: 0, total: 2 }]);
+  });
+
+  it("does not call the list's unknown and unchosen scans misses", async () => {
+    const phone = await openPhone();
+    const list = await phone.listOf("Cart", plain, "NOPE", sharedFirst);
+    const { session, scan, hand, view } = await openScanner(phone, list, "find");
+    expect(await scan("NOPE")).toMatchObject({ verdict: "unknown", stray: { barcode: "NOPE" } });
+    const { id, verdict, choices } = await scan(sharedFirst);
+    expect(verdict).toBe("shared");
+    await session.choose(id, choices[1]);
+    expect([hand().verdict, view().hunt]).toMatchObject(["found", { found: 1, total: 2 }]);
   });
 
   it("forgets the rows of finds that the list has cleared", async () => {

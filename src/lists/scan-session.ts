@@ -45,14 +45,16 @@ export class ScanSession {
   }
 
   /** Shows and sounds verdicts until the returned function is called. Scans under way go on after it. */
-  open({ language, onSignal }: Audience): () => void {
+  open(audience: Audience): () => void {
     // A verdict that staff left with would pass for that of the book that they hold now.
     const { hand } = this.state.getState();
-    if (hand?.id === this.log.handId && !isUnsettled(hand)) this.log.handId = null;
-    // What was settled while nobody watched makes no sound now.
-    this.audience = { language, onSignal() {} };
+    if (hand?.id === this.log.handId && !isUnsettled(hand)) {
+      this.log.handId = null;
+      this.state.setState({ hand: null });
+    }
+    this.log.hush();
+    this.audience = audience;
     this.refresh();
-    this.audience = { language, onSignal };
     const stops = [
       this.store.database.follow(this.store.entries(this.listId)),
       this.store.database.follow(this.store.strays(this.listId)),
@@ -60,7 +62,7 @@ export class ScanSession {
       this.store.waiting.status.subscribe(this.refresh),
     ];
     // The screen tells of a table that cannot be read.
-    this.purpose.prepare?.(language).then(this.refresh, () => {});
+    this.purpose.prepare?.(audience.language).then(this.refresh, () => {});
     return () => {
       this.audience = null;
       for (const stop of stops) stop();

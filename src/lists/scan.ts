@@ -131,7 +131,10 @@ export function chooseItem(
     const { nextPosition: position } = await readList(transaction, store, listId);
     const { repeats = 0 } = stray;
     const another = { ...stray, id: newId(), position, starred: false, repeats: repeats - 1 };
-    const left = repeats > 0 && unlisted.length > 1 ? { ...another, shelfSpot: undefined } : null;
+    const left =
+      repeats > 0 && unlisted.length > 1
+        ? { ...another, shelfSpot: undefined, foundAt: undefined }
+        : null;
     await transaction.edit(store.strays(listId), (row) => (row === stray ? left : row));
     await insertEntry(transaction, store.entries(listId), newEntry(stray, item, true));
     const key = barcodeKey(stray.barcode);

@@ -13,6 +13,10 @@ export interface Wording {
   unknownStatus: string;
 }
 
+function tick(isSo: boolean | string | undefined): string {
+  return isSo ? MARK : "";
+}
+
 /** A row for each entry, and then one for each unknown barcode. */
 export async function listRows(
   { entries, unknown }: Outgoing,
@@ -25,12 +29,25 @@ export async function listRows(
     const status = statuses.get(key) ?? statusOf(item);
     statuses.set(key, status);
     const { title, callNumber, location, barcode, author } = item;
-    const marks = { star: starred ? MARK : "", found: foundAt ? MARK : "" };
-    return { title, callNumber, location, barcode, author, status, ...marks };
+    return {
+      title,
+      callNumber,
+      location,
+      barcode,
+      author,
+      status,
+      star: tick(starred),
+      found: tick(foundAt),
+    };
   });
   const nothing = { title: "", callNumber: "", location: "", status: unknownStatus };
   return rows.concat(
-    unknown.map(({ barcode, starred }) => ({ ...nothing, barcode, star: starred ? MARK : "" })),
+    unknown.map(({ barcode, starred, foundAt }) => ({
+      ...nothing,
+      barcode,
+      star: tick(starred),
+      found: tick(foundAt),
+    })),
   );
 }
 

@@ -6,7 +6,7 @@ import { ProblemError } from "@/problems/problem";
 export interface Outgoing {
   entries: readonly Entry[];
   /** Barcodes that the library does not know. Only a CSV file can hold them. */
-  unknown: readonly Pick<Stray, "barcode" | "starred">[];
+  unknown: readonly Pick<Stray, "barcode" | "starred" | "foundAt">[];
 }
 
 export interface Scope extends Outgoing {

@@ -20,8 +20,11 @@ export function nextSpot({ shelfPass, nextPosition }: WorkList): Pick<Mark, "she
 }
 
 /** A book keeps its first spot in a pass: looking at it again does not move it on the shelf. */
-export function withSpot(entry: Entry, { shelfSpot }: Pick<Mark, "shelfSpot">): Entry {
-  return !shelfSpot || entry.shelfSpot?.pass === shelfSpot.pass ? entry : { ...entry, shelfSpot };
+export function withSpot<Scan extends Mark>(
+  scan: Scan,
+  { shelfSpot }: Pick<Mark, "shelfSpot">,
+): Scan {
+  return !shelfSpot || scan.shelfSpot?.pass === shelfSpot.pass ? scan : { ...scan, shelfSpot };
 }
 
 /** The location of most of the books. In a tie, the one that was met first. */

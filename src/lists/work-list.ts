@@ -41,6 +41,8 @@ const markSchema = z.object({
   position: z.number(),
   addedAt: z.string(),
   starred: z.boolean(),
+  /** When Find items met it. */
+  foundAt: z.string().optional(),
   /** Where the book stood among those scanned in one pass of the shelf check. */
   shelfSpot: z.object({ pass: z.number(), turn: z.number() }).optional(),
 });
@@ -59,8 +61,6 @@ export const entrySchema = markSchema.extend({
   /** Another item has the same barcode, so scanning it again may mean that one. */
   sharesBarcode: z.boolean(),
   checkedInAt: z.string().nullable(),
-  /** When Find items met it. */
-  foundAt: z.string().optional(),
   /** The library gave no record for it at the last refresh. */
   gone: z.boolean().optional(),
 });
@@ -84,8 +84,21 @@ export type WaitingScan = z.infer<typeof waitingScanSchema>;
 export type Entry = z.infer<typeof entrySchema>;
 export type Stray = z.infer<typeof straySchema>;
 
-export function markOf({ id, position, addedAt, starred, shelfSpot }: Mark): Mark {
-  return { id, position, addedAt, starred, ...(shelfSpot && { shelfSpot }) };
+export function markOf({ id, position, addedAt, starred, foundAt, shelfSpot }: Mark): Mark {
+  return {
+    id,
+    position,
+    addedAt,
+    starred,
+    ...(foundAt && { foundAt }),
+    ...(shelfSpot && { shelfSpot }),
+  };
+}
+
+/** Where two scans turn out to be of one book, the one that stays takes the other's star and find. */
+export function withMarksOf<Kept extends Mark>(kept: Kept, { starred, foundAt }: Mark): Kept {
+  if ((kept.starred || !starred) && (kept.foundAt || !foundAt)) return kept;
+  return { ...kept, starred: kept.starred || starred, foundAt: kept.foundAt ?? foundAt };
 }
 
 export function newEntry(mark: Mark, item: Item, sharesBarcode: boolean): Entry {

@@ -13,13 +13,16 @@ export interface OpenList {
   contents: ListContents;
 }
 
-/** Reads the list that the route names, and shows `screen` once it is there. */
-export function WithList({ screen: ListView }: { screen: ComponentType<OpenList> }): ReactNode {
+/** The list that the route names. Its name is known from the start; its contents have to be read. */
+export function useRouteList(): { list: WorkList | undefined; contents: ListContents | null } {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { lists } = useCarrel();
-  const list = useAllRows(lists.lists).find((row) => row.id === id);
-  const contents = useListContents(id);
+  const list = useAllRows(useCarrel().lists.lists).find((row) => row.id === id);
+  return { list, contents: useListContents(id) };
+}
 
+/** Shows `screen` once the route's list has been read. */
+export function WithList({ screen: ListView }: { screen: ComponentType<OpenList> }): ReactNode {
+  const { list, contents } = useRouteList();
   return list && contents ? <ListView list={list} contents={contents} /> : <Opening list={list} />;
 }
 

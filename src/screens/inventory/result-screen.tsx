@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { useCarrel, useRows } from "@/carrel/use-carrel";
 import { ListMenu, type ListAction } from "@/components/lists/list-menu";
 import { ScanMoreButton } from "@/components/lists/scan-more-button";
-import { WithList, type OpenList } from "@/components/lists/with-list";
+import { Opening, WithList, type OpenList } from "@/components/lists/with-list";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { EmptyLine, Notice } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
 import { ProgressLine } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
 import { useWords } from "@/i18n/use-words";
@@ -32,14 +32,7 @@ function Result({ list, contents }: OpenList): ReactNode {
   const [open, setOpen] = useState<ListAction | "dates" | null>(null);
   const result = expected && inventoryResult(expected, contents);
 
-  if (!expected || !result || !stamped || !queued) {
-    return (
-      <Screen title={list.name}>
-        <EmptyLine>{t("common.loading")}</EmptyLine>
-      </Screen>
-    );
-  }
-
+  if (!expected || !result || !stamped || !queued) return <Opening list={list} />;
   const dates = datesOf(list, result.found, stamped, queued);
   const sheet =
     open === "dates" ? (

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAllRows, useCarrel, useSignedIn } from "@/carrel/use-carrel";
-import { mainSpelling } from "@/catalog/barcode";
 import { barrierText } from "@/components/barrier-text";
 import { holdUpText } from "@/components/hold-up-notice";
 import type { OpenList } from "@/components/lists/with-list";
@@ -12,6 +11,7 @@ import { ProgressLine } from "@/components/ui/progress";
 import type { Task } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import { barrierOf } from "@/lists/recent";
+import { UnsavedScans } from "@/screens/lists/unsaved-scans";
 import type { ListEdits, Outcome } from "@/screens/lists/use-list-edits";
 import { radius, space, themed } from "@/styles/theme";
 
@@ -79,24 +79,6 @@ function HoldUp({ count }: { count: number }): ReactNode {
       detail={words.t("list.scansWaiting", { count })}
       action={{ label: words.t("common.retry"), onPress: () => lane.wake() }}
       onDismiss={() => setDismissed(true)}
-    />
-  );
-}
-
-function UnsavedScans({ listId }: { listId: string }): ReactNode {
-  const words = useWords();
-  const { scanning } = useCarrel();
-  const unsaved = useStore(scanning.state).unsaved.filter((scan) => scan.listId === listId);
-  const last = unsaved.at(-1);
-  if (!last) return null;
-  const barcodes = unsaved.map(({ spellings }) => mainSpelling(spellings)).join(", ");
-  return (
-    <Notice
-      tone="bad"
-      text={words.t("scanner.notSaved", { barcodes })}
-      detail={words.problem(last.problem)}
-      action={{ label: words.t("common.retry"), onPress: () => void scanning.retryUnsaved(listId) }}
-      onDismiss={() => scanning.dismissUnsaved(listId)}
     />
   );
 }

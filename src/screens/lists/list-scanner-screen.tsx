@@ -1,55 +1,53 @@
 import { Redirect } from "expo-router";
 import { createContext, use, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
-import { useCarrel, useSignedIn } from "@/carrel/use-carrel";
-import { mainSpelling } from "@/catalog/barcode";
-import { WithList, type OpenList } from "@/components/lists/with-list";
+import { useSignedIn } from "@/carrel/use-carrel";
+import { Opening, useRouteList, type OpenList } from "@/components/lists/with-list";
 import { Scanner } from "@/components/scanner/scanner";
-import { Failure, Notice } from "@/components/ui/notice";
+import { EmptyLine, Failure } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useSaves } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import type { ScanSession } from "@/lists/scan-session";
 import type { ScanMode } from "@/lists/scanning";
+import type { WorkList } from "@/lists/work-list";
 import { ScannerButtons } from "@/screens/lists/scanner-buttons";
 import { OpenScansSheet } from "@/screens/lists/scanner-open-scans";
 import { ScannerResults } from "@/screens/lists/scanner-results";
+import { UnsavedScans } from "@/screens/lists/unsaved-scans";
 import { useScanSession } from "@/screens/lists/use-scan-session";
 import { space } from "@/styles/theme";
 
 export function ListScannerScreen(): ReactNode {
-  return <WithList screen={Adding} />;
+  return <ListScanner mode="add" />;
 }
 
 export function FindItemsScreen(): ReactNode {
-  return <WithList screen={Finding} />;
+  return <ListScanner mode="find" />;
 }
 
 /** Every scan changes the list. It goes past the frame, so that the camera and the field are not drawn again. */
 const ScannedList = createContext<OpenList | null>(null);
 
-function Following({ children }: { children: (open: OpenList) => ReactNode }): ReactNode {
+interface FollowingProps {
+  /** Shows until the list has been read. */
+  meanwhile?: ReactNode;
+  children: (open: OpenList) => ReactNode;
+}
+
+function Following({ meanwhile, children }: FollowingProps): ReactNode {
   const open = use(ScannedList);
-  return open && children(open);
+  return open ? children(open) : meanwhile;
 }
 
-function Adding(open: OpenList): ReactNode {
+/** It listens while a long list is still being read, so that the first scan is not lost. */
+function ListScanner({ mode }: { mode: ScanMode }): ReactNode {
   const { barriers } = useSignedIn().profile;
-  if (open.list.source === "inventory" && barriers.inventory) return <Redirect href="/" />;
-  return <ListScanner open={open} mode="add" />;
-}
-
-function Finding(open: OpenList): ReactNode {
-  return <ListScanner open={open} mode="find" />;
-}
-
-function ListScanner({ open, mode }: { open: OpenList; mode: ScanMode }): ReactNode {
-  const { id, name, source } = open.list;
-  const session = useScanSession(id, source, mode);
+  const { list, contents } = useRouteList();
+  if (!list) return <Opening list={list} />;
+  if (list.source === "inventory" && barriers.inventory) return <Redirect href="/" />;
   return (
-    <ScannedList value={open}>
-      <Frame listId={id} title={name} session={session} />
+    <ScannedList value={contents && { list, contents }}>
+      <Frame listId={list.id} title={list.name} source={list.source} mode={mode} />
     </ScannedList>
   );
 }
@@ -57,13 +55,13 @@ function ListScanner({ open, mode }: { open: OpenList; mode: ScanMode }): ReactN
 interface FrameProps {
   listId: string;
   title: string;
-  session: ScanSession;
+  source: WorkList["source"];
+  mode: ScanMode;
 }
 
-function Frame({ listId, title, session }: FrameProps): ReactNode {
+function Frame({ listId, title, source, mode }: FrameProps): ReactNode {
   const { t } = useWords();
-  const { scanning } = useCarrel();
-  const unsaved = useStore(scanning.state).unsaved.filter((scan) => scan.listId === listId);
+  const session = useScanSession(listId, source, mode);
   const { save, problem, dismiss } = useSaves();
   const [showsOpenScans, setShowsOpenScans] = useState(false);
 
@@ -79,16 +77,7 @@ function Frame({ listId, title, session }: FrameProps): ReactNode {
   const notices = (
     <>
       <Failure problem={problem} onDismiss={dismiss} />
-      {unsaved.length > 0 && (
-        <Notice
-          tone="bad"
-          text={t("scanner.notSaved", {
-            barcodes: unsaved.map(({ spellings }) => mainSpelling(spellings)).join(", "),
-          })}
-          action={{ label: t("common.retry"), onPress: () => void scanning.retryUnsaved(listId) }}
-          onDismiss={() => scanning.dismissUnsaved(listId)}
-        />
-      )}
+      <UnsavedScans listId={listId} />
     </>
   );
   const sheet = showsOpenScans && (
@@ -123,7 +112,7 @@ function Frame({ listId, title, session }: FrameProps): ReactNode {
         session.refuse(refusal.barcode, refusal.problem);
       }}
     >
-      <Following>
+      <Following meanwhile={<EmptyLine>{t("common.loading")}</EmptyLine>}>
         {(open) => (
           <ScannerResults
             {...open}
