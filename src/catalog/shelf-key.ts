@@ -106,8 +106,22 @@ export function laterKey(text: string, start: Stage): string {
   return key;
 }
 
+/** Up to three digits, and then decimals, a place or an author's mark: no running number has those. */
+const SHORT_CLASS = new RegExp(
+  String.raw`^ *\d{1,3}(?!\d)(?:\.\d|[\d-]*(?:\(|[ /.]+(?!(?:${VOLUME_WORDS})\b|[VCT]\.)${LETTER}))`,
+);
+
+export function hasShortClass(spelt: string): boolean {
+  return SHORT_CLASS.test(spelt);
+}
+
+/** All of a class's digits as one fraction, among the numbers of three digits: 94 follows 821. */
+export function fractionKey(number: string, decimals: string): string {
+  return LENGTH_MARKS[3] + number + decimals.slice(1);
+}
+
 /** LC, Dewey and UDC share one shape: any words, a class number with decimals, cutters, the rest. */
-export function classedKey(spelt: string): string {
+export function classedKey(spelt: string, asFraction = false): string {
   const text = inArabicNumerals(spelt.trim());
   const found = CLASS_NUMBER.exec(text);
   if (found === null) return naturalKey(text);
@@ -115,18 +129,19 @@ export function classedKey(spelt: string): string {
   const decimals = found[2] ? `.${found[2].replace(/[./]/g, "")}` : "";
   const rest = text.slice(found.index + found[0].length);
   // In `BOX 2-10` and `2019-12` a hyphen only parts two whole numbers.
-  const mayBeUdc = decimals !== "" || (number.length <= 3 && found.index === 0);
+  const isShort = number.length <= 3 && found.index === 0;
+  const mayBeUdc = decimals !== "" || isShort;
   const added = mayBeUdc ? (AUXILIARIES.exec(rest)?.[0] ?? "") : "";
   return [
     naturalKey(text.slice(0, found.index)),
-    wholeNumber(number),
-    decimals,
+    asFraction && isShort ? fractionKey(number, decimals) : wholeNumber(number) + decimals,
     added.replace(/[.)]/g, ""),
     laterKey(rest.slice(added.length), "class"),
   ].join("");
 }
 
 /** Empty for a text with no letter or digit. */
-export function fullKey(spelt: string): string {
-  return isDocument(spelt) ? naturalKey(spelt) : classedKey(spelt);
+export function fullKey(spelt: string, usesUdc: boolean): string {
+  if (isDocument(spelt)) return naturalKey(spelt);
+  return classedKey(spelt, usesUdc && hasShortClass(spelt));
 }

@@ -147,6 +147,17 @@ describe("a language's alphabet", () => {
     }
   });
 
+  test.each(["ca", "es", "et", "fi", "pl"])("reads a short class as UDC's in %s", (language) => {
+    const classes = "004 TAN|1 ARI|159.9 FRE|5 GAM|51 PAE|512 LAN|78.03 A|82-31 B|82.09 C|821 D";
+    for (const callNumbers of [
+      `${classes}|821.134.2 E|9 F|94 G|94(438) H|94(480)|940 I`.split("|"),
+      ["9", "9 v.2", "10", "12/345", "99", "100", "1000"],
+    ]) {
+      const shelf = callNumbers.map((callNumber) => ({ callNumber }));
+      expect(inShelfOrder([...shelf].reverse(), language)).toEqual(shelf);
+    }
+  });
+
   test("orders cutters too", () => {
     const shelf = ["891 L9", "891 Ł21", "891 Ł3", "891 M1"].map((callNumber) => ({ callNumber }));
     expect(inShelfOrder([...shelf].reverse(), "pl")).toEqual(shelf);
@@ -158,6 +169,10 @@ describe("a language's alphabet", () => {
     ["sv", "Hc A", "Hc Z", ["Hc Zorn"], ["Hc Åberg"]],
     ["es", "N A", "N N", ["N NUÑ", "N NZE"], ["N ÑAN"]],
     ["et", "P S", "P Z", ["P ŠOL", "P ZWE"], ["P ŽUK", "P TAM"]],
+    ["pl", "82", "94", ["82-3 LEM", "821.162.1 MIC", "94(438)"], ["78 CHO", "811.111", "95 A"]],
+    ["es", "5", "5", ["5 GAM", "51 PAE", "574.3 MAR"], ["004 TAN", "61 RAM", "512"]],
+    ["es", "9", "10", ["9", "10"], ["8", "11", "95"]],
+    ["en", "5", "20", ["005.133 KER", "20 LIB"], ["500 SAG", "150 FRE"]],
   ])("in %s bounds %s to %s", (language, start, end, inside, outside) => {
     expect([...inside, ...outside].filter(shelfRange(start, end, language))).toEqual(inside);
   });
@@ -166,11 +181,16 @@ describe("a language's alphabet", () => {
 describe("the quick ways", () => {
   test.each(["en", "fi", "et"])("give the full key in %s", (language) => {
     const spell = spellerFor(language);
-    const shortcut = shortcutFor(spell);
+    const usesUdc = language !== "en";
+    const shortcut = shortcutFor(spell, usesUdc);
     const start = fc.constantFrom(
       "QA76",
       "Z 9.5",
       "005.13",
+      "0",
+      " 94",
+      "84.2",
+      "0012",
       "821.134.2",
       "REF 823",
       "D 5.2",
@@ -188,7 +208,7 @@ describe("the quick ways", () => {
         const callNumber = first + parts.join("");
         const key = shortcut(callNumber);
         fc.pre(key !== null);
-        expect(key).toBe(fullKey(spell(callNumber)));
+        expect(key).toBe(fullKey(spell(callNumber), usesUdc));
       }),
       { seed: 1, numRuns: 1500 },
     );

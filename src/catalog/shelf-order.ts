@@ -1,6 +1,6 @@
 import { KeySort } from "@/catalog/key-sort";
 import { AFTER_ANYTHING, spellerFor, type Spell } from "@/catalog/shelf-alphabet";
-import { classedKey, fullKey, isDocument, naturalKey } from "@/catalog/shelf-key";
+import { classedKey, fullKey, hasShortClass, isDocument, naturalKey } from "@/catalog/shelf-key";
 import { shortcutFor } from "@/catalog/shelf-shortcut";
 import { breathe, mapInSlices } from "@/pacing/slices";
 import { ProblemError } from "@/problems/problem";
@@ -8,6 +8,12 @@ import { ProblemError } from "@/problems/problem";
 const NO_CALL_NUMBER = "~";
 const KEYS_PER_SLICE = 2000;
 const SORTED_PER_SLICE = 20_000;
+
+/**
+ * Where libraries class by UDC or its Finnish cousin, whose classes may have under three digits.
+ * Elsewhere such a number is Dewey's without its leading zeros, and nothing in it tells which.
+ */
+const UDC_LANGUAGES: ReadonlySet<string> = new Set(["ca", "es", "et", "fi", "pl"]);
 
 interface Filing {
   spell: Spell;
@@ -20,10 +26,12 @@ function filingIn(language: string): Filing {
   const known = filings.get(language);
   if (known) return known;
   const spell = spellerFor(language);
-  const shortcut = shortcutFor(spell);
+  const usesUdc = UDC_LANGUAGES.has(language);
+  const shortcut = shortcutFor(spell, usesUdc);
   const filing: Filing = {
     spell,
-    keyOf: (callNumber) => shortcut(callNumber) ?? (fullKey(spell(callNumber)) || NO_CALL_NUMBER),
+    keyOf: (callNumber) =>
+      shortcut(callNumber) ?? (fullKey(spell(callNumber), usesUdc) || NO_CALL_NUMBER),
   };
   filings.set(language, filing);
   return filing;
@@ -97,17 +105,25 @@ export function shelfRange(
   const { spell, keyOf } = filingIn(language);
   const first = spell(start).trim();
   const last = spell(end).trim();
-  const classed = { from: classedKey(first), to: classedKey(last) + AFTER_ANYTHING };
-  // Staff may leave the colon off a document's stem, so documents get their own reading of the ends.
-  const natural = { from: naturalKey(first), to: naturalKey(last) + AFTER_ANYTHING };
-  const meant = isDocument(first) || isDocument(last) ? natural : classed;
-  if (meant.from > meant.to) throw new ProblemError("rangeBackwards");
+  function read(keyOfEnd: (spelt: string) => string): { from: string; to: string } {
+    return { from: keyOfEnd(first), to: keyOfEnd(last) + AFTER_ANYTHING };
+  }
+  // Staff may leave off a document's colon and a class's decimals, so each kind gets its own reading.
+  const natural = read(naturalKey);
+  const whole = read((spelt) => classedKey(spelt));
+  const fractions = UDC_LANGUAGES.has(language) ? read((spelt) => classedKey(spelt, true)) : whole;
+  const meant = isDocument(first) || isDocument(last) ? [natural] : [whole, fractions];
+  if (meant.every(({ from, to }) => from > to)) throw new ProblemError("rangeBackwards");
   if (classedKey(first + last) === "") return () => true;
+
+  function endsFor(callNumber: string): typeof whole {
+    if (callNumber.includes(":") && isDocument(spell(callNumber))) return natural;
+    return fractions !== whole && hasShortClass(spell(callNumber)) ? fractions : whole;
+  }
 
   return (callNumber) => {
     const key = keyOf(callNumber);
-    const { from, to } =
-      callNumber.includes(":") && isDocument(spell(callNumber)) ? natural : classed;
+    const { from, to } = endsFor(callNumber);
     return key !== NO_CALL_NUMBER && from <= key && key < to;
   };
 }

@@ -1,5 +1,6 @@
 import type { Spell } from "@/catalog/shelf-alphabet";
 import {
+  fractionKey,
   inArabicNumerals,
   laterKey,
   LENGTH_MARKS,
@@ -28,15 +29,8 @@ function endingKeys(spell: Spell, after: Stage): (ending: string) => string | nu
   };
 }
 
-/** A match is read by index: destructuring goes through an iterator, which costs as much as matching. */
-function keyOfParts(match: RegExpExecArray, decimals = "", rest = ""): string {
-  const letters = match[1];
-  const number = match[2] ?? "";
-  return `${letters && " "}${letters}${LENGTH_MARKS[number.length]}${number}${decimals} ${rest}`;
-}
-
 /** Makes a function that gives the same key as `fullKey`, or null for an unusual call number. */
-export function shortcutFor(spell: Spell): (callNumber: string) => string | null {
+export function shortcutFor(spell: Spell, usesUdc: boolean): (callNumber: string) => string | null {
   const letter = spell("Z") === "Z" ? "[A-Z]" : "[A-Y]";
   const year = String.raw` [12]\d\d\d\b`;
   const classNumber = String.raw`^(${letter}*) ?0*(\d{1,4})`;
@@ -57,6 +51,18 @@ export function shortcutFor(spell: Spell): (callNumber: string) => string | null
   const afterName = endingKeys(spell, "name");
   const afterCutter = endingKeys(spell, "cutter");
   const afterDate = endingKeys(spell, "date");
+
+  /** A match is read by index: destructuring goes through an iterator, which costs as much as matching. */
+  function keyOfParts(match: RegExpExecArray, decimals = "", rest = ""): string {
+    const letters = match[1];
+    const number = match[2] ?? "";
+    if (usesUdc && !letters) {
+      // Leading zeros count in a fraction.
+      const digits = match[0] < "1" ? (/\d+/.exec(match[0])?.[0] ?? "") : number;
+      if (digits.length <= 3) return `${fractionKey(digits, decimals)} ${rest}`;
+    }
+    return `${letters && " "}${letters}${LENGTH_MARKS[number.length]}${number}${decimals} ${rest}`;
+  }
 
   return (callNumber) => {
     const whole = plain.exec(callNumber);
