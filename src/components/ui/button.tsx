@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
-import type { Guard } from "@/components/ui/press-guard";
+import { ActivityIndicator, IconButton as PaperIconButton } from "react-native-paper";
+import { TapCatch, type Guard } from "@/components/ui/press-guard";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
+import { Touchable, useTouch } from "@/components/ui/touchable";
 import { layout } from "@/styles/layout";
-import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
+import { iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
 
 interface ButtonProps {
   label: string;
@@ -71,7 +71,9 @@ export interface IconButtonProps {
   testID?: string;
 }
 
-/** Paper's own takes twice as long to draw, and every row of a list has one. */
+/** A touch target is a thumb wide already, and must not reach into its neighbour's. */
+const NO_SLOP = 0;
+
 export function IconButton({
   icon: Icon,
   label,
@@ -81,20 +83,28 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  return (
-    <Touchable
-      {...props}
-      role={on === undefined ? "button" : "switch"}
-      aria-label={label}
-      aria-checked={on}
-      style={[styles.icon, on && styles.on]}
-    >
+  const { style, ...touch } = useTouch(props);
+  const face = (
+    <>
       <Icon
         size={iconSize.normal}
         color={on || filled ? colors.text : colors.muted}
         fill={filled ? colors.accent : "none"}
       />
-    </Touchable>
+      {touch.disabled && <TapCatch />}
+    </>
+  );
+  return (
+    <PaperIconButton
+      {...touch}
+      icon={() => face}
+      role={on === undefined ? "button" : "switch"}
+      accessibilityLabel={label}
+      aria-checked={on}
+      hitSlop={NO_SLOP}
+      style={styles.icon}
+      contentStyle={[style, styles.face, on && styles.on]}
+    />
   );
 }
 
@@ -115,6 +125,7 @@ const useStyles = themed((colors) => ({
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
 
   label: { textAlign: "center" },
-  icon: { alignItems: "center", justifyContent: "center", borderRadius: radius.control },
+  icon: { width: TOUCH, height: TOUCH, margin: 0, borderRadius: radius.control },
+  face: { borderRadius: radius.control },
   on: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.hairline },
 }));

@@ -34,28 +34,37 @@ interface FieldProps extends Omit<InputProps, "cursorColor" | "selectionColor"> 
   error?: string | null;
 }
 
-/** The label stands above the box, since Paper's floating one is cut to a line. */
-export function Field({ label, help, error, mono, style, ...props }: FieldProps): ReactNode {
+/** Paper's text field, named for screen readers. */
+export function Box({ label, error, mono, style, ...props }: Omit<FieldProps, "help">): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  return (
+    <PaperInput
+      mode="outlined"
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      error={Boolean(error)}
+      maxFontSizeMultiplier={2}
+      activeOutlineColor={colors.muted}
+      selectionColor={colors.accent}
+      {...props}
+      style={styles.box}
+      contentStyle={[styles.text, mono && styles.mono, style]}
+    />
+  );
+}
+
+/** The label stands above the box, since Paper's floating one is cut to a line. */
+export function Field({ help, ...props }: FieldProps): ReactNode {
+  const { label, error } = props;
+  const styles = useStyles();
   const helper = { padding: "none", maxFontSizeMultiplier: 2 } as const;
   return (
     <View style={styles.field}>
       <Text size="small" face="medium" muted>
         {label}
       </Text>
-      <PaperInput
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        error={Boolean(error)}
-        maxFontSizeMultiplier={2}
-        activeOutlineColor={colors.muted}
-        selectionColor={colors.accent}
-        {...props}
-        style={styles.box}
-        contentStyle={[styles.text, mono && styles.mono, style]}
-      />
+      <Box {...props} />
       {error ? (
         <HelperText {...helper} type="error" role="alert" style={styles.error}>
           {error}

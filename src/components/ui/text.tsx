@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Text as PlainText, type TextProps } from "react-native";
+import type { TextProps } from "react-native";
+import { Text as PaperText } from "react-native-paper";
 import { font, fontSize, useColors, type Tone } from "@/styles/theme";
 
 interface Props extends TextProps {
@@ -7,9 +8,9 @@ interface Props extends TextProps {
   face?: keyof typeof font;
   muted?: boolean;
   tone?: Tone;
+  children: ReactNode;
 }
 
-/** Paper's own takes a quarter longer to draw, and every row of a list holds several. */
 export function Text({
   size = "body",
   face = "regular",
@@ -22,7 +23,7 @@ export function Text({
   const plain = muted ? colors.muted : colors.text;
   const color = tone ? colors.ink[tone] : plain;
   return (
-    <PlainText
+    <PaperText
       maxFontSizeMultiplier={2}
       {...props}
       style={[{ color, fontFamily: font[face], fontSize: fontSize[size], flexShrink: 1 }, style]}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Input, VERBATIM } from "@/components/ui/field";
+import { Box, VERBATIM } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
 import { lastRead } from "@/lists/refresh";
@@ -39,7 +39,7 @@ export function SearchField({ search, onSearch }: SearchProps): ReactNode {
   const { t } = useWords();
   return (
     <View style={styles.title}>
-      <Input
+      <Box
         {...VERBATIM}
         autoFocus
         testID="list-search"
