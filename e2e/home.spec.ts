@@ -1,8 +1,17 @@
 import { NAMED } from "@/library/demo/demo-records";
 import { CREDENTIALS } from "../simulator/state";
-import { barcodesOf, breakMethod, byId, expectRows, expectText, goBack } from "./support/app";
+import {
+  barcodesOf,
+  breakMethod,
+  byId,
+  expectCard,
+  expectRows,
+  expectText,
+  goBack,
+} from "./support/app";
 import { listMenu, listOf, newList, openDemo, press, restart, rowOf, scan } from "./support/app";
 import { selectAll, setDemo, signIn, startInventory, submitName, tap } from "./support/app";
+import { importList } from "./support/lists";
 import { expect, test } from "./support/test";
 
 const { plain, second, shelfFirst, shelfSecond } = NAMED;
@@ -46,6 +55,23 @@ test.describe("in the demo", () => {
         new RegExp(`^Scans \\w+ \\d+, \\d{4}${suffix}1 item$`),
       );
     }
+  });
+
+  test("Home shows where scanning left off, in the room that it has to spare", async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    const tile = await byId(page, "tile-lists").boundingBox();
+    await importList(page, "Display: classics");
+    await tap(page, "scan-more");
+    await scan(page, ...barcodesOf(shelfFirst, shelfSecond));
+    await expectCard(page, "Added", shelfSecond);
+    await restart(page);
+    await expect(byId(page, "latest-scans")).toHaveText(
+      `Latest scans${[shelfSecond, shelfFirst].map((book) => book.callNumber + book.title).join("")}`,
+    );
+    expect(await byId(page, "tile-lists").boundingBox()).toEqual(tile);
+
+    await page.setViewportSize({ width: 360, height: 560 });
+    await expect(byId(page, "latest-scans")).toHaveCount(0);
   });
 
   test("Continue scanning opens the list last scanned into, not one that was renamed", async ({

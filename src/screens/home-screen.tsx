@@ -23,6 +23,7 @@ import { recentLists } from "@/lists/recent";
 import type { ListSummary } from "@/lists/sort";
 import { ConnectionLine } from "@/components/home/connection-line";
 import { HomeTiles } from "@/components/home/home-tiles";
+import { LatestScans } from "@/components/home/latest-scans";
 import { layout } from "@/styles/layout";
 import { iconSize, space, themed, useColors } from "@/styles/theme";
 
@@ -80,6 +81,7 @@ export function HomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={styles.page}>
         <OpenMatters lists={summaries} />
         <RecentLists lists={recent} />
+        {recent.length > 0 && <LatestScans list={toContinue} />}
         <HomeTiles />
       </ScrollView>
     </Screen>
@@ -149,7 +151,7 @@ function RecentLists({ lists }: { lists: ListSummary[] }): ReactNode {
     );
   }
   return (
-    <View style={[layout.grow, layout.tight]}>
+    <View style={layout.tight}>
       <GroupLabel>{t("home.recent")}</GroupLabel>
       {lists.slice(0, Math.min(Math.max(room, 2), MOST_RECENT)).map((list) => (
         <Touchable

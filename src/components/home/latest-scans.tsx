@@ -1,0 +1,61 @@
+import { useIsFocused } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { titleOf } from "@/components/item-facts";
+import { useListContents } from "@/components/lists/use-list-contents";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { useWords } from "@/i18n/use-words";
+import { barcodeOf, latestLines } from "@/lists/lines";
+import type { WorkList } from "@/lists/work-list";
+import { layout } from "@/styles/layout";
+import { space } from "@/styles/theme";
+
+/** What a row takes with its hairline. The label and the gaps take as much again. */
+const ROW_HEIGHT = 38;
+const MOST_SHOWN = 6;
+
+/** Where on the shelf staff left off. It takes only the room that Home has to spare, and so moves nothing. */
+export function LatestScans({ list }: { list: WorkList | undefined }): ReactNode {
+  const [height, setHeight] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const room = Math.min(Math.floor(height / (ROW_HEIGHT * fontScale)) - 1, MOST_SHOWN);
+  return (
+    <View style={styles.spare} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {isFocused && list && !list.isFinding && room > 0 && <Scans list={list} limit={room} />}
+    </View>
+  );
+}
+
+function Scans({ list, limit }: { list: WorkList; limit: number }): ReactNode {
+  const words = useWords();
+  const contents = useListContents(list.id);
+  // An imported list came with entries that nobody scanned.
+  const lines = (contents ? latestLines(contents, limit) : []).filter(
+    ({ scan }) => scan.addedAt > list.createdAt,
+  );
+  if (lines.length === 0) return null;
+  return (
+    <View testID="latest-scans" style={StyleSheet.absoluteFill}>
+      <Card label={words.t("scanner.latest")}>
+        {lines.map((line) => (
+          <View key={line.scan.id} style={[layout.row, styles.row]}>
+            <Text size="small" face="mono" numberOfLines={1} style={styles.name}>
+              {(line.kind === "entry" && line.scan.item.callNumber) || barcodeOf(line)}
+            </Text>
+            <Text muted numberOfLines={1} style={layout.fill}>
+              {line.kind === "entry" && titleOf(line.scan.item, words)}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spare: { flexGrow: 1 },
+  row: { minHeight: ROW_HEIGHT - 1, paddingHorizontal: space.md },
+  name: { maxWidth: "50%" },
+});
