@@ -1,5 +1,5 @@
 import type { LibraryApi } from "@/library/library-api";
-import { pause } from "@/library/sierra/abortable";
+import { pause } from "@/pacing/abortable";
 import { createSierraLibrary, type SierraAccess } from "@/library/sierra/sierra-library";
 import { callPath, respond } from "./api";
 import { textOf } from "./faults";

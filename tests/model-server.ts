@@ -1,5 +1,5 @@
 import type { LibraryApi, Mail } from "@/library/library-api";
-import { pause } from "@/library/sierra/abortable";
+import { pause } from "@/pacing/abortable";
 import { ProblemError } from "@/problems/problem";
 import { API_PATH, callPath, respond } from "../simulator/api";
 import { clientFor } from "../simulator/client";

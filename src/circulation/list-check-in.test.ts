@@ -3,6 +3,7 @@ import { ListCheckInRun } from "@/circulation/list-check-in";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { createList } from "@/lists/list-edits";
 import { newEntry } from "@/lists/work-list";
+import { ProblemError } from "@/problems/problem";
 import { clientFor } from "../../simulator/client";
 import { startSimulator } from "../../simulator/simulator";
 import { failWith, openPhone, problem } from "../../tests/support/phone";
@@ -113,6 +114,34 @@ it.each([
   await running;
   expect(run.state.getState()).toMatchObject({ pace: "ended", failures: [] });
   expect(checkIn).toHaveBeenCalledTimes(sent);
+});
+
+it("waits out a rate limit on the check-in itself, and ends no loan that began meanwhile", async () => {
+  const { run, checkIn, lend, badges } = await openRun(plain, second);
+  const limit = new ProblemError("unreachable", { cause: "rateLimit", retryAfterMs: 1 });
+  await run.read();
+  checkIn.mockImplementationOnce(() => lend(plain).then(() => Promise.reject(limit)));
+  checkIn.mockRejectedValueOnce(limit);
+  await run.confirm();
+  expect(run.state.getState()).toMatchObject({
+    failures: [{ id: plain.id, outcome: problem("lentSincePaged") }],
+    done: [{ id: second.id }],
+  });
+  expect(await badges()).toEqual([false, true]);
+});
+
+it("gives up on a rate limit that never ends", async () => {
+  const { run, checkIn } = await openRun(plain, second);
+  await run.read();
+  checkIn.mockRejectedValue(
+    new ProblemError("unreachable", { cause: "rateLimit", retryAfterMs: 1 }),
+  );
+  await run.confirm();
+  expect(run.state.getState()).toMatchObject({
+    pace: "ended",
+    failures: [{ id: plain.id, outcome: problem("unreachable") }],
+    done: [],
+  });
 });
 
 it("stops when a badge cannot be saved, and still shows where that item goes", async () => {

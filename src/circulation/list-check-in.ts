@@ -6,6 +6,7 @@ import { checkInItem } from "@/circulation/check-in";
 import { obstacleToCheckIn, rereadItem } from "@/circulation/check-in-guard";
 import type { LibraryApi, Progress } from "@/library/library-api";
 import type { ListTables } from "@/lists/list-tables";
+import { pause } from "@/pacing/abortable";
 import { problemOf, ProblemError, type Problem, type ProblemCode } from "@/problems/problem";
 
 const SERVER_GONE: ReadonlySet<ProblemCode> = new Set([
@@ -13,6 +14,9 @@ const SERVER_GONE: ReadonlySet<ProblemCode> = new Set([
   "outcomeUnknown",
   "signedOut",
 ]);
+
+/** A rate limit that names no time is given this long, and one item waits out this many. */
+const RATE_LIMIT = { pauseMs: 15_000, borne: 8 };
 
 /** The items as the library has them now. */
 interface Plan {
@@ -150,6 +154,7 @@ export class ListCheckInRun {
   private async checkIn(
     agreed: Item,
     signal: AbortSignal,
+    limitsMet = 0,
   ): Promise<Pick<Action, "item" | "outcome"> | null> {
     try {
       // Watched, so that one rate limit among a run's many reads does not end it.
@@ -157,7 +162,12 @@ export class ListCheckInRun {
       if (signal.aborted) return null;
       const obstacle = obstacleToCheckIn(item, agreed);
       if (obstacle) return { item, outcome: failed(new ProblemError(obstacle)) };
-      return await checkInItem(this.library, item);
+      const result = await checkInItem(this.library, item);
+      const values = result.outcome.kind === "failed" ? result.outcome.problem.values : {};
+      if (values.cause !== "rateLimit" || limitsMet === RATE_LIMIT.borne) return result;
+      // Nothing was done. A colleague may lend the item during the pause, so it is read again.
+      await pause(Number(values.retryAfterMs ?? RATE_LIMIT.pauseMs), signal);
+      return await this.checkIn(agreed, signal, limitsMet + 1);
     } catch (error) {
       return signal.aborted ? null : { item: agreed, outcome: failed(error) };
     }

@@ -33,8 +33,9 @@ const NUMBER_OR_DATE =
  * leading zeros and a long barcode's digits. A tab at the end keeps the cell text, and trims away
  * in any program.
  */
-function keptAsText(cell: string, column: keyof ListCells): string {
-  return (column === "barcode" && cell !== "") || NUMBER_OR_DATE.test(cell) ? `${cell}\t` : cell;
+function keptAsText(cell: string | undefined, column: keyof ListCells): string | null {
+  if (!cell) return null;
+  return column === "barcode" || NUMBER_OR_DATE.test(cell) ? `${cell}\t` : cell;
 }
 
 export async function listCsv(
@@ -43,17 +44,16 @@ export async function listCsv(
   rows: readonly ListCells[],
 ): Promise<TextFile> {
   const columns = COLUMNS.filter((column) => headings[column] !== undefined);
-  function linesOf(table: string[][]): string {
-    return `${Papa.unparse(table, { quotes: true, escapeFormulae: FORMULA })}\r\n`;
+  function linesOf(table: (string | null)[][]): string {
+    // papaparse adds cell to cell. Joining copies the text whole, and frees those thousands of pieces at once.
+    return [Papa.unparse(table, { quotes: true, escapeFormulae: FORMULA }), ""].join("\r\n");
   }
   // Excel reads a CSV as UTF-8 only when it starts with this mark.
   let text = Papa.BYTE_ORDER_MARK + linesOf([columns.map((column) => headings[column] ?? "")]);
   for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
     if (start > 0) await breathe();
     const some = rows.slice(start, start + ROWS_AT_ONCE);
-    text += linesOf(
-      some.map((row) => columns.map((column) => keptAsText(row[column] ?? "", column))),
-    );
+    text += linesOf(some.map((row) => columns.map((column) => keptAsText(row[column], column))));
   }
   return { name: fileName(listName, "csv"), mimeType: "text/csv", text };
 }

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import type { Progress, Watch } from "@/library/library-api";
-import { pause } from "@/library/sierra/abortable";
+import { pause } from "@/pacing/abortable";
 import { BACKGROUND_IN_FLIGHT, type Call, type Session } from "@/library/sierra/session";
 import type { Reply } from "@/library/sierra/transport";
 import { problemOf, type Problem } from "@/problems/problem";

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { abortable } from "@/library/sierra/abortable";
+import { abortable } from "@/pacing/abortable";
 import { API_VERSION } from "@/library/sierra/assumptions";
 import { verified, without } from "@/library/sierra/replies";
 import { requestToken, type SierraToken } from "@/library/sierra/token";

@@ -1,4 +1,4 @@
-import { abortable, pause } from "@/library/sierra/abortable";
+import { abortable, pause } from "@/pacing/abortable";
 import { CACHE_HEADERS } from "@/library/sierra/cache-headers";
 import { faultSchema, type SierraFault } from "@/library/sierra/shapes";
 import { ProblemError, type Problem } from "@/problems/problem";
