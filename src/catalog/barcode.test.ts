@@ -76,6 +76,8 @@ it.each([
   ["ISBN 0-8044-2957-x", "isbn"],
   ["9780141439519", "itemNotFound"],
   ["A2 2390 00002789 6B", "patronCard"],
+  ["29157000001011R", "patronCard"],
+  ["29157000001011S", "itemNotFound"],
   ["2239000002789", "itemNotFound"],
   [LABEL, "itemNotFound"],
 ])("explains an unknown %j as %s", (typed, why) => {

@@ -114,7 +114,10 @@ function isIsbn(text: string): boolean {
 
 /** By convention a patron's label starts with 2, but a library is free to put such labels on items. */
 export function looksLikePatronCard(barcode: string): boolean {
-  return isLibraryLabel(barcode) && barcode.startsWith("2");
+  const hasCheckCharacter = barcode.length === 15 && hasRightMod43(barcode);
+  return (
+    barcode.startsWith("2") && isLibraryLabel(hasCheckCharacter ? barcode.slice(0, -1) : barcode)
+  );
 }
 
 /** Why the catalogue may not know a barcode. */

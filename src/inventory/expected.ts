@@ -37,9 +37,13 @@ const ON_THE_SHELF: Record<ItemStatus["kind"], boolean> = {
   lostAndPaid: false,
 };
 
+export function belongsOnShelf({ status }: Item): boolean {
+  return ON_THE_SHELF[status.kind];
+}
+
 /** The one rule for a range and for a shelf list. */
 function expectedOf(item: Item): Expected | null {
-  return ON_THE_SHELF[item.status.kind] ? { barcode: item.barcode, item } : null;
+  return belongsOnShelf(item) ? { barcode: item.barcode, item } : null;
 }
 
 function alongTheShelf(rows: Expected[], language: string): Promise<Expected[]> {

@@ -7,7 +7,7 @@ import { inventoryResult } from "@/inventory/result";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { removeScans } from "@/lists/entry-edits";
 import { deleteList } from "@/lists/list-edits";
-import { chooseItem } from "@/lists/scan";
+import { chooseItem } from "@/lists/choose";
 import { newEntry } from "@/lists/work-list";
 import { failWith, madeUpItem, openPhone, problem, spelt } from "../../tests/support/phone";
 import { rest } from "../../tests/support/rest";

@@ -7,7 +7,7 @@ import { addList } from "@/lists/list-edits";
 import type { ListStore } from "@/lists/list-store";
 import { importItems } from "@/lists/import";
 import { waitingOfList } from "@/lists/lines";
-import { listPrefix, readList } from "@/lists/list-tables";
+import { amendList, listPrefix, readList } from "@/lists/list-tables";
 import { freeName } from "@/lists/names";
 import { MAX_ENTRIES, type Removed } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
@@ -60,6 +60,10 @@ export class Inventories {
         freeName(name, taken),
       );
       await transaction.append(this.expected(listId), expected);
+      const locations = new Set(expected.map(({ item }) => item?.location));
+      await amendList(transaction, this.store, listId, {
+        locations: [...locations].filter((place) => place !== undefined),
+      });
       return listId;
     });
   }

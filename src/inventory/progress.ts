@@ -5,11 +5,6 @@ import type { Entry, Stray, WaitingScan } from "@/lists/work-list";
 import type { Rows } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
 
-/** The expected row that an entry, a waiting scan or a stray finds. */
-export function expectedFor(expected: Rows<Expected>, line: Line): Expected | undefined {
-  return candidatesFor(expected, line)[0];
-}
-
 /** What a list's scans find. Told of the list anew, it looks only at the scans that differ. */
 class Tally {
   private entries: readonly Entry[] = [];

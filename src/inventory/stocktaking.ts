@@ -1,5 +1,6 @@
+import { candidatesFor } from "@/inventory/finds";
 import type { Inventories } from "@/inventory/inventories";
-import { expectedFor, inventoryProgress } from "@/inventory/progress";
+import { inventoryProgress } from "@/inventory/progress";
 import type { ListStore } from "@/lists/list-store";
 import { adding, type Purpose } from "@/lists/purpose";
 
@@ -16,7 +17,9 @@ export function stocktaking(store: ListStore, inventories: Inventories, listId: 
       const judged = plain.judge(line, met, isHeldUp);
       if (judged.verdict === "shared" || judged.verdict === "failed") return judged;
       if (!table.saved) return { ...judged, verdict: "lookingUp" };
-      const row = expectedFor(table.saved, line);
+      const [row, another] = candidatesFor(table.saved, line);
+      // Which of them is in hand is asked once the library has answered.
+      if (another) return plain.judge(line, "new", isHeldUp);
       if (row) {
         const verdict = met === "again" ? "foundAgain" : "found";
         return { ...judged, verdict, item: judged.item ?? row.item };

@@ -1,60 +1,106 @@
-import type { Spellings } from "@/catalog/barcode";
+import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
-import { bestMatch } from "@/catalog/same-barcode";
+import { barcodeKey, bestMatch } from "@/catalog/same-barcode";
 import { editScans } from "@/lists/entry-edits";
 import { barcodeOf, entryLine, strayLine, waitingLine, type Line } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { amendList, entriesWithBarcode, readList } from "@/lists/list-tables";
-import { afterScan } from "@/lists/scan";
-import { straysWithBarcode, waitingWithBarcode, type ScanTables } from "@/lists/scan-index";
+import type { Outcome } from "@/lists/purpose";
+import { afterScan, wasLastScanned } from "@/lists/scan";
+import { straysWithBarcode, waitingWithBarcode } from "@/lists/scan-index";
 import { nextSpot, withSpot } from "@/lists/shelf-check";
-import type { Entry, Mark } from "@/lists/work-list";
+import type { Entry, Mark, WorkList } from "@/lists/work-list";
+import type { Transaction } from "@/storage/database";
 import { rowIndex, type Rows } from "@/storage/rows";
 
-/** The lines that a scan may mean: none for a miss, and several entries for a shared barcode. */
-export function linesScanned(tables: ScanTables, spellings: Spellings): readonly Line[] {
-  const entries = bestMatch(spellings, (key) => entriesWithBarcode(tables.entries, key));
-  if (entries.length > 0) return entries.map(entryLine);
+/** The list's waiting, unknown or unchosen scan of this barcode. */
+async function unsettledWith(
+  transaction: Transaction,
+  store: ListStore,
+  listId: string,
+  spellings: Spellings,
+): Promise<Line | undefined> {
+  const strays = await transaction.read(store.strays(listId));
+  const jobs = await transaction.read(store.waiting.table);
   return bestMatch(spellings, (key) => {
-    const job = waitingWithBarcode(tables.jobs, tables.listId, key);
-    return job
-      ? [waitingLine(job)]
-      : straysWithBarcode(tables.strays, key).slice(0, 1).map(strayLine);
-  });
+    const job = waitingWithBarcode(jobs, listId, key);
+    return job ? [waitingLine(job)] : straysWithBarcode(strays, key).map(strayLine);
+  })[0];
 }
 
-/**
- * Marks the line that `choose` gives, if it is the only one. A scan that is no entry yet keeps
- * its find until it is. The lines come back as they were before.
- */
+/** A scan that is no entry yet keeps its find until it is. */
+function markLine(
+  transaction: Transaction,
+  store: ListStore,
+  list: WorkList,
+  line: Line,
+): Promise<void> {
+  const foundAt = new Date().toISOString();
+  const mayBeAnother = line.kind === "stray" && !wasLastScanned(list, barcodeKey(barcodeOf(line)));
+  const repeats = mayBeAnother &&
+    line.scan.foundAt && { repeats: (line.scan.repeats ?? 0) + 1, wasRecalled: true };
+  function find<Scan extends Mark>(scan: Scan): Scan {
+    if (scan.id !== line.scan.id) return scan;
+    const found = scan.foundAt ? scan : { ...scan, foundAt };
+    return withSpot(repeats ? { ...found, ...repeats } : found, nextSpot(list));
+  }
+  return line.kind === "entry"
+    ? transaction.editByKey(store.entries(list.id), new Set([line.scan.item.id]), find)
+    : editScans(transaction, store, list.id, find);
+}
+
+/** Marks what the list has for this barcode as found. A shared one becomes a question, under `id`. */
 export function markFound(
   store: ListStore,
   listId: string,
-  choose: (tables: ScanTables) => readonly Line[],
-): Promise<{ lines: readonly Line[]; turn: number }> {
-  return store.database.transact(async (transaction) => {
+  spellings: Spellings,
+  id: string,
+): Promise<Outcome> {
+  return store.database.transact(async (transaction): Promise<Outcome> => {
     const list = await readList(transaction, store, listId);
-    const lines = choose({
-      listId,
-      entries: await transaction.read(store.entries(listId)),
-      strays: await transaction.read(store.strays(listId)),
-      jobs: await transaction.read(store.waiting.table),
-    });
-    const [line, another] = lines;
-    if (line && !another) {
-      const foundAt = new Date().toISOString();
-      const { id } = line.scan;
-      function find<Scan extends Mark>(scan: Scan): Scan {
-        if (scan.id !== id) return scan;
-        return withSpot(scan.foundAt ? scan : { ...scan, foundAt }, nextSpot(list));
-      }
-      await (line.kind === "entry"
-        ? transaction.editByKey(store.entries(listId), new Set([line.scan.item.id]), find)
-        : editScans(transaction, store, listId, find));
-      const scanned = { ...afterScan(list, [barcodeOf(line)]), isFinding: true };
-      await amendList(transaction, store, listId, scanned);
+    const turn = list.nextPosition;
+    const listed = await transaction.read(store.entries(listId));
+    const entries = bestMatch(spellings, (key) => entriesWithBarcode(listed, key));
+    const [entry, another] = entries;
+    const line =
+      entry && !another && !entry.sharesBarcode
+        ? entryLine(entry)
+        : await unsettledWith(transaction, store, listId, spellings);
+    const choices = entries.map(({ item }) => item);
+    if (!line && !entry) return { kind: "told", verdict: "notListed" };
+    if (!line && entries.every(({ foundAt }) => foundAt)) {
+      return { kind: "told", verdict: "foundAgain", choices };
     }
-    return { lines, turn: list.nextPosition };
+
+    const barcode = line ? barcodeOf(line) : (entry?.item.barcode ?? mainSpelling(spellings));
+    if (line) {
+      await markLine(transaction, store, list, line);
+    } else {
+      const now = new Date().toISOString();
+      const mark = {
+        id,
+        position: turn,
+        addedAt: now,
+        foundAt: now,
+        starred: false,
+        ...nextSpot(list),
+      };
+      const place = await store.lookUps.scannedAfter.before(transaction, {
+        listId,
+        position: turn,
+        follows: list.lastBarcode,
+      });
+      await transaction.append(store.strays(listId), [
+        { ...mark, ...place, barcode, candidates: choices },
+      ]);
+    }
+    await amendList(transaction, store, listId, { ...afterScan(list, [barcode]), isFinding: true });
+    return {
+      kind: "line",
+      lineId: line?.scan.id ?? id,
+      turn,
+      met: line?.scan.foundAt ? "again" : "new",
+    };
   });
 }
 

@@ -1,10 +1,11 @@
-import { foundEntries, linesScanned, markFound, Route, setFind } from "@/lists/find";
+import { chooseItem } from "@/lists/choose";
+import { foundEntries, markFound, Route, setFind } from "@/lists/find";
 import { lineOrder } from "@/lists/line-order";
-import { entriesIn, entryLine, type Line } from "@/lists/lines";
+import { entriesIn, type Line } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { entriesOfItem } from "@/lists/list-tables";
-import { adding, type Outcome, type Purpose } from "@/lists/purpose";
-import { lineLike, lineWithId, type ScanTables } from "@/lists/scan-index";
+import { adding, type Purpose } from "@/lists/purpose";
+import { lineLike, lineWithId } from "@/lists/scan-index";
 
 /** Scans against the list and adds nothing, so it asks the server nothing. */
 export function finding(store: ListStore, listId: string): Purpose {
@@ -12,14 +13,11 @@ export function finding(store: ListStore, listId: string): Purpose {
   const plain = adding(store, listId);
   let route: Route | undefined;
 
-  async function seek(choose: (tables: ScanTables) => readonly Line[]): Promise<Outcome> {
-    const { lines, turn } = await markFound(store, listId, choose);
-    const [line, another] = lines;
-    if (!line) return { kind: "told", verdict: "notListed" };
-    if (another) {
-      return { kind: "told", verdict: "shared", choices: entriesIn(lines).map(({ item }) => item) };
-    }
-    return { kind: "line", lineId: line.scan.id, turn, met: line.scan.foundAt ? "again" : "new" };
+  /** A question about listed books was asked by Find items, and is nothing but a find. */
+  function isOwnQuestion({ kind, scan }: Line): boolean {
+    const entries = store.entries(listId).saved;
+    if (kind !== "stray" || !entries || scan.candidates.length === 0) return false;
+    return scan.candidates.every(({ id }) => entriesOfItem(entries, id).length > 0);
   }
 
   return {
@@ -31,13 +29,13 @@ export function finding(store: ListStore, listId: string): Purpose {
         entriesIn(await lineOrder()({ entries, strays, waiting: [] }, "shelf", language)),
       );
     },
-    take: (_, spellings) => seek((tables) => linesScanned(tables, spellings)),
-    choose: (strayId, item) =>
-      strayId
-        ? plain.choose(strayId, item)
-        : seek(({ entries }) => entriesOfItem(entries, item.id).map(entryLine)),
+    take: (scanId, spellings) => markFound(store, listId, spellings, scanId),
+    async choose(strayId, item) {
+      const { lineId, before } = await chooseItem(store, listId, strayId, item);
+      return { kind: "line", lineId, met: before?.foundAt ? "again" : "new" };
+    },
     async undo(line) {
-      if (!line.scan.foundAt) return plain.undo(line);
+      if (!line.scan.foundAt || isOwnQuestion(line)) return plain.undo(line);
       await setFind(store, listId, { id: line.scan.id });
       return {
         verdict: "unfound",
@@ -51,7 +49,7 @@ export function finding(store: ListStore, listId: string): Purpose {
     judge(line, met, isHeldUp) {
       if (line.kind !== "entry") return plain.judge(line, "new", isHeldUp);
       if (!line.scan.foundAt) return plain.judge(line, "tapped", isHeldUp);
-      // On a list of missing books every hit is missing, so a hit keeps its own sound.
+      // On a list of missing, billed or held books every hit is so, and a hit keeps its own sound.
       return {
         verdict: met === "again" ? "foundAgain" : "found",
         item: line.scan.item,

@@ -75,8 +75,8 @@ export function lineOrder(): (
 }
 
 /** Makes the marking of one open list's books that must move. */
-export function shelfMarking(): Placing<Promise<ShelfMarks>> {
+export function shelfMarking(locations?: string[]): Placing<Promise<ShelfMarks>> {
   return whileInPlace((entries, language, shelfPass) =>
-    shelfMarksInSlices({ shelfPass }, entries, language),
+    shelfMarksInSlices({ shelfPass, locations }, entries, language),
   );
 }

@@ -3,7 +3,6 @@ import { expect, it } from "vitest";
 import { NAMED } from "@/library/demo/demo-records";
 import { setStar } from "@/lists/entry-edits";
 import { markFound } from "@/lists/find";
-import { entryLine } from "@/lists/lines";
 import { createList, deleteList, renameList, restartFinding, saveView } from "@/lists/list-edits";
 import { markSent } from "@/lists/list-tables";
 import { checkName, freeName } from "@/lists/names";
@@ -73,7 +72,7 @@ it("counts a list's stars, finds, waiting and unknown scans without opening it",
   const list = await phone.listOf("Cart", NAMED.plain, NAMED.second, "NOPE");
   const [first, second] = await phone.entries(list);
   await setStar(phone.lists, list, first.id, true);
-  await markFound(phone.lists, list, () => [entryLine(second)]);
+  await markFound(phone.lists, list, [second.item.barcode], "find");
   phone.conditions.reachable = false;
   await phone.scan(list, NAMED.third);
   await phone.restart();

@@ -1,3 +1,4 @@
+import type { Item } from "@/catalog/item";
 import { matchScans, type Match } from "@/catalog/match-scans";
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { LibraryApi } from "@/library/library-api";
@@ -7,17 +8,22 @@ import type { PatronCards } from "@/lists/patron-cards";
 import { straysWithBarcode } from "@/lists/scan-index";
 import { landmarkOf, ScannedAfter } from "@/lists/scanned-after";
 import { withSpot } from "@/lists/shelf-check";
+import { isNotable } from "@/lists/verdict";
 import { byPosition, markOf, newEntry, withMarksOf } from "@/lists/work-list";
 import type { Entry, Mark, WaitingScan } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
 import type { Job, Settle } from "@/sync/lane";
 
-/** Hears that a waiting scan was of a listed book. The entry is null where it may be either of two. */
-type DuplicateListener = (scanId: string, entryId: string | null) => void;
+interface Listener {
+  /** The scan was of a listed book: of this entry, or of one of these items that share a barcode. */
+  onDuplicate(scanId: string, listed: Entry | Item[]): void;
+  /** The scan has become an entry whose item calls for staff. */
+  onNotable(scan: WaitingScan): void;
+}
 
 /** Asks the library about waiting scans, and turns each into an entry or a stray. */
 export class LookUps {
-  readonly duplicateListeners = new Set<DuplicateListener>();
+  readonly listeners = new Set<Listener>();
   readonly scannedAfter: ScannedAfter;
 
   constructor(
@@ -71,7 +77,7 @@ export class LookUps {
     const entries = await transaction.read(entryTable);
     const listed = items.flatMap(({ id }) => entriesOfItem(entries, id));
     if (items.length > 0 && listed.length >= items.length) {
-      return this.settleDuplicate(transaction, scan, isClear ? listed[0] : undefined);
+      return this.settleDuplicate(transaction, scan, (isClear && listed[0]) || items);
     }
 
     // An earlier stray with this barcode gives way to the newer answer.
@@ -81,6 +87,7 @@ export class LookUps {
     if (earlier.length > 0) {
       await transaction.edit(strayTable, (row) => (earlier.includes(row) ? null : row));
     }
+    if (isClear && isNotable(item)) this.tell(transaction, (listener) => listener.onNotable(scan));
     if (isClear) return insertEntry(transaction, entryTable, newEntry(mark, item, false));
     const repeats = item && scan.repeats;
     await transaction.append(strayTable, [
@@ -91,14 +98,18 @@ export class LookUps {
   private async settleDuplicate(
     transaction: Transaction,
     scan: WaitingScan,
-    entry: Entry | undefined,
+    listed: Entry | Item[],
   ): Promise<void> {
-    transaction.whenSaved.push(() =>
-      this.duplicateListeners.forEach((listener) => listener(scan.id, entry?.id ?? null)),
+    this.tell(transaction, (listener) => listener.onDuplicate(scan.id, listed));
+    if (Array.isArray(listed)) return;
+    await transaction.editByKey(
+      this.tables.entries(scan.listId),
+      new Set([listed.item.id]),
+      (row) => withSpot(withMarksOf(row, scan), scan),
     );
-    if (!entry) return;
-    await transaction.editByKey(this.tables.entries(scan.listId), new Set([entry.item.id]), (row) =>
-      withSpot(withMarksOf(row, scan), scan),
-    );
+  }
+
+  private tell(transaction: Transaction, news: (listener: Listener) => void): void {
+    transaction.whenSaved.push(() => this.listeners.forEach(news));
   }
 }

@@ -1,9 +1,10 @@
 import type { Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
+import { chooseItem } from "@/lists/choose";
 import { removeScans, restoreScans } from "@/lists/entry-edits";
 import type { Line, ListContents } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
-import { chooseItem, saveScan } from "@/lists/scan";
+import { saveScan } from "@/lists/scan";
 import { lineLike, type ScanTables } from "@/lists/scan-index";
 import { isNotable, type Card, type Verdict } from "@/lists/verdict";
 
@@ -61,9 +62,8 @@ export function adding(store: ListStore, listId: string): Purpose {
       return { kind: "line", ...saved, met: kind === "duplicate" ? "again" : "new" };
     },
     async choose(strayId, item) {
-      const lineId = strayId ?? "";
-      await chooseItem(store, listId, lineId, item);
-      return { kind: "line", lineId, met: "new" };
+      const { lineId, before } = await chooseItem(store, listId, strayId, item);
+      return { kind: "line", lineId, met: before ? "again" : "new" };
     },
     async undo(line) {
       const removed = await removeScans(store, listId, new Set([line.scan.id]));

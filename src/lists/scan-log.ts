@@ -19,7 +19,7 @@ interface Review {
   hand: Card | null;
   /** Newest first. */
   latest: Card[];
-  /** Older scans with a finding that was never in the card, or a question that only they hold. */
+  /** Older scans with a finding that was never in the card. */
   overtaken: Card[];
   /** The sound of the verdicts that are new. */
   signal: Signal | undefined;
@@ -61,6 +61,13 @@ export class ScanLog {
   /** What was settled while nobody watched makes no sound when it is next reviewed. */
   hush(): void {
     for (const scan of this.scans) scan.isHushed = scan.outcome.kind !== "saving";
+  }
+
+  /** Follows again a scan that waited for longer than it was remembered. */
+  revive(lineId: string): void {
+    if (this.scans.some((scan) => scan.id === lineId || lineIdOf(scan) === lineId)) return;
+    const outcome = { kind: "line", lineId, met: "new" } as const;
+    this.scans.push({ id: lineId, barcode: "", outcome, isShown: true });
   }
 
   retell(lineId: string, outcome: Outcome): void {
@@ -110,7 +117,7 @@ function newSignal(scan: Scan, card: Card): Signal | undefined {
 function hasNews({ seen }: Scan, card: Card | null): boolean {
   if (!card || card.stray) return false;
   const signal = signalOf(card);
-  return card.verdict === "shared" || (FINDINGS.has(signal) && signal !== seen);
+  return FINDINGS.has(signal) && signal !== seen;
 }
 
 /** All scans of one line make one row. */

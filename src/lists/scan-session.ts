@@ -36,12 +36,16 @@ export class ScanSession {
     private readonly purpose: Purpose,
     private readonly onSave: SaveListener,
   ) {
-    store.lookUps.duplicateListeners.add((scanId, lineId) =>
-      this.log.retell(
-        scanId,
-        lineId ? { kind: "line", lineId, met: "again" } : { kind: "told", verdict: "duplicate" },
-      ),
-    );
+    store.lookUps.listeners.add({
+      onDuplicate: (scanId, listed) =>
+        this.log.retell(
+          scanId,
+          Array.isArray(listed)
+            ? { kind: "told", verdict: "duplicate", choices: listed }
+            : { kind: "line", lineId: listed.id, met: "again" },
+        ),
+      onNotable: (scan) => scan.listId === listId && purpose.addsLines && this.log.revive(scan.id),
+    });
   }
 
   /** Shows and sounds verdicts until the returned function is called. Scans under way go on after it. */
@@ -92,7 +96,12 @@ export class ScanSession {
 
   /** Text that is no barcode takes the card like any scan, so that no older verdict stands for it. */
   refuse(barcode: string, problem: Problem): void {
-    this.show(this.log.begin(barcode, { kind: "failed", problem }));
+    // An Enter with no text is no scan, and must not take Star and Undo from the book in hand.
+    if (barcode === "" && this.state.getState().hand?.lineId) return;
+    const scan = this.log.begin(barcode, { kind: "failed", problem });
+    // The scanner has sounded it.
+    scan.sounded = "failed";
+    this.show(scan);
   }
 
   /** Brings an earlier scan, or a line of the list, into the card. */
@@ -127,6 +136,7 @@ export class ScanSession {
     const scan = this.log.scanWith(id);
     const outcome = await this.purpose.choose(this.lineOf(id)?.scan.id ?? null, item);
     if (outcome.kind === "line") scan.turn ??= outcome.turn;
+    this.log.standAlone(scan);
     scan.outcome = outcome;
     this.refresh();
   }

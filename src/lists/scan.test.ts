@@ -5,7 +5,7 @@ import { importItems } from "@/lists/import";
 import { latestLines } from "@/lists/lines";
 import { deleteList } from "@/lists/list-edits";
 import { moveEntries } from "@/lists/move";
-import { chooseItem } from "@/lists/scan";
+import { chooseItem } from "@/lists/choose";
 import { failWith, madeUpItem, openPhone } from "../../tests/support/phone";
 import { rest } from "../../tests/support/rest";
 
@@ -112,10 +112,14 @@ it("asks once which item a shared barcode means, and takes each of them once", a
   expect(await phone.strays(list)).toEqual([]);
   await phone.scan(list, sharedFirst);
   const [two] = await phone.strays(list);
-  await expect(chooseItem(phone.lists, list, two.id, two.candidates[1])).rejects.toThrow(
-    "alreadyInList",
-  );
-  await chooseItem(phone.lists, list, two.id, two.candidates[0]);
+  await chooseItem(phone.lists, list, two.id, two.candidates[1]);
+  expect([await phone.titles(list), await phone.strays(list)]).toEqual([
+    [sharedSecond.title, plain.title],
+    [],
+  ]);
+  await phone.scan(list, sharedFirst);
+  const [three] = await phone.strays(list);
+  await chooseItem(phone.lists, list, three.id, three.candidates[0]);
   await phone.scan(list, sharedFirst);
   expect(await phone.titles(list)).toEqual([sharedSecond.title, plain.title, sharedFirst.title]);
   expect(await phone.strays(list)).toEqual([]);
@@ -133,6 +137,58 @@ it("keeps the question open for a second book whose shared barcode was scanned o
   }
   expect(await phone.titles(list)).toEqual([sharedFirst.title, plain.title, sharedSecond.title]);
   expect(await phone.strays(list)).toEqual([]);
+});
+
+it("keeps the question open for a second book that staff also passed without an answer", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", sharedFirst, plain, sharedSecond, second);
+  const [question] = await phone.strays(list);
+  await chooseItem(phone.lists, list, question.id, question.candidates[0]);
+  expect(await phone.strays(list)).toMatchObject([{ barcode: sharedSecond.barcode }]);
+});
+
+it("keeps the question open for a second book that was scanned while the server was silent", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart");
+  let answer;
+  const silence = new Promise((resolve) => (answer = resolve));
+  vi.spyOn(phone.library, "findItems").mockImplementation((barcodes) =>
+    silence.then(() => phone.server.findItems(barcodes)),
+  );
+  await phone.scan(list, sharedFirst);
+  const later = vi.spyOn(Date, "now").mockReturnValue(Date.now() + 3000);
+  await phone.scan(list, sharedSecond);
+  later.mockRestore();
+  answer();
+  await rest();
+  const [question] = await phone.strays(list);
+  await chooseItem(phone.lists, list, question.id, question.candidates[0]);
+  expect(await phone.strays(list)).toHaveLength(1);
+});
+
+it("keeps the place of a card-like label that later scans overtook while it was checked", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", plain);
+  let answer;
+  const silence = new Promise((resolve) => (answer = resolve));
+  vi.spyOn(phone.library, "findItems").mockImplementationOnce((barcodes) =>
+    silence.then(() => phone.server.findItems(barcodes)),
+  );
+  const slow = phone.scan(list, NAMED.cardLikeBarcode);
+  await rest();
+  for (const label of ["NOPE1", second]) await phone.scan(list, label);
+  answer();
+  await slow;
+  await phone.scan(list, "NOPE2");
+  expect(await phone.titles(list)).toEqual([
+    plain.title,
+    NAMED.cardLikeBarcode.title,
+    second.title,
+  ]);
+  expect(await phone.strays(list)).toMatchObject([
+    { after: NAMED.cardLikeBarcode.title },
+    { after: second.title },
+  ]);
 });
 
 it("names the book really scanned before an unknown one, with its call number", async () => {

@@ -1,16 +1,16 @@
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
-import type { Item } from "@/catalog/item";
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
-import { amendList, entriesOfItem, entriesWithBarcode, insertEntry } from "@/lists/list-tables";
-import { readList, updateList } from "@/lists/list-tables";
-import { straysWithBarcode, straysWithId, waitingWithBarcode } from "@/lists/scan-index";
-import { landmarkOf } from "@/lists/scanned-after";
+import { amendList, entriesWithBarcode, readList, updateList } from "@/lists/list-tables";
+import { straysWithBarcode, waitingWithBarcode } from "@/lists/scan-index";
 import { nextSpot, withSpot } from "@/lists/shelf-check";
-import { MAX_ENTRIES, newEntry, type WorkList } from "@/lists/work-list";
+import { MAX_ENTRIES, type WorkList } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
+
+/** Time enough to take up another book, while a silent server keeps the first one's question back. */
+const NEXT_BOOK_MS = 1000;
 
 export interface Saved {
   /** `open` is a scan that joined the question or the wait of an earlier one with a shared barcode. */
@@ -47,6 +47,10 @@ export function afterScan({ nextPosition }: WorkList, spellings: Spellings): Par
   };
 }
 
+export function wasLastScanned({ lastBarcode = "" }: WorkList, key: string): boolean {
+  return barcodeKey(lastBarcode) === key;
+}
+
 /** The entry, question or waiting scan that the list has for this barcode already. */
 async function joinEarlier(
   transaction: Transaction,
@@ -63,28 +67,58 @@ async function joinEarlier(
     return { kind: "duplicate", lineId: entry.id };
   }
 
-  // Offline, a second scan of a barcode may be a second book that shares it. It is counted, so that
-  // the question stays open for that book too.
-  const isOffline = store.waiting.status.getState().holdUp !== null;
+  // Where a further scan may be a second book with this barcode, it is counted, so that the question
+  // stays open for that book too.
+  const isHeldUp = store.waiting.status.getState().holdUp !== null;
+  const mayBeAnother = isHeldUp || !wasLastScanned(list, key);
   const strays = straysWithBarcode(await transaction.read(strayTable), key);
   const question = strays.find(({ candidates }) => candidates.length > 0);
   if (question) {
-    const repeated = { ...question, repeats: (question.repeats ?? 0) + 1 };
-    if (isOffline) await transaction.edit(strayTable, (row) => (row === question ? repeated : row));
+    const repeated = { ...question, repeats: (question.repeats ?? 0) + 1, wasRecalled: !isHeldUp };
+    if (mayBeAnother)
+      await transaction.edit(strayTable, (row) => (row === question ? repeated : row));
     return { kind: "open", lineId: question.id };
   }
   const job = waitingWithBarcode(await transaction.read(store.waiting.table), list.id, key);
   if (!job) return null;
-  const repeats = (job.work.repeats ?? 0) + 1;
-  if (isOffline) await store.waiting.amend(transaction, job.id, { repeats });
-  return { kind: holders.length > 0 ? "open" : "duplicate", lineId: job.work.id };
+  const { id, addedAt, repeats = 0 } = job.work;
+  if (mayBeAnother || Date.now() - Date.parse(addedAt) >= NEXT_BOOK_MS) {
+    await store.waiting.amend(transaction, job.id, { repeats: repeats + 1 });
+  }
+  return { kind: holders.length > 0 ? "open" : "duplicate", lineId: id };
 }
 
-/** A patron's card throws. The list's own items show first which labels this library uses. */
-async function refuseCard(store: ListStore, listId: string, spellings: Spellings): Promise<void> {
+/** A patron's card throws. Other scans go on meanwhile, so this gives the list as it was at the scan. */
+async function refuseCard(
+  store: ListStore,
+  listId: string,
+  spellings: Spellings,
+): Promise<WorkList> {
+  const list = await store.database.transact((transaction) => readList(transaction, store, listId));
+  // The list's own items show which labels this library uses.
   const entries = await store.database.load(store.entries(listId));
   await store.cards.learn(entries.all.map(({ item }) => item));
   await store.cards.refuseCard(spellings);
+  return list;
+}
+
+/** The scan that overtook one which was being checked stands after that one's book. */
+async function precede(
+  transaction: Transaction,
+  store: ListStore,
+  { id: listId, nextPosition }: WorkList,
+  barcode: string,
+): Promise<void> {
+  await transaction.edit(store.waiting.table, (job) =>
+    job.work.listId === listId && job.work.position === nextPosition
+      ? { ...job, work: { ...job.work, follows: barcode } }
+      : job,
+  );
+  await transaction.edit(store.strays(listId), (stray) =>
+    stray.position === nextPosition
+      ? { ...stray, after: barcode, afterCallNumber: undefined }
+      : stray,
+  );
 }
 
 /** Saves a scan as waiting, under the given id. The queue looks it up afterwards. */
@@ -94,53 +128,28 @@ export async function saveScan(
   spellings: Spellings,
   id = newId(),
 ): Promise<Saved> {
-  if (await store.cards.mayBeCard(spellings)) await refuseCard(store, listId, spellings);
+  const atScan =
+    (await store.cards.mayBeCard(spellings)) && (await refuseCard(store, listId, spellings));
   return store.database.transact(async (transaction): Promise<Saved> => {
     const list = await readList(transaction, store, listId);
+    const turn = list.nextPosition;
+    const overtaken = atScan && atScan.nextPosition < turn ? atScan : null;
+    const scanned = overtaken ? {} : afterScan(list, spellings);
     const earlier = await joinEarlier(transaction, store, list, scanKey(spellings));
     if (earlier) {
-      await amendList(transaction, store, listId, afterScan(list, spellings));
-      return { ...earlier, turn: list.nextPosition };
+      await amendList(transaction, store, listId, scanned);
+      return { ...earlier, turn };
     }
 
     await requireRoom(transaction, store, listId, 1);
-    const addedAt = new Date().toISOString();
-    const mark = { id, position: list.nextPosition, addedAt, starred: false, ...nextSpot(list) };
-    const follows = list.lastBarcode;
-    await store.waiting.add(transaction, [{ ...mark, listId, spellings, follows }]);
-    await updateList(transaction, store, listId, afterScan(list, spellings));
-    return { kind: "waiting", lineId: id, turn: list.nextPosition };
-  });
-}
-
-/** Settles a scan whose barcode several items share. */
-export function chooseItem(
-  store: ListStore,
-  listId: string,
-  strayId: string,
-  item: Item,
-): Promise<void> {
-  return store.database.transact(async (transaction) => {
-    const [stray] = straysWithId(await transaction.read(store.strays(listId)), strayId);
-    if (!stray) return;
-    const entries = await transaction.read(store.entries(listId));
-    const unlisted = stray.candidates.filter(({ id }) => entriesOfItem(entries, id).length === 0);
-    if (!unlisted.some(({ id }) => id === item.id)) throw new ProblemError("alreadyInList");
-    await requireRoom(transaction, store, listId, 1);
-
-    const { nextPosition: position } = await readList(transaction, store, listId);
-    const { repeats = 0 } = stray;
-    const another = { ...stray, id: newId(), position, starred: false, repeats: repeats - 1 };
-    const left =
-      repeats > 0 && unlisted.length > 1
-        ? { ...another, shelfSpot: undefined, foundAt: undefined }
-        : null;
-    await transaction.edit(store.strays(listId), (row) => (row === stray ? left : row));
-    await insertEntry(transaction, store.entries(listId), newEntry(stray, item, true));
-    const key = barcodeKey(stray.barcode);
-    store.lookUps.scannedAfter.learn(listId, key, landmarkOf(item));
-    await store.lookUps.scannedAfter.nameFollowers(transaction, listId, key);
-    await updateList(transaction, store, listId, { nextPosition: position + 1 });
+    if (overtaken) await precede(transaction, store, overtaken, mainSpelling(spellings));
+    const place = overtaken
+      ? { position: overtaken.nextPosition - 0.5, follows: overtaken.lastBarcode }
+      : { position: turn, follows: list.lastBarcode, ...nextSpot(list) };
+    const mark = { id, addedAt: new Date().toISOString(), starred: false };
+    await store.waiting.add(transaction, [{ ...mark, ...place, listId, spellings }]);
+    await updateList(transaction, store, listId, scanned);
+    return { kind: "waiting", lineId: id, turn };
   });
 }
 

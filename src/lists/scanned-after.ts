@@ -46,7 +46,7 @@ export class ScannedAfter {
 
   async before(
     transaction: Transaction,
-    { listId, follows, position }: WaitingScan,
+    { listId, follows, position }: Pick<WaitingScan, "listId" | "follows" | "position">,
   ): Promise<Landmark> {
     const entries = await transaction.read(this.tables.entries(listId));
     if (follows === undefined) {

@@ -27,9 +27,9 @@ export function withSpot<Scan extends Mark>(
   return !shelfSpot || scan.shelfSpot?.pass === shelfSpot.pass ? scan : { ...scan, shelfSpot };
 }
 
-/** The location of most of the books. In a tie, the one that was met first. */
-export function locationOf(books: readonly Item[]): string | undefined {
-  const votes = new Map<string, number>();
+/** The location of most of the books. In a tie, the `usual` one, or else the one that was met first. */
+export function locationOf(books: readonly Item[], usual?: string): string | undefined {
+  const votes = new Map<string, number>(usual === undefined ? [] : [[usual, 0]]);
   for (const { location } of books) votes.set(location, (votes.get(location) ?? 0) + 1);
   return [...votes].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
@@ -80,9 +80,16 @@ function* staying(shelf: readonly Standing[]): Steps<Set<Standing>> {
   return kept;
 }
 
-function* markShelf(pass: Entry[], language: string, marks: Map<string, ShelfMark>): Steps<void> {
+function* markShelf(
+  pass: Entry[],
+  language: string,
+  { homes, usual }: { homes: readonly string[]; usual: string | undefined },
+  marks: Map<string, ShelfMark>,
+): Steps<void> {
   const books = yield* sorted(pass, ({ shelfSpot }) => `${shelfSpot?.turn}`.padStart(TURN_DIGITS));
-  const location = locationOf(books.map(({ item }) => item));
+  const items = books.map(({ item }) => item);
+  const expected = homes.length > 0 ? items.filter((item) => homes.includes(item.location)) : items;
+  const location = locationOf(expected, usual) ?? homes[0];
   const shelf: Standing[] = [];
   yield* eachSlice(books, (entry) => {
     const { item } = entry;
@@ -99,7 +106,11 @@ function* markShelf(pass: Entry[], language: string, marks: Map<string, ShelfMar
   });
 }
 
-type Checked = [list: Pick<WorkList, "shelfPass">, entries: readonly Entry[], language: string];
+type Checked = [
+  list: Pick<WorkList, "shelfPass" | "locations">,
+  entries: readonly Entry[],
+  language: string,
+];
 
 function* marking(...[list, entries, language]: Checked): Steps<ShelfMarks> {
   const marks = new Map<string, ShelfMark>();
@@ -111,7 +122,9 @@ function* marking(...[list, entries, language]: Checked): Steps<ShelfMarks> {
     if (books) books.push(entry);
     else passes.set(entry.shelfSpot.pass, [entry]);
   }
-  for (const books of passes.values()) yield* markShelf(books, language, marks);
+  const usual = passes.size > 1 ? locationOf(entries.map(({ item }) => item)) : undefined;
+  const homes = list.locations ?? [];
+  for (const books of passes.values()) yield* markShelf(books, language, { homes, usual }, marks);
   return marks;
 }
 

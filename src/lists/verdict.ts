@@ -39,7 +39,7 @@ export interface Card {
   misplaced: Misplacement | null;
   /** Set for a scan that is kept apart, which says where on the shelf it was. */
   stray: Stray | null;
-  /** The items that a shared barcode may mean. */
+  /** The items that a shared barcode may mean. A tap on one says which it was. */
   choices: readonly Item[];
 }
 
@@ -81,6 +81,6 @@ const SIGNALS: Partial<Record<Verdict, Signal>> = {
 
 export function signalOf({ verdict, notable, misplaced }: Card): Signal | undefined {
   if (misplaced && verdict !== "notExpected") return "misplaced";
-  const isNew = verdict === "added" || verdict === "found";
+  const isNew = verdict === "added" || verdict === "found" || verdict === "notExpected";
   return notable && isNew ? "attention" : SIGNALS[verdict];
 }

@@ -29,6 +29,8 @@ export const workListSchema = z.object({
   lastBarcode: z.string().optional(),
   /** Set while the shelf check is on. Each time that it is switched on, a new pass begins. */
   shelfPass: z.number().optional(),
+  /** Where an inventory's expected items stand. A shelf that is read for it is one of these. */
+  locations: z.array(z.string()).optional(),
   /** When all of its items were last read again. */
   readAt: z.string().optional(),
   /** How staff left it on the screen. */
@@ -52,7 +54,7 @@ export const waitingScanSchema = markSchema.extend({
   spellings: spellingsSchema,
   /** The barcode scanned just before. */
   follows: z.string().optional(),
-  /** Further scans of it made offline. Each may be another book that shares the barcode. */
+  /** Further scans of it. Each may be another book that shares the barcode. */
   repeats: z.number().optional(),
 });
 
@@ -75,6 +77,8 @@ export const straySchema = markSchema.extend({
   /** Where it stood in the file that it came from, when it was never scanned. */
   fileRow: z.number().optional(),
   repeats: z.number().optional(),
+  /** Its last repeat put the question back in the card, which may be all that staff scanned it for. */
+  wasRecalled: z.boolean().optional(),
 });
 
 export type ListView = z.infer<typeof listViewSchema>;

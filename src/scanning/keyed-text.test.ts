@@ -85,6 +85,16 @@ it.each<Platform>(["ios", "android", "web"])("keeps old keys out of a burst on %
   expect(field.end(5150)).toBe("39157000004419");
 });
 
+it.each([
+  ["304253072042W", 100],
+  ["39157000004419", 400],
+])("keeps old keys out of %s from a scanner that takes %i ms a key", (label, pace) => {
+  const field = fieldOn("web");
+  field.type("39", 0, 10);
+  field.type(label, 3000, pace);
+  expect(field.end(3000 + label.length * pace)).toBe(label);
+});
+
 it("keeps all of a barcode that is typed by hand, with a pause to read the label", () => {
   const field = fieldOn("web");
   field.type("39157000", 0, 200);

@@ -1,10 +1,15 @@
+import { hasRightCheckDigit } from "@/catalog/barcode";
+
 /** Some scanners end a barcode with two keys, which must not read as a second, empty one. */
 const SECOND_ENDING_MS = 300;
 
 /** Keys that came this long before a burst are not part of it. */
 const LEFTOVER_MS = 1500;
 /** A scanner's pace, Enter included, which no hand keeps up for so many keys. */
-const BURST = { keys: 4, msPerKey: 80 };
+const BURSTS = [
+  { keys: 4, msPerKey: 80 },
+  { keys: 10, msPerKey: 120 },
+];
 
 /** Cuts what is typed into a field into barcodes, even where clearing the field can be lost. */
 export class KeyedText {
@@ -49,6 +54,10 @@ export class KeyedText {
   private burstIn(text: string, now: number): string | null {
     const { after, at } = this.resumed;
     const keys = text.startsWith(after) ? text.slice(after.length) : "";
-    return keys.length >= BURST.keys && now - at < keys.length * BURST.msPerKey ? keys : null;
+    const isBurst = BURSTS.some(
+      (burst) => keys.length >= burst.keys && now - at < keys.length * burst.msPerKey,
+    );
+    // A whole library label needs nothing before it, at any pace.
+    return isBurst || hasRightCheckDigit(keys) ? keys : null;
   }
 }

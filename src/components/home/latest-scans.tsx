@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { titleOf } from "@/components/item-facts";
 import { useListContents } from "@/components/lists/use-list-contents";
 import { Card } from "@/components/ui/card";
@@ -11,24 +11,36 @@ import type { WorkList } from "@/lists/work-list";
 import { layout } from "@/styles/layout";
 import { space } from "@/styles/theme";
 
-/** What a row takes with its hairline. The label and the gaps take as much again. */
-const ROW_HEIGHT = 38;
+/** Large text makes a row taller. The card's label takes no more than one. */
+const ROW_HEIGHT = 37;
 const MOST_SHOWN = 6;
 
 /** Where on the shelf staff left off. It takes only the room that Home has to spare, and so moves nothing. */
 export function LatestScans({ list }: { list: WorkList | undefined }): ReactNode {
   const [height, setHeight] = useState(0);
-  const { fontScale } = useWindowDimensions();
+  const [rowHeight, setRowHeight] = useState(ROW_HEIGHT);
   const isFocused = useIsFocused();
-  const room = Math.min(Math.floor(height / (ROW_HEIGHT * fontScale)) - 1, MOST_SHOWN);
+  const room = Math.min(Math.floor(height / (rowHeight + 1)) - 1, MOST_SHOWN);
   return (
     <View style={styles.spare} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {isFocused && list && !list.isFinding && room > 0 && <Scans list={list} limit={room} />}
+      {isFocused && list && !list.isFinding && room > 0 && (
+        <Scans
+          list={list}
+          limit={room}
+          onRowHeight={(measured) => setRowHeight((most) => Math.max(most, measured))}
+        />
+      )}
     </View>
   );
 }
 
-function Scans({ list, limit }: { list: WorkList; limit: number }): ReactNode {
+interface ScansProps {
+  list: WorkList;
+  limit: number;
+  onRowHeight: (height: number) => void;
+}
+
+function Scans({ list, limit, onRowHeight }: ScansProps): ReactNode {
   const words = useWords();
   const contents = useListContents(list.id);
   // An imported list came with entries that nobody scanned.
@@ -40,7 +52,11 @@ function Scans({ list, limit }: { list: WorkList; limit: number }): ReactNode {
     <View testID="latest-scans" style={StyleSheet.absoluteFill}>
       <Card label={words.t("scanner.latest")}>
         {lines.map((line) => (
-          <View key={line.scan.id} style={[layout.row, styles.row]}>
+          <View
+            key={line.scan.id}
+            style={[layout.row, styles.row]}
+            onLayout={({ nativeEvent }) => onRowHeight(nativeEvent.layout.height)}
+          >
             <Text size="small" face="mono" numberOfLines={1} style={styles.name}>
               {(line.kind === "entry" && line.scan.item.callNumber) || barcodeOf(line)}
             </Text>
@@ -56,6 +72,6 @@ function Scans({ list, limit }: { list: WorkList; limit: number }): ReactNode {
 
 const styles = StyleSheet.create({
   spare: { flexGrow: 1 },
-  row: { minHeight: ROW_HEIGHT - 1, paddingHorizontal: space.md },
+  row: { minHeight: ROW_HEIGHT, paddingHorizontal: space.md, paddingVertical: space.sm },
   name: { maxWidth: "50%" },
 });

@@ -43,11 +43,11 @@ export function useOrderedEntries(
 
 /** The books that must move. Null until they are first known. */
 export function useShelfMarks(
-  { shelfPass }: WorkList,
+  { shelfPass, locations }: WorkList,
   entries: readonly Entry[],
 ): ShelfMarks | null {
   const { language } = useWords();
-  const [marksOf] = useState(shelfMarking);
+  const [marksOf] = useState(() => shelfMarking(locations));
   const [marks, setMarks] = useState(shelfPass === undefined ? NO_MARKS : null);
   if (shelfPass === undefined && marks !== NO_MARKS) setMarks(NO_MARKS);
   useEffect(

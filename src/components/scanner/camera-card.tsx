@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { LensControls } from "@/components/scanner/lens-controls";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -32,6 +33,7 @@ export function CameraCard({ inView, state, onState, onLabel }: Props): ReactNod
   const symbologies = [...LIBRARY_SYMBOLOGIES, ...extraSymbologies];
   const [gate] = useState(() => new ReadGate());
   const [attempt, setAttempt] = useState(0);
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function handleRead(read: CameraRead): void {
     const text = gate.admit(read, performance.now());
@@ -46,7 +48,14 @@ export function CameraCard({ inView, state, onState, onLabel }: Props): ReactNod
       : { label: t("common.retry"), onPress: () => setAttempt(attempt + 1) };
 
   return (
-    <View style={[styles.card, cameraOn ? styles.on : styles.off, showsPicture && styles.lit]}>
+    <View
+      style={[
+        styles.card,
+        cameraOn ? styles.on : styles.off,
+        showsPicture && styles.lit,
+        showsPicture && !isTyping && styles.least,
+      ]}
+    >
       <View style={showsPicture ? styles.picture : styles.noPicture}>
         {cameraOn && inView && (
           <Camera
@@ -110,6 +119,7 @@ const useStyles = themed((colors) => ({
   },
   off: { flexShrink: 0, maxHeight: "30%", backgroundColor: colors.raised },
   lit: { backgroundColor: colors.camera },
+  least: { minHeight: TOUCH + space.xl },
   picture: { flex: 1 },
   noPicture: { height: 0, overflow: "hidden" },
   message: {

@@ -8,7 +8,7 @@ import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
 import { entriesOfItem } from "@/lists/list-tables";
 import { allowsMoves } from "@/lists/move";
-import { chooseItem } from "@/lists/scan";
+import { chooseItem } from "@/lists/choose";
 import type { Entry, Stray } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 import { DeleteEntriesSheet, MoveSheet } from "@/screens/lists/entry-sheets";

@@ -32,7 +32,8 @@ export function ScannerButtons({ session, save }: Props): ReactNode {
       <Touchable
         testID="scan-star"
         aria-label={name ? t(starred ? "list.unstar" : "list.star", { name }) : undefined}
-        disabled={!held}
+        // An open question may stand for two books, and its star would go to whichever is chosen first.
+        disabled={!held || held.choices.length > 0}
         onPress={() => held && save(session.setStar(held.id, !starred))}
         style={styles.button}
       >

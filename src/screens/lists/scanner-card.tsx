@@ -1,4 +1,4 @@
-import { use, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Item } from "@/catalog/item";
 import { BookFacts } from "@/components/book-facts";
@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useWords } from "@/i18n/use-words";
 import type { Words } from "@/i18n/words";
+import { belongsOnShelf } from "@/inventory/expected";
 import type { Hunt } from "@/lists/purpose";
 import { isPassing, type Card } from "@/lists/verdict";
 import type { Entry } from "@/lists/work-list";
@@ -20,6 +21,8 @@ import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
 
 /** Room for the verdict, a call number, two lines of title, the author's line and two notes. */
 const HEIGHT = 160;
+/** Only large text makes the next book this tall. It then stands first, or it would be out of view. */
+const LARGE_NEXT = 72;
 
 interface BookProps {
   card: Card;
@@ -47,18 +50,27 @@ export function ScannerCard({ card, opening, ...rest }: Props): ReactNode {
   const colors = useColors();
   const words = useWords();
   const { hunt } = rest;
+  const [nextLeads, setNextLeads] = useState(false);
   const backgroundColor = card ? colors.tint[lookOf(card, hunt, words).tone] : colors.card;
   return (
     <View
       testID="scan-result"
       role="status"
       aria-busy={isPassing(card)}
-      style={[styles.card, { backgroundColor }]}
+      style={[styles.card, { backgroundColor }, nextLeads && styles.nextLeads]}
     >
       <View style={styles.inside}>
         {card ? <Book {...rest} card={card} /> : <Invitation hunt={hunt} opening={opening} />}
       </View>
-      {hunt?.next !== undefined && <NextBook item={hunt.next} />}
+      {hunt?.next !== undefined && (
+        <View
+          onLayout={({ nativeEvent }) =>
+            nativeEvent.layout.height > LARGE_NEXT && setNextLeads(true)
+          }
+        >
+          <NextBook item={hunt.next} />
+        </View>
+      )}
     </View>
   );
 }
@@ -84,7 +96,9 @@ function Invitation({ hunt, opening }: Pick<Props, "hunt" | "opening">): ReactNo
 
 /** Where the book should be instead. */
 function placeNote({ item, misplaced, verdict }: Card, words: Words): string | null {
-  if (item && (verdict === "notExpected" || misplaced?.kind === "elsewhere")) {
+  // A book that is billed or on loan goes to the desk, and not back to its shelf.
+  const isAstray = verdict === "notExpected" && item && belongsOnShelf(item);
+  if (item && (isAstray || misplaced?.kind === "elsewhere")) {
     return words.t("scanner.belongsAt", { place: item.location });
   }
   if (misplaced?.kind !== "before") return null;
@@ -165,7 +179,7 @@ function Book(props: BookProps): ReactNode {
           scanId={id}
           item={choice}
           entry={entryOf(choice)}
-          adds={card.stray !== null}
+          seeks={verdict === "foundAgain" || Boolean(card.stray?.foundAt)}
           onPress={() => onChoose(choice)}
         />
       ))}
@@ -204,6 +218,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.control,
     overflow: "hidden",
   },
+  nextLeads: { flexDirection: "column-reverse" },
   inside: { minHeight: HEIGHT, gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm },
   invitation: { flexGrow: 1, justifyContent: "center", gap: space.xs },
   centred: { textAlign: "center" },

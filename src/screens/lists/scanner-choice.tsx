@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Item } from "@/catalog/item";
-import { titleOf } from "@/components/item-facts";
+import { hasUsualStatus, type Item } from "@/catalog/item";
+import { statusOf, titleOf } from "@/components/item-facts";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
@@ -13,36 +13,31 @@ interface Props {
   scanId: string;
   item: Item;
   entry: Entry | undefined;
-  /** Whether choosing lists the item. Otherwise it marks it as found. */
-  adds: boolean;
+  /** Whether the book was scanned to be found, rather than to be listed. */
+  seeks: boolean;
   onPress: () => void;
 }
 
 /** One of the items that a shared barcode may mean, asked in the card so that scanning goes on. */
-export function ScannerChoice({ scanId, item, entry, adds, onPress }: Props): ReactNode {
+export function ScannerChoice({ scanId, item, entry, seeks, onPress }: Props): ReactNode {
   const styles = useStyles();
   const words = useWords();
-  const facts = [item.callNumber, item.location, words.t("list.record", { id: item.id })];
-  const isTaken = Boolean(adds ? entry : entry?.foundAt);
+  const status = !hasUsualStatus(item) && statusOf(item, words);
+  const facts = [status, item.callNumber, item.location, words.t("list.record", { id: item.id })];
+  const isTaken = Boolean(seeks ? entry?.foundAt : entry);
   return (
-    <Touchable
-      guard={scanId}
-      testID="item-choice"
-      disabled={adds && isTaken}
-      onPress={onPress}
-      style={styles.choice}
-    >
+    <Touchable guard={scanId} testID="item-choice" onPress={onPress} style={styles.choice}>
       <View style={layout.row}>
         <Text numberOfLines={1} style={layout.fill}>
           {titleOf(item, words)}
         </Text>
         {isTaken && (
           <Text size="small" face="medium">
-            {words.t(adds ? "problem.alreadyInList" : "inventory.found")}
+            {words.t(seeks ? "inventory.found" : "problem.alreadyInList")}
           </Text>
         )}
       </View>
-      <Text size="small" muted numberOfLines={1}>
+      <Text size="small" muted>
         {facts.filter(Boolean).join(" · ")}
       </Text>
     </Touchable>
@@ -54,6 +49,7 @@ const useStyles = themed((colors) => ({
     justifyContent: "center",
     marginTop: space.xs,
     paddingHorizontal: space.sm,
+    paddingVertical: 2,
     borderRadius: radius.control,
     backgroundColor: colors.page,
   },

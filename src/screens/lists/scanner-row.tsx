@@ -34,7 +34,8 @@ export function ScannerRow({ card, inHand, session }: Props): ReactNode {
   const { id, item, verdict } = card;
   const { tone } = lookOf(card, null, words);
   const isUsual = USUAL.has(verdict);
-  const remark = isUsual ? findingsOf(card, words)[0] : verdictText(card, null, words);
+  const finding = (isUsual || verdict === "notExpected") && findingsOf(card, words)[0];
+  const remark = finding || (!isUsual && verdictText(card, null, words));
   const asks = verdict === "shared" && !inHand;
   return (
     <View
