@@ -22,7 +22,9 @@ import {
   storedValues,
   tap,
 } from "./support/app";
+import { importList } from "./support/lists";
 import { expect, test } from "./support/test";
+import { doubleText } from "./support/tour";
 
 const { plain, second, third, billed, sharedFirst, shelfFirst, shelfSecond, shelfThird } = NAMED;
 const UNKNOWN = "39157999999990";
@@ -269,4 +271,17 @@ test.describe("in the demo", () => {
     await expectCount(page, books);
     await expect(byId(page, "attention-count")).toHaveText("1 needs attention");
   });
+});
+
+test("with large text on a small phone, a hit shows its verdict and the next book", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await doubleText(page);
+  await openDemo(page);
+  await importList(page, "Display: classics");
+  await tap(page, "find-items");
+  await scan(page, NAMED.plain.barcode);
+  await expect(byText(page, "Found, 1 of 5")).toBeInViewport();
+  await expect(byId(page, "scan-next")).toBeInViewport({ ratio: 0.9 });
 });

@@ -163,3 +163,14 @@ test.describe("in the demo", () => {
     await expect(byId(page, "scan-more")).toBeDisabled();
   });
 });
+
+test("the browser's Back leads Home from a list that was opened under its scanner", async ({
+  page,
+}) => {
+  await openDemo(page);
+  await listOf(page, "A", [plain.barcode]);
+  await goBack(page);
+  await expect(byId(page, "new-list")).toBeVisible();
+  await page.goBack();
+  await expect(byId(page, "tile-lists")).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { NAMED } from "../src/library/demo/demo-records";
+import { NAMED, PATRONS } from "../src/library/demo/demo-records";
 import {
   barcodesOf,
   byId,
@@ -10,12 +10,14 @@ import {
   inventoryGroup,
   listMenu,
   openDemo,
+  restart,
   rowOf,
   scan,
   setDemo,
   startInventory,
   tap,
 } from "./support/app";
+import { download } from "./support/files";
 import { test } from "./support/test";
 
 const { shelfFirst, shelfSecond, shelfThird, shortBarcode, billed } = NAMED;
@@ -111,4 +113,34 @@ test("the result leads to an unknown scan, and deleting it withdraws its waiting
   await expectText(page, "No inventories yet. Start one below.");
   await page.goto("/waiting");
   await expect(byId(page, "job-row")).toHaveCount(0);
+});
+
+test("a result leaves as the group that is on the screen, or else as the scans", async ({
+  page,
+}) => {
+  await startInventory(page);
+  await scanAndLeave(page, 2, shelfFirst, shortBarcode);
+  await listMenu(page, "Share file");
+  await expect(page.getByRole("radio", { checked: true })).toHaveText("Possibly missing: 2 items");
+  async function shared() {
+    return (await download(page, "save-barcodes")).text.trim().split("\r\n");
+  }
+  expect(await shared()).toEqual(barcodesOf(shelfSecond, shelfThird));
+  await page.getByRole("radio", { name: "Scanned: 2 items" }).click();
+  expect(await shared()).toEqual(barcodesOf(shelfFirst, shortBarcode));
+});
+
+test("a list of what is possibly missing opens with its items as they are now", async ({
+  page,
+}) => {
+  await startInventory(page);
+  await scanAndLeave(page, 1, shelfFirst);
+  await restart(page);
+  await tap(page, "tile-check-out");
+  await scan(page, ...barcodesOf(PATRONS.clear, shelfThird));
+  await expectText(page, /^Due /);
+  await restart(page);
+  await tap(page, "recent-list");
+  await tap(page, "save-missing");
+  await expect(rowOf(page, "entry-row", shelfThird)).toContainText("On loan");
 });

@@ -286,3 +286,27 @@ test.describe("on a small phone", () => {
     });
   });
 });
+
+test("Restore outlasts a check-in, and a filter that ran out does not come back", async ({
+  page,
+}) => {
+  await openDemo(page);
+  await listOf(page, "A", barcodesOf(plain, second, third));
+  async function find(record) {
+    await tap(page, "find-items");
+    await scan(page, record.barcode);
+    await expect(byId(page, "scan-result")).toContainText("Found, 1 of");
+    await goBack(page);
+  }
+  await find(plain);
+  await press(page, "Found", "tab");
+  await openDetails(page, plain);
+  await tap(page, "item-remove");
+  await openDetails(page, second);
+  await tap(page, "item-check-in");
+  await tap(page, "confirm");
+  await press(page, "Done");
+  await expect(byId(page, "restore")).toBeVisible();
+  await find(third);
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("All");
+});

@@ -1,6 +1,8 @@
 import { NAMED } from "@/library/demo/demo-records";
+import { generatedBarcode } from "@/library/demo/generated-records";
 import { byId, expectCard, expectText, goBack, listMenu, openDemo, openList } from "./support/app";
-import { holdReads, press, restart, scan, signIn, tap } from "./support/app";
+import { holdReads, press, restart, rowOf, scan, signIn, tap } from "./support/app";
+import { chooseFile } from "./support/files";
 import { entriesInView, importList, search } from "./support/lists";
 import { expect, test } from "./support/test";
 
@@ -100,4 +102,37 @@ test("a refresh of 10,000 takes at most 110 requests, and a scan does not wait f
   await expect(byId(page, "scan-result")).toContainText(NAMED.plain.title);
   await goBack(page);
   await press(page, "Cancel");
+});
+
+test("a list comes back to its place, with no hole, after a check-in and after a search", async ({
+  page,
+}) => {
+  await openDemo(page);
+  await tap(page, "tile-lists");
+  await tap(page, "import-open");
+  await press(page, "File", "tab");
+  const barcodes = Array.from({ length: 300 }, (_, index) => generatedBarcode(index));
+  await chooseFile(page, "import-file", "Cart.txt", barcodes.join("\n"));
+  await tap(page, "file-confirm");
+  await byId(page, "entry-row").first().hover();
+  await page.mouse.wheel(0, 9000);
+  // The place is kept once the list has stood still.
+  await page.waitForTimeout(1500);
+  const [, place, , , fifth] = await entriesInView(page);
+  async function expectPlace() {
+    await expect.poll(async () => (await entriesInView(page)).slice(0, 3)).toContain(place);
+    await expect.poll(async () => (await entriesInView(page)).length).toBeGreaterThan(7);
+  }
+
+  await rowOf(page, "entry-row", fifth.match(/39157\d{9}/)[0]).click();
+  await tap(page, "item-check-in");
+  await tap(page, "confirm");
+  await press(page, "Done");
+  await expectPlace();
+
+  await search(page, barcodes[0]);
+  await expect(byId(page, "entry-row")).toHaveCount(1);
+  await page.waitForTimeout(1000);
+  await tap(page, "search-close");
+  await expectPlace();
 });

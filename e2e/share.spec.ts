@@ -138,3 +138,30 @@ test.describe("in the demo", () => {
     await expect(byId(page, "job-row")).toHaveCount(1);
   });
 });
+
+test("select mode sends only what is ticked, and the choice holds while it is sent", async ({
+  page,
+  sierra,
+}) => {
+  await signIn(page, sierra);
+  await mixedList(page);
+  await tap(page, "select");
+  await listMenu(page, "Send to system");
+  await expect(page.getByRole("radio", { checked: true })).toHaveText("Only 0 of 3");
+  await press(page, "The whole list: 3 items", "radio");
+  sierra.settings.delayMs = 1500;
+  await tap(page, "name-submit");
+  await expect(page.getByRole("radio", { name: "Only 0 of 3" })).toBeDisabled();
+  await expectText(page, "It holds 3 items.");
+});
+
+test("an address's error goes when the address is edited", async ({ page }) => {
+  await openDemo(page);
+  await listOf(page, "Cart", [plain.barcode]);
+  await listMenu(page, "Email");
+  await byId(page, "email-recipients").fill("abc@");
+  await tap(page, "email-submit");
+  await expectText(page, "Not a valid address: abc@");
+  await byId(page, "email-recipients").fill("abc@example.org");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+});

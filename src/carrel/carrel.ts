@@ -43,7 +43,8 @@ export async function openCarrel(
   // What cannot be saved now is learnt again from the item's next read.
   const library = observedLibrary(
     server,
-    (items) => void Promise.allSettled([learnItems(lists, items), lists.cards.learn(items)]),
+    (items, goneIds) =>
+      void Promise.allSettled([learnItems(lists, items, goneIds), lists.cards.learn(items)]),
   );
   const lists = openListStore(database, queue, library);
   const inventories = new Inventories(lists, queue, library);

@@ -7,6 +7,7 @@ import { inventoryResult } from "@/inventory/result";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { removeScans } from "@/lists/entry-edits";
 import { deleteList } from "@/lists/list-edits";
+import { lastRead } from "@/lists/refresh";
 import { chooseItem } from "@/lists/choose";
 import { newEntry } from "@/lists/work-list";
 import { failWith, madeUpItem, openPhone, problem, spelt } from "../../tests/support/phone";
@@ -164,8 +165,10 @@ describe("the result", () => {
   it("saves what is possibly missing as a list", async () => {
     const phone = await openPhone();
     const { result } = await begin(phone, onShelfList(phone, x, y, z, "OLD1"), y);
-    const saved = await phone.inventories.listMissing("Missing", await result());
+    const inventory = { createdAt: "2020-01-01T00:00:00.000Z" };
+    const saved = await phone.inventories.listMissing("Missing", await result(), inventory);
     expect(await phone.titles(saved)).toEqual([x.title, z.title]);
+    expect(lastRead((await phone.rows(phone.lists.lists))[1])).toBe(inventory.createdAt);
   });
 });
 

@@ -9,7 +9,7 @@ import { importItems } from "@/lists/import";
 import { waitingOfList } from "@/lists/lines";
 import { amendList, listPrefix, readList } from "@/lists/list-tables";
 import { freeName } from "@/lists/names";
-import { MAX_ENTRIES, type Removed } from "@/lists/work-list";
+import { MAX_ENTRIES, type WorkList, type Removed } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Table, Transaction } from "@/storage/database";
 import type { Lane } from "@/sync/lane";
@@ -85,9 +85,13 @@ export class Inventories {
   }
 
   /** Makes a list of the possibly missing items, and returns its id. */
-  listMissing(name: string, { missing }: InventoryResult): Promise<string> {
+  listMissing(
+    name: string,
+    { missing }: InventoryResult,
+    { createdAt }: WorkList,
+  ): Promise<string> {
     const items = missing.map(({ item }) => item).filter((item) => item !== null);
-    return importItems(this.store, { name, source: "missing" }, items);
+    return importItems(this.store, { name, source: "missing", readAt: createdAt }, items);
   }
 
   /** A waiting date goes with the scan that it is the date of. */

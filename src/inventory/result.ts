@@ -3,6 +3,7 @@ import { barcodeKey } from "@/catalog/same-barcode";
 import type { Expected } from "@/inventory/expected";
 import { candidatesFor, stillToFind } from "@/inventory/finds";
 import { barcodeOf, entryLine, unsettledLines, type Line, type ListContents } from "@/lists/lines";
+import type { Scope } from "@/lists/send-scope";
 import type { Rows } from "@/storage/rows";
 
 export interface ResultRow {
@@ -35,6 +36,24 @@ function rowOf(line: Line, match?: Expected, isShared = false): ResultRow {
     item,
     note: noteOn(line, isShared),
     scannedAt: line.scan.addedAt,
+  };
+}
+
+/** One group of the result, as it leaves the phone. */
+export function groupScope(rows: readonly ResultRow[], { entries }: ListContents): Scope {
+  const starredIds = new Set(entries.all.filter(({ starred }) => starred).map(({ id }) => id));
+  function unnamed(why: ResultRow["note"]): ResultRow[] {
+    return rows.filter(({ item, note }) => !item && note === why);
+  }
+  const unknown = unnamed("unknown").map(({ barcode }) => ({ barcode, starred: false }));
+  return {
+    entries: rows.flatMap(({ id, item }) => (item ? { item, starred: starredIds.has(id) } : [])),
+    unknown,
+    unsettled: {
+      waiting: unnamed("waiting").length,
+      unknown: unknown.length,
+      unchosen: unnamed("shared").length,
+    },
   };
 }
 

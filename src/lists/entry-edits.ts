@@ -1,7 +1,13 @@
 import { mainSpelling } from "@/catalog/barcode";
 import { barcodeKey, scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
-import { amendList, insertEntry, readList, updateList } from "@/lists/list-tables";
+import {
+  amendList,
+  insertEntry,
+  noteMarksChanged,
+  readList,
+  updateList,
+} from "@/lists/list-tables";
 import { requireRoom } from "@/lists/scan";
 import { straysWithBarcode, straysWithId, waitingWithBarcode } from "@/lists/scan-index";
 import { byPosition, type Mark, type Removed, type WaitingScan } from "@/lists/work-list";
@@ -31,11 +37,12 @@ export function setStar(
   scanId: string,
   starred: boolean,
 ): Promise<void> {
-  return store.database.transact((transaction) =>
-    editScans(transaction, store, listId, (scan) =>
+  return store.database.transact(async (transaction) => {
+    await editScans(transaction, store, listId, (scan) =>
       scan.id === scanId ? { ...scan, starred } : scan,
-    ),
-  );
+    );
+    await noteMarksChanged(transaction, store, listId);
+  });
 }
 
 /** A scan that was undone before its book was known cannot tell where the next one stands. */
@@ -71,6 +78,7 @@ export function removeScans(
       entries: (await transaction.read(store.entries(listId))).all.filter(isGone),
       strays: (await transaction.read(store.strays(listId))).all.filter(isGone),
       waiting: jobs.all.map((job) => job.work).filter(isGone),
+      readAt: (await transaction.read(store.lists)).find(({ id }) => id === listId)?.readAt,
     };
     await editScans(transaction, store, listId, (scan) => (isGone(scan) ? null : scan));
     const [undone, ...more] = removed.waiting;
@@ -111,6 +119,12 @@ export function restoreScans(store: ListStore, listId: string, removed: Removed)
         ({ spellings }) => !waitingWithBarcode(jobs, listId, scanKey(spellings)),
       ),
     );
-    await updateList(transaction, store, listId);
+    // A list is only as fresh as its oldest entry.
+    await updateList(
+      transaction,
+      store,
+      listId,
+      entries.length > 0 ? { readAt: removed.readAt } : {},
+    );
   });
 }

@@ -4,7 +4,7 @@ import { barcodeKey, bestMatch } from "@/catalog/same-barcode";
 import { editScans } from "@/lists/entry-edits";
 import { barcodeOf, entryLine, strayLine, waitingLine, type Line } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
-import { amendList, entriesWithBarcode, readList } from "@/lists/list-tables";
+import { amendList, entriesWithBarcode, noteMarksChanged, readList } from "@/lists/list-tables";
 import type { Outcome } from "@/lists/purpose";
 import { afterScan, wasLastScanned } from "@/lists/scan";
 import { straysWithBarcode, waitingWithBarcode } from "@/lists/scan-index";
@@ -94,6 +94,7 @@ export function markFound(
         { ...mark, ...place, barcode, candidates: choices },
       ]);
     }
+    await noteMarksChanged(transaction, store, listId);
     await amendList(transaction, store, listId, { ...afterScan(list, [barcode]), isFinding: true });
     return {
       kind: "line",

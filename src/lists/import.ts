@@ -13,7 +13,7 @@ import { newId } from "@/storage/id";
 
 const ROWS_AT_ONCE = 2500;
 
-type Naming = Pick<WorkList, "name" | "source">;
+type Naming = Pick<WorkList, "name" | "source" | "readAt">;
 
 /** Something that the source named and that gave no item. */
 export type Skipped =
@@ -35,7 +35,7 @@ function requireFit(count: number): void {
 /** Saves the list and all that it holds at once, so that there is never half a list. */
 function saveList(
   store: ListStore,
-  { name, source }: Naming,
+  { name, source, readAt }: Naming,
   entries: Entry[],
   strays: Stray[],
 ): Promise<string> {
@@ -46,7 +46,7 @@ function saveList(
     const listId = await addList(transaction, store, source, (taken) => freeName(name, taken));
     await transaction.append(store.entries(listId), entries);
     await transaction.append(store.strays(listId), strays);
-    await updateList(transaction, store, listId, { nextPosition });
+    await updateList(transaction, store, listId, { nextPosition, readAt });
     return listId;
   });
 }

@@ -9,23 +9,35 @@ const ITEMS_PER_SLICE = 500;
 
 const FIELDS = itemSchema.keyof().options;
 
-function withItem(entry: Entry, item: Item): Entry {
-  const isKnown = FIELDS.every((field) => shallow(item[field], entry.item[field]));
-  return isKnown && !entry.gone ? entry : { ...entry, item, gone: undefined };
+/** An item whose title record could not be read keeps what was saved of that record. */
+export function freshened(saved: Item, read: Item): Item {
+  if (read.title !== "" || saved.title === "") return read;
+  const { title, author, callNumber } = saved;
+  return { ...read, title, author, callNumber };
 }
 
-/** Brings every list that holds one of these items up to date. */
+function withItem(entry: Entry, read: Item | undefined): Entry {
+  if (!read) return entry.gone ? entry : { ...entry, gone: true };
+  const item = freshened(entry.item, read);
+  if (!entry.gone && FIELDS.every((field) => shallow(item[field], entry.item[field]))) return entry;
+  const isLentAgain = item.status.kind === "onLoan" && entry.item.status.kind !== "onLoan";
+  return { ...entry, item, gone: undefined, checkedInAt: isLentAgain ? null : entry.checkedInAt };
+}
+
+/** Brings every list that holds one of these items up to date. An entry whose record is gone stays, marked. */
 export async function learnItems(
   { database, lists, entries }: ListTables,
   items: readonly Item[],
+  goneIds: readonly string[] = [],
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
+  for (let start = 0; start < Math.max(items.length, goneIds.length); start += ITEMS_PER_SLICE) {
     if (start > 0) await breathe();
-    const byId = new Map(items.slice(start, start + ITEMS_PER_SLICE).map((one) => [one.id, one]));
-    const itemIds = new Set(byId.keys());
+    const end = start + ITEMS_PER_SLICE;
+    const byId = new Map(items.slice(start, end).map((one) => [one.id, one]));
+    const itemIds = new Set([...byId.keys(), ...goneIds.slice(start, end)]);
     for (const { id } of (await database.load(lists)).all) {
       await database.editByKey(entries(id), itemIds, (entry) =>
-        withItem(entry, byId.get(entry.item.id) ?? entry.item),
+        withItem(entry, byId.get(entry.item.id)),
       );
     }
   }

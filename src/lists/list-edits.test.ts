@@ -58,12 +58,21 @@ it("takes no name that only an invisible character sets apart", () => {
 it("says that a sent list has changed after a scan, but not after a star, a new name or a view", async () => {
   const phone = await openPhone();
   const list = await phone.listOf("Cart", NAMED.plain);
-  await phone.database.transact((transaction) => markSent(transaction, phone.lists, list, "14"));
+  await phone.database.transact((transaction) => markSent(transaction, phone.lists, list, "14", 1));
   await setStar(phone.lists, list, (await phone.entries(list))[0].id, true);
   await renameList(phone.lists, list, "Trolley");
   await saveView(phone.lists, list, { order: "shelf" });
   expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(false);
   await phone.scan(list, NAMED.second);
+  expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(true);
+});
+
+it("says that a list has changed after a star, when only a part of it was sent", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart", NAMED.plain, NAMED.second);
+  await phone.database.transact((transaction) => markSent(transaction, phone.lists, list, "14", 1));
+  expect(summariesOf(phone.lists)).toMatchObject([{ sentPart: 1, changedSinceSent: false }]);
+  await setStar(phone.lists, list, (await phone.entries(list))[0].id, true);
   expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(true);
 });
 

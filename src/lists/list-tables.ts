@@ -73,9 +73,24 @@ export function markSent(
   tables: ListTables,
   listId: string,
   fileId: string,
+  count: number,
 ): Promise<void> {
-  const change = { serverReviewFileId: fileId, changedSinceSent: false };
+  const sentPart = count === tables.database.count(tables.entries(listId)) ? undefined : count;
+  const change = { serverReviewFileId: fileId, sentPart, changedSinceSent: false };
   return updateList(transaction, tables, listId, change);
+}
+
+/** Stars and finds choose the part that is sent, so they date a file that holds only a part. */
+export function noteMarksChanged(
+  transaction: Transaction,
+  { lists }: ListTables,
+  listId: string,
+): Promise<void> {
+  return transaction.edit(lists, (list) =>
+    list.id === listId && list.sentPart && !list.changedSinceSent
+      ? { ...list, changedSinceSent: true }
+      : list,
+  );
 }
 
 export const entriesOfItem = rowIndex<Entry>((entry) => [entry.item.id]);

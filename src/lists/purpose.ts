@@ -67,7 +67,8 @@ export function adding(store: ListStore, listId: string): Purpose {
     },
     async undo(line) {
       const removed = await removeScans(store, listId, new Set([line.scan.id]));
-      if (Object.values(removed).every((scans) => scans.length === 0)) return null;
+      if (removed.entries.length + removed.strays.length + removed.waiting.length === 0)
+        return null;
       return {
         verdict: "removed",
         restore: () => restoreScans(store, listId, removed),

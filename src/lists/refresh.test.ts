@@ -1,6 +1,7 @@
 import { expect, it, vi } from "vitest";
-import { DELETED_ITEM_ID, NAMED } from "@/library/demo/demo-records";
+import { DELETED_ITEM_ID, NAMED, PATRONS } from "@/library/demo/demo-records";
 import { generatedId } from "@/library/demo/generated-records";
+import { removeScans, restoreScans } from "@/lists/entry-edits";
 import { importItems } from "@/lists/import";
 import { learnItems } from "@/lists/learn";
 import { lastRead, refreshList } from "@/lists/refresh";
@@ -71,6 +72,64 @@ it("shows a check-in in every list that holds the item, opened or not", async ()
   for (const list of lists) {
     expect((await phone.entries(list)).at(-1).item.status.kind).toBe("available");
   }
+});
+
+it("does not take back a check-in that was made while it was reading", async () => {
+  let answer;
+  const slowness = new Promise((resolve) => (answer = resolve));
+  const phone = await openPhone(undefined, {
+    readItems: (ids) => phone.server.readItems(ids).then((items) => slowness.then(() => items)),
+  });
+  const list = await phone.listOf("A", missing);
+  const refreshing = refreshList(phone.lists, phone.library, list, {});
+  await rest();
+  await phone.library.checkIn(await phone.item(missing));
+  answer();
+  await refreshing;
+  await rest();
+  expect((await phone.entries(list))[0].item.status.kind).toBe("available");
+});
+
+it("keeps an entry's title when its title record cannot be read, and takes the rest", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("A", plain);
+  const [{ item }] = await phone.entries(list);
+  await learnItems(phone.lists, [
+    { ...item, title: "", author: undefined, callNumber: "", location: "Annex" },
+  ]);
+  expect((await phone.entries(list))[0].item).toEqual({ ...item, location: "Annex" });
+});
+
+it("marks an entry as gone after any read of its record", async () => {
+  const phone = await openPhone();
+  const list = await staleList(phone, [plain.id, DELETED_ITEM_ID]);
+  await phone.library.readItems([DELETED_ITEM_ID]);
+  await rest();
+  expect((await phone.entries(list)).map(({ gone }) => gone)).toEqual([undefined, true]);
+});
+
+it("no longer calls an entry checked in once it is lent again", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("A", plain);
+  await phone.database.transact((within) =>
+    within.edit(phone.lists.entries(list), (entry) => ({ ...entry, checkedInAt: entry.addedAt })),
+  );
+  await phone.library.checkOut(PATRONS.clear.barcode, await phone.item(plain));
+  await rest();
+  expect(await phone.entries(list)).toMatchObject([{ checkedInAt: null }]);
+});
+
+it("does not call a restored entry read by a refresh that it missed", async () => {
+  const phone = await openPhone();
+  const list = await phone.listOf("A", plain, second);
+  const removed = await removeScans(
+    phone.lists,
+    list,
+    new Set([(await phone.entries(list))[0].id]),
+  );
+  await refreshList(phone.lists, phone.library, list, {});
+  await restoreScans(phone.lists, list, removed);
+  expect(lastRead((await phone.rows(phone.lists.lists))[0])).toBeNull();
 });
 
 it("neither writes nor redraws for items that have not changed", async () => {

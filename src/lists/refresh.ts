@@ -12,7 +12,7 @@ export function lastRead(list: WorkList): string | null {
   return list.readAt ?? (isImported(list) ? list.createdAt : null);
 }
 
-/** Reads a list's items again. An entry whose record is gone stays, and is marked. */
+/** Reads a list's items again. */
 export async function refreshList(
   tables: ListTables,
   library: LibraryApi,
@@ -20,8 +20,7 @@ export async function refreshList(
   { signal, onProgress }: Watch,
 ): Promise<{ gone: number }> {
   const { database } = tables;
-  const table = tables.entries(listId);
-  const itemIds = (await database.load(table)).all.map(({ item }) => item.id);
+  const itemIds = (await database.load(tables.entries(listId))).all.map(({ item }) => item.id);
   const total = itemIds.length;
   let gone = 0;
   for (let start = 0; start < total; start += ITEMS_PER_STEP) {
@@ -32,14 +31,11 @@ export async function refreshList(
       background: true,
       onProgress: ({ done }) => onProgress?.({ done: start + done, total }),
     });
-    // The library passes them on as well, but tells nobody when they cannot be saved.
-    await learnItems(tables, items);
     const missed = new Set(asked);
     for (const { id } of items) missed.delete(id);
     gone += missed.size;
-    await database.editByKey(table, missed, (entry) =>
-      entry.gone ? entry : { ...entry, gone: true },
-    );
+    // The library passes them on as well, but tells nobody when they cannot be saved.
+    await learnItems(tables, items, [...missed]);
   }
   const readAt = new Date().toISOString();
   await database.transact((transaction) => amendList(transaction, tables, listId, { readAt }));

@@ -80,6 +80,7 @@ export class ScanLog {
   standAlone(scan: Scan): void {
     const subject = subjectOf(scan);
     this.scans = this.scans.filter((other) => other === scan || subjectOf(other) !== subject);
+    if (!this.scans.includes(scan)) this.scans.push(scan);
   }
 
   /** Judges every scan as things stand, and forgets those that have nothing more to tell. */

@@ -6,7 +6,8 @@ import { matchFile } from "@/files/match-file";
 import { wordsFor } from "@/i18n/words";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { importFile } from "@/lists/import";
-import { barcodeFile, csvFile } from "@/lists/send-file";
+import { unsettledLines } from "@/lists/lines";
+import { barcodeFile, csvFile, listRows } from "@/lists/send-file";
 import { scopeOf } from "@/lists/send-scope";
 import { languageSchema } from "@/preferences/languages";
 import { fileOf } from "../../tests/support/file";
@@ -27,7 +28,7 @@ function savedAgain(csv, delimiter, encoding) {
   return Buffer.from(text.replace(/[\u0100-\uffff]/g, "?"), encoding);
 }
 
-it("counts what is left out, and takes unknown barcodes only with the whole list", async () => {
+it("counts what is left out, and takes the unknown barcodes that are shown", async () => {
   const phone = await openPhone();
   const listId = await phone.listOf("Cart", plain, "NOPE1", "NOPE2", sharedFirst, second);
   phone.conditions.reachable = false;
@@ -38,7 +39,21 @@ it("counts what is left out, and takes unknown barcodes only with the whole list
     unsettled,
     unknown: [{ barcode: "NOPE1" }, { barcode: "NOPE2" }],
   });
-  expect(scopeOf(contents, contents.entries.last(1))).toMatchObject({ unsettled, unknown: [] });
+  const [, shown] = unsettledLines(contents);
+  expect(scopeOf(contents, contents.entries.all, [shown])).toMatchObject({
+    unsettled,
+    unknown: [{ barcode: "NOPE2" }],
+  });
+});
+
+it("does not give a deleted record its last status", async () => {
+  const item = await (await openPhone()).item(plain);
+  const outgoing = { entries: [{ item, gone: true }], unknown: [] };
+  const [row] = await listRows(outgoing, {
+    statusOf: () => "Available",
+    goneStatus: "Record gone",
+  });
+  expect(row.status).toBe("Record gone");
 });
 
 it("writes a plain file of the entries' barcodes, and never an empty one", async () => {

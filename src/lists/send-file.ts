@@ -11,6 +11,7 @@ export interface Wording {
   headings: ListCells;
   statusOf: (item: Item) => string;
   unknownStatus: string;
+  goneStatus: string;
 }
 
 function tick(isSo: boolean | string | undefined): string {
@@ -20,26 +21,30 @@ function tick(isSo: boolean | string | undefined): string {
 /** A row for each entry, and then one for each unknown barcode. */
 export async function listRows(
   { entries, unknown }: Outgoing,
-  { statusOf, unknownStatus }: Wording,
+  { statusOf, unknownStatus, goneStatus }: Wording,
 ): Promise<ListCells[]> {
   const statuses = new Map<string, string>();
-  const rows = await mapInSlices(entries, ROWS_AT_ONCE, ({ item, starred, foundAt }): ListCells => {
-    // Translating a status costs more than all the rest of a row.
-    const key = `${item.status.kind} ${item.status.words}`;
-    const status = statuses.get(key) ?? statusOf(item);
-    statuses.set(key, status);
-    const { title, callNumber, location, barcode, author } = item;
-    return {
-      title,
-      callNumber,
-      location,
-      barcode,
-      author,
-      status,
-      star: tick(starred),
-      found: tick(foundAt),
-    };
-  });
+  const rows = await mapInSlices(
+    entries,
+    ROWS_AT_ONCE,
+    ({ item, starred, foundAt, gone }): ListCells => {
+      // Translating a status costs more than all the rest of a row.
+      const key = `${item.status.kind} ${item.status.words}`;
+      const status = statuses.get(key) ?? statusOf(item);
+      statuses.set(key, status);
+      const { title, callNumber, location, barcode, author } = item;
+      return {
+        title,
+        callNumber,
+        location,
+        barcode,
+        author,
+        status: gone ? goneStatus : status,
+        star: tick(starred),
+        found: tick(foundAt),
+      };
+    },
+  );
   const nothing = { title: "", callNumber: "", location: "", status: unknownStatus };
   return rows.concat(
     unknown.map(({ barcode, starred, foundAt }) => ({

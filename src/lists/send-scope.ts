@@ -1,10 +1,10 @@
-import type { ListContents } from "@/lists/lines";
+import type { Line, ListContents } from "@/lists/lines";
 import type { Entry, Stray } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 
 /** What leaves a list. */
 export interface Outgoing {
-  entries: readonly Entry[];
+  entries: readonly Pick<Entry, "item" | "starred" | "foundAt" | "gone">[];
   /** Barcodes that the library does not know. Only a CSV file can hold them. */
   unknown: readonly Pick<Stray, "barcode" | "starred" | "foundAt">[];
 }
@@ -14,13 +14,18 @@ export interface Scope extends Outgoing {
   unsettled: { waiting: number; unknown: number; unchosen: number };
 }
 
-/** Unknown barcodes go along only with the whole list, since a filter or a selection names entries. */
-export function scopeOf(contents: ListContents, entries: readonly Entry[]): Scope {
+/** These entries, with the unknown barcodes among the lines `shown`, or else with all of them. */
+export function scopeOf(
+  contents: ListContents,
+  entries: readonly Entry[],
+  shown?: readonly Line[],
+): Scope {
   const unknown = contents.strays.all.filter(({ candidates }) => candidates.length === 0);
-  const isWhole = entries.length === contents.entries.size;
+  const strays =
+    shown && new Set(shown.filter(({ kind }) => kind === "stray").map(({ scan }) => scan.id));
   return {
     entries,
-    unknown: isWhole ? unknown : [],
+    unknown: strays ? unknown.filter(({ id }) => strays.has(id)) : unknown,
     unsettled: {
       waiting: contents.waiting.length,
       unknown: unknown.length,

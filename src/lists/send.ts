@@ -3,8 +3,7 @@ import { barcodesOf, soleHolder } from "@/catalog/sole-item";
 import type { LibraryApi, Watch } from "@/library/library-api";
 import { markSent, type ListTables } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
-import { requireSome } from "@/lists/send-scope";
-import type { Entry } from "@/lists/work-list";
+import { requireSome, type Outgoing } from "@/lists/send-scope";
 import { ProblemError, problemOf, type Problem, type ProblemCode } from "@/problems/problem";
 
 const MAX_SENT = 10_000;
@@ -29,7 +28,11 @@ export type Sent =
 export async function sendList(
   tables: ListTables,
   library: LibraryApi,
-  { listId, entries, typedName }: { listId: string; entries: readonly Entry[]; typedName: string },
+  {
+    listId,
+    entries,
+    typedName,
+  }: { listId: string; entries: Outgoing["entries"]; typedName: string },
   watch: Watch,
 ): Promise<Sent> {
   const items = entries.map(({ item }) => item);
@@ -44,7 +47,7 @@ export async function sendList(
       items.map((item) => item.id),
     );
     const unsaved = await tables.database
-      .transact((transaction) => markSent(transaction, tables, listId, fileId))
+      .transact((transaction) => markSent(transaction, tables, listId, fileId, items.length))
       .then(() => null, problemOf);
     return { kind: "created", fileId, count: items.length, unsaved };
   }

@@ -18,6 +18,8 @@ export const workListSchema = z.object({
   createdAt: z.string(),
   updatedAt: z.string(),
   serverReviewFileId: z.string().nullable(),
+  /** How many entries that file holds, where it is not all of them. */
+  sentPart: z.number().optional(),
   /** Whether its contents changed after it became that review file. */
   changedSinceSent: z.boolean().optional(),
   nextPosition: z.number(),
@@ -118,4 +120,6 @@ export interface Removed {
   entries: Entry[];
   strays: Stray[];
   waiting: WaitingScan[];
+  /** When the list had last been read. They know of nothing later. */
+  readAt?: string;
 }

@@ -8,6 +8,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useCarrel, useSaved, useSignedIn } from "@/carrel/use-carrel";
 import { NewListSheet } from "@/components/lists/new-list-sheet";
 import { openList } from "@/components/lists/open-list";
+import { pushOver } from "@/components/lists/push-over";
 import { SummaryFacts } from "@/components/lists/summary-facts";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
 import { Button } from "@/components/ui/button";
@@ -61,8 +62,8 @@ export function HomeScreen(): ReactNode {
             icon={ScanBarcode}
             label={t("home.continueList")}
             onPress={() => {
-              openList(toContinue, profile);
-              router.push(`/lists/${toContinue.id}/${toContinue.isFinding ? "find" : "scan"}`);
+              const job = toContinue.isFinding ? "find" : "scan";
+              pushOver(() => openList(toContinue, profile), `/lists/${toContinue.id}/${job}`);
             }}
           />
         )}

@@ -10,17 +10,12 @@ import Share2 from "lucide-react-native/icons/share-2";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { DeleteListSheet, RenameSheet, RestartSheet } from "@/components/lists/list-sheets";
-import { OutgoingSheet } from "@/components/lists/outgoing-sheet";
-import { useListContents } from "@/components/lists/use-list-contents";
+import { OutgoingSheet, type Way } from "@/components/lists/outgoing-sheet";
+import type { Part } from "@/components/outgoing/scope-choice";
 import { useListSummaries } from "@/components/lists/use-list-summaries";
-import { useOrderedEntries } from "@/components/lists/use-shelf-work";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useWords } from "@/i18n/use-words";
-import { viewOf } from "@/lists/list-view";
 import type { Entry, WorkList } from "@/lists/work-list";
-import { usePreferences } from "@/preferences/preferences";
-
-type Way = "send" | "email" | "share";
 
 /** The menu itself, or a sheet that it leads to. */
 export type ListAction = "menu" | "rename" | "delete" | "restart" | Way;
@@ -33,12 +28,14 @@ interface Props {
   action: ListAction;
   onAction: (action: ListAction | null) => void;
   onDeleted?: () => void;
+  /** What Send, Email and Share take unless staff ask for the whole list. */
+  part?: Part;
   /** Given by the list's own screen. */
-  onScreen?: { shown: Entry[]; whole: readonly Entry[]; onErrand: (errand: Errand) => void };
+  onScreen?: { whole: readonly Entry[]; onErrand: (errand: Errand) => void };
 }
 
 /** A list's one menu, wherever it is opened. */
-export function ListMenu({ list, action, onAction, onDeleted, onScreen }: Props): ReactNode {
+export function ListMenu({ list, action, onAction, onDeleted, part, onScreen }: Props): ReactNode {
   const { t } = useWords();
   const summary = useListSummaries().find(({ id }) => id === list.id);
   function close(): void {
@@ -56,7 +53,15 @@ export function ListMenu({ list, action, onAction, onDeleted, onScreen }: Props)
     return <DeleteListSheet list={summary} onDeleted={onDeleted} onClose={close} />;
   }
   if (action !== "menu") {
-    return <Outgoing list={list} way={action} onScreen={onScreen} onClose={close} />;
+    return (
+      <OutgoingSheet
+        list={list}
+        way={action}
+        part={part}
+        inOrder={onScreen?.whole}
+        onClose={close}
+      />
+    );
   }
 
   const scans = { label: t("lists.showScans"), icon: ScanBarcode, onPress: () => run() };
@@ -73,31 +78,4 @@ export function ListMenu({ list, action, onAction, onDeleted, onScreen }: Props)
     { label: t("common.delete"), icon: Trash2, onPress: () => onAction("delete") },
   ];
   return <MenuSheet title={list.name} actions={actions} onClose={close} />;
-}
-
-interface OutgoingProps extends Pick<Props, "list" | "onScreen"> {
-  way: Way;
-  onClose: () => void;
-}
-
-/** Away from its screen, a list leaves whole, in the order that it would open in. */
-function Outgoing({ list, way, onScreen, onClose }: OutgoingProps): ReactNode {
-  const contents = useListContents(list.id);
-  const { order } = viewOf(
-    list,
-    usePreferences((chosen) => chosen.entryOrder),
-  );
-  const ordered = useOrderedEntries(onScreen ? undefined : contents?.entries.all, order);
-  const whole = onScreen?.whole ?? ordered?.entries;
-  if (!contents || !whole) return null;
-  return (
-    <OutgoingSheet
-      way={way}
-      list={list}
-      contents={contents}
-      shown={onScreen?.shown ?? whole}
-      whole={whole}
-      onClose={onClose}
-    />
-  );
 }

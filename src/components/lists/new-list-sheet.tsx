@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 import { NameSheet } from "@/components/lists/name-sheet";
+import { pushOver } from "@/components/lists/push-over";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import { createList } from "@/lists/list-edits";
@@ -18,9 +19,7 @@ export function NewListSheet({ onClose }: { onClose: () => void }): ReactNode {
     (name: string) => createList(lists, name),
     (id) => {
       onClose();
-      // The list goes under its scanner, so that back leads to it.
-      router.push(`/lists/${id}`);
-      router.push(`/lists/${id}/scan`);
+      pushOver(() => router.push(`/lists/${id}`), `/lists/${id}/scan`);
     },
   );
   return (

@@ -1,31 +1,42 @@
 import { useState, type ReactNode } from "react";
-import type { OpenList } from "@/components/lists/with-list";
+import { useListContents } from "@/components/lists/use-list-contents";
+import { useOrderedEntries } from "@/components/lists/use-shelf-work";
 import { EmailSheet } from "@/components/outgoing/email-sheet";
+import type { Part } from "@/components/outgoing/scope-choice";
 import { SendSheet } from "@/components/outgoing/send-sheet";
 import { ShareSheet } from "@/components/outgoing/share-sheet";
+import { viewOf } from "@/lists/list-view";
 import { scopeOf } from "@/lists/send-scope";
-import type { Entry } from "@/lists/work-list";
+import type { Entry, WorkList } from "@/lists/work-list";
+import { usePreferences } from "@/preferences/preferences";
 
 const SHEETS = { send: SendSheet, email: EmailSheet, share: ShareSheet };
 
-interface Props extends OpenList {
-  way: keyof typeof SHEETS;
+export type Way = keyof typeof SHEETS;
+
+interface Props {
+  way: Way;
+  list: WorkList;
   /** What the screen shows, in its order, or the selection. */
-  shown?: readonly Entry[];
-  /** The whole list, in the screen's order. */
-  whole?: readonly Entry[];
+  part?: Part;
+  /** The whole list in its screen's order. Away from that, it leaves in the order that it would open in. */
+  inOrder?: readonly Entry[];
   onClose: () => void;
 }
 
 /** Sends, mails or shares what the screen shows, and offers the whole list instead. */
-export function OutgoingSheet(props: Props): ReactNode {
-  const { way, list, contents, onClose } = props;
-  const whole = props.whole ?? contents.entries.all;
-  const shown = props.shown ?? whole;
+export function OutgoingSheet({ way, list, part, inOrder, onClose }: Props): ReactNode {
+  const contents = useListContents(list.id);
+  const usualOrder = usePreferences((chosen) => chosen.entryOrder);
+  const { order } = viewOf(list, usualOrder);
+  const ordered = useOrderedEntries(inOrder ? undefined : contents?.entries.all, order);
   const [wantsWhole, onWantsWhole] = useState(false);
+  const whole = inOrder ?? ordered?.entries;
+  if (!contents || !whole) return null;
+
   const choice = {
-    scope: scopeOf(contents, wantsWhole ? whole : shown),
-    shown: shown.length,
+    scope: part && !wantsWhole ? part.scope : scopeOf(contents, whole),
+    part,
     total: whole.length,
     wantsWhole,
     onWantsWhole,

@@ -82,7 +82,12 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
       buttons={buttons}
     >
       <Failure problem={(isAboutRecipients ? null : problem) ?? saving.problem} />
-      <ScopeChoice hasCsv choice={choice} />
+      <ScopeChoice
+        hasCsv
+        list={list}
+        choice={choice}
+        disabled={sending.running || saving.running}
+      />
       <Field
         {...VERBATIM}
         testID="email-recipients"
@@ -92,7 +97,10 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
         inputMode="text"
         value={form.recipients}
         error={problem && isAboutRecipients ? words.problem(problem) : null}
-        onChangeText={(recipients) => setForm({ ...form, recipients })}
+        onChangeText={(recipients) => {
+          if (isAboutRecipients) sending.cancel();
+          setForm({ ...form, recipients });
+        }}
       />
       <Field
         testID="email-subject"

@@ -6,9 +6,15 @@ import { useWords } from "@/i18n/use-words";
 import type { Scope } from "@/lists/send-scope";
 import type { WorkList } from "@/lists/work-list";
 
+/** What a screen shows of a list. An inventory's groups have names. */
+export interface Part {
+  scope: Scope;
+  name?: string;
+}
+
 interface Choice {
   scope: Scope;
-  shown: number;
+  part: Part | undefined;
   total: number;
   wantsWhole: boolean;
   onWantsWhole: (wantsWhole: boolean) => void;
@@ -20,10 +26,25 @@ export interface OutgoingProps {
   onClose: () => void;
 }
 
-/** Says what leaves the list and what does not. With `hasCsv`, unknown barcodes can go along. */
-export function ScopeChoice({ choice, hasCsv }: { choice: Choice; hasCsv: boolean }): ReactNode {
+interface Props extends Pick<OutgoingProps, "list" | "choice"> {
+  /** Whether unknown barcodes can go along. */
+  hasCsv: boolean;
+  /** While what was chosen is on its way. */
+  disabled?: boolean;
+}
+
+/** Says what leaves the list and what does not. */
+export function ScopeChoice({ list, choice, hasCsv, disabled }: Props): ReactNode {
   const { t } = useWords();
-  const { scope, shown, total } = choice;
+  const { scope, part, total } = choice;
+  const shown = part?.scope.entries.length ?? total;
+  const whole =
+    list.source === "inventory"
+      ? `${t("lists.scanned")}: ${t("common.items", { count: total })}`
+      : t("share.whole", { count: total });
+  const partLabel = part?.name
+    ? `${part.name}: ${t("common.items", { count: shown })}`
+    : shown < total && t("share.part", { shown, total });
   const { waiting, unknown, unchosen } = scope.unsettled;
   const inCsv = hasCsv ? scope.unknown.length : 0;
   const leftOut = [
@@ -33,17 +54,18 @@ export function ScopeChoice({ choice, hasCsv }: { choice: Choice; hasCsv: boolea
   ].filter(Boolean);
   return (
     <>
-      {shown < total ? (
+      {partLabel ? (
         <ChoiceCard
           options={[
-            { value: false, label: t("share.part", { shown, total }) },
-            { value: true, label: t("share.whole", { count: total }) },
+            { value: false, label: partLabel },
+            { value: true, label: whole },
           ]}
           value={choice.wantsWhole}
+          disabled={disabled}
           onChange={choice.onWantsWhole}
         />
       ) : (
-        <Text>{t("share.whole", { count: total })}</Text>
+        <Text>{whole}</Text>
       )}
       {leftOut.length > 0 && <Notice tone="warning" text={leftOut.join("\n")} />}
       {inCsv > 0 && <Text muted>{t("share.unknownInCsv", { count: inCsv })}</Text>}

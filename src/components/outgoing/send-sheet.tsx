@@ -51,7 +51,7 @@ export function SendSheet({ list, choice, onClose }: OutgoingProps): ReactNode {
       task={sending}
       onClose={onClose}
     >
-      <ScopeChoice hasCsv={false} choice={choice} />
+      <ScopeChoice hasCsv={false} list={list} choice={choice} disabled={sending.running} />
       {sending.running && sending.progress && <ProgressLine progress={sending.progress} />}
     </NameSheet>
   );

@@ -44,7 +44,7 @@ export function ShareSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
   return (
     <Sheet title={t("share.title")} onClose={onClose} buttons={buttons}>
       <Failure problem={csv.problem ?? plain.problem} />
-      <ScopeChoice hasCsv choice={choice} />
+      <ScopeChoice hasCsv list={list} choice={choice} disabled={csv.running || plain.running} />
       {withoutBarcode > 0 && (
         <Text muted>{t("share.withoutBarcode", { count: withoutBarcode })}</Text>
       )}

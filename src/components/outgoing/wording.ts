@@ -7,6 +7,7 @@ export function wordingOf(words: Words): Wording {
   return {
     headings: headingsOf(words),
     statusOf: (item) => statusOf(item, words),
+    goneStatus: words.t("list.gone"),
     unknownStatus: words.t("problem.itemNotFound"),
   };
 }

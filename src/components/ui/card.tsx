@@ -116,7 +116,8 @@ export function ChoiceCard<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  disabled,
+}: ChoiceProps<Value> & { disabled?: boolean }): ReactNode {
   return (
     <Card label={label} role="radiogroup">
       {options.map((option) => (
@@ -125,6 +126,7 @@ export function ChoiceCard<Value>({
           role="radio"
           aria-checked={option.value === value}
           label={option.label}
+          disabled={disabled}
           mark={option.value === value ? "chosen" : null}
           onPress={() => onChange(option.value)}
         />

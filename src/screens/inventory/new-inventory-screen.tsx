@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useCarrel } from "@/carrel/use-carrel";
 import { FileImportSheet, useFileImport } from "@/components/file-import";
+import { pushOver } from "@/components/lists/push-over";
 import { Button } from "@/components/ui/button";
 import { Card, Row } from "@/components/ui/card";
 import { Field, VERBATIM } from "@/components/ui/field";
@@ -24,10 +25,8 @@ import { LocationSheet } from "@/screens/inventory/location-sheet";
 import { layout } from "@/styles/layout";
 import { iconSize, useColors } from "@/styles/theme";
 
-/** The result goes under the scanner, so that back leads to it. */
 function openScanner(listId: string): void {
-  router.replace(`/inventory/${listId}`);
-  router.push(`/lists/${listId}/scan`);
+  pushOver(() => router.replace(`/inventory/${listId}`), `/lists/${listId}/scan`);
 }
 
 export function NewInventoryScreen(): ReactNode {

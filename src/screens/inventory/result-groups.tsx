@@ -14,6 +14,7 @@ import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import type { ExpectedSpan } from "@/inventory/progress";
 import type { InventoryResult } from "@/inventory/result";
+import type { WorkList } from "@/lists/work-list";
 import { layout } from "@/styles/layout";
 
 const GROUPS = ["found", "missing", "unexpected"] as const;
@@ -28,13 +29,18 @@ const NOTES = {
 const PINNED_SHARE = 0.2;
 
 interface Props {
-  name: string;
+  list: WorkList;
   result: InventoryResult;
 }
 
-export function ResultGroups({ name, span, result }: Props & { span: ExpectedSpan }): ReactNode {
+interface GroupsProps extends Props {
+  span: ExpectedSpan;
+  group: keyof InventoryResult;
+  onGroup: (group: keyof InventoryResult) => void;
+}
+
+export function ResultGroups({ list, span, result, group, onGroup }: GroupsProps): ReactNode {
   const { t, number } = useWords();
-  const [group, setGroup] = useState<keyof InventoryResult>("missing");
   const [tabsHeight, setTabsHeight] = useState(0);
   const isPinned = tabsHeight <= useWindowDimensions().height * PINNED_SHARE;
   const about = [
@@ -54,7 +60,7 @@ export function ResultGroups({ name, span, result }: Props & { span: ExpectedSpa
           figure: number(result[value].length),
         }))}
         value={group}
-        onChange={setGroup}
+        onChange={onGroup}
       />
     </View>
   );
@@ -65,7 +71,7 @@ export function ResultGroups({ name, span, result }: Props & { span: ExpectedSpa
         <Text testID="inventory-span" size="small" muted>
           {about.filter(Boolean).join(" · ")}
         </Text>
-        {group === "missing" && <SaveMissing name={name} result={result} />}
+        {group === "missing" && <SaveMissing list={list} result={result} />}
       </View>
     </>
   );
@@ -91,12 +97,13 @@ export function ResultGroups({ name, span, result }: Props & { span: ExpectedSpa
   );
 }
 
-function SaveMissing({ name, result }: Props): ReactNode {
+function SaveMissing({ list, result }: Props): ReactNode {
   const { t } = useWords();
   const { inventories } = useCarrel();
   const saving = useTask(
-    () => inventories.listMissing(`${t("inventory.missing")}: ${name}`, result),
-    (listId) => router.push(`/lists/${listId}`),
+    () => inventories.listMissing(`${t("inventory.missing")}: ${list.name}`, result, list),
+    // Its items are as the inventory began with them.
+    (id) => router.push({ pathname: "/lists/[id]", params: { id, errand: "refresh" } }),
   );
   const unknown = result.missing.filter(({ item }) => !item).length;
   if (unknown === result.missing.length) return null;

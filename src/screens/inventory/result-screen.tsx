@@ -14,7 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { useWords } from "@/i18n/use-words";
 import { datesOf } from "@/inventory/dates";
 import { expectedSpan } from "@/inventory/progress";
-import { inventoryResult } from "@/inventory/result";
+import { groupScope, inventoryResult, type InventoryResult } from "@/inventory/result";
 import { ResultGroups } from "@/screens/inventory/result-groups";
 import { ResultNotices } from "@/screens/inventory/result-notices";
 import { space } from "@/styles/theme";
@@ -30,6 +30,7 @@ function Result({ list, contents }: OpenList): ReactNode {
   const stamped = useRows(inventories.stamped(list.id));
   const queued = useRows(inventories.lane.table);
   const [open, setOpen] = useState<ListAction | "dates" | null>(null);
+  const [group, setGroup] = useState<keyof InventoryResult>("missing");
   const result = expected && inventoryResult(expected, contents);
 
   if (!expected || !result || !stamped || !queued) return <Opening list={list} />;
@@ -52,7 +53,15 @@ function Result({ list, contents }: OpenList): ReactNode {
         )}
       </ConfirmSheet>
     ) : (
-      open && <ListMenu list={list} action={open} onAction={setOpen} onDeleted={leave} />
+      open && (
+        <ListMenu
+          list={list}
+          action={open}
+          onAction={setOpen}
+          onDeleted={leave}
+          part={{ name: t(`inventory.${group}`), scope: groupScope(result[group], contents) }}
+        />
+      )
     );
   const progress = { done: dates.sent, total: dates.total };
   const footer = (
@@ -87,7 +96,13 @@ function Result({ list, contents }: OpenList): ReactNode {
       footer={footer}
       sheet={sheet}
     >
-      <ResultGroups name={list.name} span={expectedSpan(expected)} result={result} />
+      <ResultGroups
+        list={list}
+        span={expectedSpan(expected)}
+        result={result}
+        group={group}
+        onGroup={setGroup}
+      />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useWords } from "@/i18n/use-words";
 import { entriesOfItem } from "@/lists/list-tables";
 import { allowsMoves } from "@/lists/move";
 import { chooseItem } from "@/lists/choose";
+import { scopeOf } from "@/lists/send-scope";
 import type { Entry, Stray } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 import { DeleteEntriesSheet, MoveSheet } from "@/screens/lists/entry-sheets";
@@ -28,7 +29,8 @@ export type Cover =
 interface Props extends OpenList {
   cover: Exclude<Cover, { kind: "checkIn" }>;
   view: ShownList;
-  selected: Entry[];
+  /** Null outside select mode. */
+  selected: Entry[] | null;
   edits: ListEdits;
   problem: Problem | null;
   onCover: (cover: Cover | null) => void;
@@ -47,7 +49,9 @@ export function CoveringSheet(props: Props): ReactNode {
   }
 
   if (cover.kind === "menu") {
-    const shown = selected.length > 0 ? selected : view.shown;
+    const scope = selected
+      ? scopeOf(contents, selected, [])
+      : scopeOf(contents, view.shown, view.lines);
     return (
       <ListMenu
         list={list}
@@ -55,7 +59,8 @@ export function CoveringSheet(props: Props): ReactNode {
         onAction={(action) => onCover(action && { kind: "menu", action })}
         // An inventory's result lies under its scans, and has gone with them.
         onDeleted={() => router.dismissTo(list.source === "inventory" ? "/" : "/lists")}
-        onScreen={{ shown, whole: view.whole, onErrand }}
+        part={{ scope }}
+        onScreen={{ whole: view.whole, onErrand }}
       />
     );
   }

@@ -25,6 +25,7 @@ function EntryFacts({ entry, order, mark }: FactsProps): ReactNode {
     <>
       <ItemFacts
         item={entry.item}
+        withStatus={!entry.gone}
         lead={order === "shelf" ? "callNumber" : "title"}
         badge={entry.foundAt && <FoundPill />}
         titleLines={fontScale > 1 ? 2 : 1}

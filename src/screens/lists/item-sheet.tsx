@@ -10,6 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useServerRead } from "@/components/use-server-read";
 import { useWords } from "@/i18n/use-words";
+import { freshened } from "@/lists/learn";
 import type { ShelfMark } from "@/lists/shelf-check";
 import type { Entry } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
@@ -41,7 +42,7 @@ export function ItemSheet(props: Props): ReactNode {
   const { result: live, problem: unread } = useServerRead(["item", id], (watch) =>
     library.readItems([id], watch),
   );
-  const item = live?.[0] ?? entry.item;
+  const item = live?.[0] ? freshened(entry.item, live[0]) : entry.item;
 
   const facts = [
     { label: t("email.barcodeHeading"), value: item.barcode || t("common.noBarcode"), mono: true },
@@ -83,7 +84,7 @@ export function ItemSheet(props: Props): ReactNode {
         <View style={layout.tight}>
           <BookFacts item={item} />
           <View style={layout.facts}>
-            <StatusMark item={item} />
+            {!entry.gone && <StatusMark item={item} />}
             {entry.foundAt && <FoundPill />}
             <EntryPills entry={entry} />
           </View>

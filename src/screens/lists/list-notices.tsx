@@ -18,7 +18,7 @@ import { radius, space, themed } from "@/styles/theme";
 interface Props extends OpenList {
   edits: ListEdits;
   outcome: Outcome;
-  refreshing: Task<void, unknown>;
+  refreshing: Task<void, { gone: number }>;
 }
 
 /** How the last edit and a refresh went, and whatever of the list waits for the server. */
@@ -28,6 +28,7 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
   const { t } = words;
   const barrier = barrierOf(list, useSignedIn().profile.barriers);
   const waiting = contents.waiting.filter((job) => !job.problem).length;
+  const gone = refreshing.result?.gone ?? 0;
   const { report } = outcome;
   const removed = report?.removed;
   const restore = removed && {
@@ -38,8 +39,17 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
   };
   return (
     <>
+      {report && (
+        <Notice
+          tone="neutral"
+          text={report.text}
+          action={restore}
+          onDismiss={() => edits.tell(null)}
+        />
+      )}
       {barrier && <Notice tone="neutral" text={barrierText(barrier, words)} />}
-      {waiting > 0 && <HoldUp count={waiting} />}
+      {/* One outage causes both, and one notice is enough. */}
+      {waiting > 0 && !refreshing.problem && <HoldUp count={waiting} />}
       <UnsavedScans listId={list.id} />
       <WaitingMail listId={list.id} />
       {refreshing.running && (
@@ -52,15 +62,14 @@ export function ListNotices({ list, contents, edits, outcome, refreshing }: Prop
         onRetry={() => refreshing.run()}
         onDismiss={refreshing.cancel}
       />
-      <Failure problem={outcome.problem} onDismiss={outcome.dismissProblem} />
-      {report && (
+      {gone > 0 && (
         <Notice
           tone="neutral"
-          text={report.text}
-          action={restore}
-          onDismiss={() => edits.tell(null)}
+          text={t("list.goneReport", { count: gone })}
+          onDismiss={refreshing.cancel}
         />
       )}
+      <Failure problem={outcome.problem} onDismiss={outcome.dismissProblem} />
     </>
   );
 }

@@ -46,7 +46,12 @@ export function ListRows({ toolbar, ...props }: Props & { toolbar: ReactNode }):
   return (
     <>
       {isPinned && bar}
-      <RowsFromPlace {...props} header={isPinned ? null : bar} />
+      {/* A search has no place of its own, and ends where it began. */}
+      <RowsFromPlace
+        key={String(props.view.search === null)}
+        {...props}
+        header={isPinned ? null : bar}
+      />
     </>
   );
 }
@@ -61,7 +66,7 @@ function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | nu
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function noteTop(key: string | null): void {
-    if (key === top.current) return;
+    if (key === top.current || search !== null) return;
     top.current = key;
     clearTimeout(timer.current);
     timer.current = setTimeout(() => keepPlace(key), STILL_MS);

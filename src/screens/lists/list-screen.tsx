@@ -45,10 +45,7 @@ function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): R
   const [cover, setCover] = useState<Cover | null>(null);
   const selection = useSelection(view);
   const [edits, outcome] = useListEdits(list.id);
-  const refreshing = useTask(
-    (_: void, watch) => refreshList(lists, library, list.id, watch),
-    ({ gone }) => gone > 0 && edits.tell({ text: t("list.goneReport", { count: gone }) }),
-  );
+  const refreshing = useTask((_: void, watch) => refreshList(lists, library, list.id, watch));
   const selecting = selection.ticked !== null;
 
   function runErrand(wanted: Errand): void {
@@ -73,7 +70,7 @@ function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): R
   function finish(report: Report | null): void {
     setCover(null);
     selection.end();
-    edits.tell(report);
+    if (report) edits.tell(report);
   }
 
   if (cover?.kind === "checkIn") {
@@ -124,7 +121,7 @@ function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): R
       contents={contents}
       cover={cover}
       view={view}
-      selected={selection.entries}
+      selected={selecting ? selection.entries : null}
       edits={edits}
       problem={outcome.problem}
       onCover={setCover}

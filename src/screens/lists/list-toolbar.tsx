@@ -29,6 +29,7 @@ export function ListToolbar({ list, contents, view }: OpenList & { view: ShownLi
       : t("common.items", { count: total }),
     waiting > 0 && t("common.waiting", { count: waiting }),
     fileId && t("send.fileId", { id: fileId }),
+    list.sentPart && t("send.holds", { count: list.sentPart }),
     fileId && list.changedSinceSent && t("list.changedSince"),
   ];
   const options = view.filters.map((value) => ({ value, label: t(`list.${value}`) }));

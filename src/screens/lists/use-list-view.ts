@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useCarrel } from "@/carrel/use-carrel";
 import { useOrderedEntries, useShelfMarks } from "@/components/lists/use-shelf-work";
 import type { OpenList } from "@/components/lists/with-list";
@@ -37,10 +37,16 @@ export function useListView({ list, contents }: OpenList): ShownList | null {
   const [search, setSearch] = useState<string | null>(null);
   const ordered = useOrderedEntries(contents.entries.all, chosen.order);
   const marks = useShelfMarks(list, contents.entries.all);
-  if (!ordered || !marks) return null;
+  const filters = marks && filtersFor(contents, marks);
+  // A filter that has run out of entries is left for good, or it would come back by itself.
+  if (filters && !filters.includes(chosen.filter)) setChosen({ ...chosen, filter: "all" });
+  const { filter } = chosen;
+  const hasRunOut = filters && !filters.includes(list.view?.filter ?? "all");
+  useEffect(() => {
+    if (hasRunOut) void Promise.allSettled([saveView(lists, list.id, { filter: "all" })]);
+  }, [hasRunOut, lists, list.id]);
+  if (!ordered || !marks || !filters) return null;
 
-  const filters = filtersFor(contents, marks);
-  const filter = filters.includes(chosen.filter) ? chosen.filter : "all";
   const lines = filterLines(linesOf(contents, ordered.entries), {
     filter,
     search: search ?? "",
