@@ -33,8 +33,8 @@ const NUMBER_OR_DATE =
  * leading zeros and a long barcode's digits. A tab at the end keeps the cell text, and trims away
  * in any program.
  */
-function keptAsText(cell: string | undefined, column: keyof ListCells): string | null {
-  if (!cell) return null;
+function keptAsText(cell: string | undefined, column: keyof ListCells): string {
+  if (!cell) return "";
   return column === "barcode" || NUMBER_OR_DATE.test(cell) ? `${cell}\t` : cell;
 }
 
@@ -44,7 +44,7 @@ export async function listCsv(
   rows: readonly ListCells[],
 ): Promise<TextFile> {
   const columns = COLUMNS.filter((column) => headings[column] !== undefined);
-  function linesOf(table: (string | null)[][]): string {
+  function linesOf(table: string[][]): string {
     // papaparse adds cell to cell. Joining copies the text whole, and frees those thousands of pieces at once.
     return [Papa.unparse(table, { quotes: true, escapeFormulae: FORMULA }), ""].join("\r\n");
   }

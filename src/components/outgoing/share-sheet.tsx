@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScopeChoice, type OutgoingProps } from "@/components/outgoing/scope-choice";
-import { wordingOf } from "@/components/outgoing/wording";
+import { usePreparedCsv } from "@/components/outgoing/use-prepared-csv";
 import { Button } from "@/components/ui/button";
 import { Failure } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
@@ -8,13 +8,13 @@ import { Text } from "@/components/ui/text";
 import { useTask } from "@/components/use-task";
 import { shareFile } from "@/files/share-file";
 import { useWords } from "@/i18n/use-words";
-import { barcodeFile, csvFile } from "@/lists/send-file";
+import { barcodeFile } from "@/lists/send-file";
 
 export function ShareSheet({ list, choice, onClose }: OutgoingProps): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { scope } = choice;
-  const csv = useTask(async () => shareFile(await csvFile(list.name, scope, wordingOf(words))));
+  const preparedCsv = usePreparedCsv(list.name, scope);
+  const csv = useTask(async () => shareFile(await preparedCsv()));
   const plain = useTask(() => shareFile(barcodeFile(list.name, scope)));
   const withoutBarcode = scope.entries.filter(({ item }) => item.barcode === "").length;
 
