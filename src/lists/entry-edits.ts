@@ -45,6 +45,11 @@ export function setStar(
   });
 }
 
+/** Sends again the list's scans whose look-up failed. */
+export function retryScans(store: ListStore, listId: string): Promise<void> {
+  return store.waiting.retry(({ work }) => work.listId === listId);
+}
+
 /** A scan that was undone before its book was known cannot tell where the next one stands. */
 async function stepOver(
   transaction: Transaction,

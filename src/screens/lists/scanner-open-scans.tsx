@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import { removeScans, restoreScans } from "@/lists/entry-edits";
+import { removeScans, restoreScans, retryScans } from "@/lists/entry-edits";
 import { needsAttention, unsettledLines } from "@/lists/lines";
 import type { Removed } from "@/lists/work-list";
 import { LineFacts } from "@/screens/lists/line-facts";
@@ -36,7 +36,7 @@ export function OpenScansSheet({ list, contents, onTake, onClose }: Props): Reac
     (removed: Removed) => restoreScans(lists, list.id, removed),
     dismissing.cancel,
   );
-  const retrying = useTask(() => lists.waiting.retry(({ work }) => work.listId === list.id));
+  const retrying = useTask(() => retryScans(lists, list.id));
   const dismissed = dismissing.result;
 
   const buttons = stuck.length > 0 && (

@@ -6,6 +6,7 @@ import { holdUpText } from "@/components/hold-up-notice";
 import type { OpenList } from "@/components/lists/with-list";
 import { useWords } from "@/i18n/use-words";
 import { expectedSpan } from "@/inventory/progress";
+import { retryScans } from "@/lists/entry-edits";
 import { entriesOfItem } from "@/lists/list-tables";
 import { setShelfCheck } from "@/lists/scan";
 import type { ScanSession } from "@/lists/scan-session";
@@ -53,7 +54,7 @@ export function ScannerResults({ list, contents, session, save, onOpenScans }: P
         entryOf={({ id }) => entriesOfItem(contents.entries, id)[0]}
         onChoose={(item) => hand && save(session.choose(hand.id, item))}
         onRestore={() => hand && save(session.restore(hand.id))}
-        onRetry={() => save(lists.waiting.retry(({ work }) => work.listId === list.id))}
+        onRetry={() => save(retryScans(lists, list.id))}
       />
       <ScannerStatus
         attention={contents.strays.size + failed}

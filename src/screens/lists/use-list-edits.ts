@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useCarrel } from "@/carrel/use-carrel";
 import { useSaves } from "@/components/use-task";
-import { removeScans, restoreScans, setStar } from "@/lists/entry-edits";
+import { removeScans, restoreScans, retryScans, setStar } from "@/lists/entry-edits";
 import type { Mark, Removed } from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 
@@ -42,7 +42,7 @@ export function useListEdits(listId: string): [ListEdits, Outcome] {
       restoring.catch(() => tell({ text, removed }));
       save(restoring);
     },
-    retry: () => save(lists.waiting.retry(({ work }) => work.listId === listId)),
+    retry: () => save(retryScans(lists, listId)),
   };
   return [edits, { report, problem, dismissProblem: dismiss }];
 }
