@@ -106,18 +106,18 @@ export function laterKey(text: string, start: Stage): string {
   return key;
 }
 
-/** Up to three digits, and then decimals, a place or an author's mark: no running number has those. */
-const SHORT_CLASS = new RegExp(
-  String.raw`^ *\d{1,3}(?!\d)(?:\.\d|[\d-]*(?:\(|[ /.]+(?!(?:${VOLUME_WORDS})\b|[VCT]\.)${LETTER}))`,
+/** Numbers alone, or with a volume: a place in a running order, and no class. */
+const RUNNING_NUMBER = new RegExp(
+  String.raw`^ *\d+(?:[/-]\d+)*(?: +(?:${VOLUME_WORDS}|[VCT](?=[. ]))(?:[. ]*\d{1,3}|[. ]+[IVX]+))* *$`,
 );
 
 export function hasShortClass(spelt: string): boolean {
-  return SHORT_CLASS.test(spelt);
+  return /^ *\d{1,3}(?!\d)/.test(spelt) && !RUNNING_NUMBER.test(spelt);
 }
 
-/** All of a class's digits as one fraction, among the numbers of three digits: 94 follows 821. */
+/** A class's digits as a fraction, among the numbers of three digits: 94 follows 821. */
 export function fractionKey(number: string, decimals: string): string {
-  return LENGTH_MARKS[3] + number + decimals.slice(1);
+  return LENGTH_MARKS[3] + number + decimals;
 }
 
 /** LC, Dewey and UDC share one shape: any words, a class number with decimals, cutters, the rest. */

@@ -151,6 +151,8 @@ describe("a language's alphabet", () => {
     const classes = "004 TAN|1 ARI|159.9 FRE|5 GAM|51 PAE|512 LAN|78.03 A|82-31 B|82.09 C|821 D";
     for (const callNumbers of [
       `${classes}|821.134.2 E|9 F|94 G|94(438) H|94(480)|940 I`.split("|"),
+      ["004 TAN", "1 VOL", "1.4 KIV", "14 FRE", "32:94 C", "82-31 CEL", "82-31 DEL", "94 OSA"],
+      ["811 A", '82"19" G', "83 B", "84/89 J", "85=111 H", "86 C. A", "94 1939 P"],
       ["9", "9 v.2", "10", "12/345", "99", "100", "1000"],
     ]) {
       const shelf = callNumbers.map((callNumber) => ({ callNumber }));
@@ -171,6 +173,9 @@ describe("a language's alphabet", () => {
     ["et", "P S", "P Z", ["P ŠOL", "P ZWE"], ["P ŽUK", "P TAM"]],
     ["pl", "82", "94", ["82-3 LEM", "821.162.1 MIC", "94(438)"], ["78 CHO", "811.111", "95 A"]],
     ["es", "5", "5", ["5 GAM", "51 PAE", "574.3 MAR"], ["004 TAN", "61 RAM", "512"]],
+    ["es", "82", "94", ["82-31 DEL", "860 DEL", "929 VOL", "94 (438) O"], ["1 VOL"]],
+    ["fi", "50", "100", ["069 MUS", "100 FIL"], ["004 TAN", "500 SAG"]],
+    ["fi", "1.4", "1.4", ["1.4 AAL"], ["14 FRE", "140 JUN"]],
     ["es", "9", "10", ["9", "10"], ["8", "11", "95"]],
     ["en", "5", "20", ["005.133 KER", "20 LIB"], ["500 SAG", "150 FRE"]],
   ])("in %s bounds %s to %s", (language, start, end, inside, outside) => {

@@ -111,7 +111,16 @@ export function shelfRange(
   // Staff may leave off a document's colon and a class's decimals, so each kind gets its own reading.
   const natural = read(naturalKey);
   const whole = read((spelt) => classedKey(spelt));
-  const fractions = UDC_LANGUAGES.has(language) ? read((spelt) => classedKey(spelt, true)) : whole;
+  let fractions = UDC_LANGUAGES.has(language) ? read((spelt) => classedKey(spelt, true)) : whole;
+  if (fractions !== whole && fractions.from > fractions.to) {
+    // `50` to `100` runs forwards only as Dewey's classes without their leading zeros.
+    fractions = read((spelt) =>
+      classedKey(
+        spelt.replace(/^\d+/, (digits) => digits.padStart(3, "0")),
+        true,
+      ),
+    );
+  }
   const meant = isDocument(first) || isDocument(last) ? [natural] : [whole, fractions];
   if (meant.every(({ from, to }) => from > to)) throw new ProblemError("rangeBackwards");
   if (classedKey(first + last) === "") return () => true;

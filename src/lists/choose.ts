@@ -2,7 +2,8 @@ import type { Item } from "@/catalog/item";
 import { barcodeKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
 import { amendList, entriesOfItem, insertEntry, readList, updateList } from "@/lists/list-tables";
-import { requireRoom, wasLastScanned } from "@/lists/scan";
+import { repeatsLeft } from "@/lists/repeats";
+import { requireRoom } from "@/lists/scan";
 import { straysWithId } from "@/lists/scan-index";
 import { landmarkOf } from "@/lists/scanned-after";
 import { withSpot } from "@/lists/shelf-check";
@@ -18,8 +19,7 @@ function questionLeft(
   entries: Rows<Entry>,
   list: WorkList,
 ): Stray | null {
-  const isAnsweredInHand = stray.wasRecalled && wasLastScanned(list, barcodeKey(stray.barcode));
-  const repeats = (stray.repeats ?? 0) - (isAnsweredInHand ? 1 : 0);
+  const repeats = repeatsLeft(stray, list);
   const isOpen = stray.candidates.some(({ id }) => {
     const [entry] = entriesOfItem(entries, id);
     return id !== chosen.id && !(stray.foundAt ? entry?.foundAt : entry);

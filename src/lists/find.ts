@@ -1,12 +1,13 @@
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
 import type { Item } from "@/catalog/item";
-import { barcodeKey, bestMatch } from "@/catalog/same-barcode";
+import { bestMatch } from "@/catalog/same-barcode";
 import { editScans } from "@/lists/entry-edits";
 import { barcodeOf, entryLine, strayLine, waitingLine, type Line } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { amendList, entriesWithBarcode, noteMarksChanged, readList } from "@/lists/list-tables";
 import type { Outcome } from "@/lists/purpose";
-import { afterScan, wasLastScanned } from "@/lists/scan";
+import { recalled } from "@/lists/repeats";
+import { afterScan } from "@/lists/scan";
 import { straysWithBarcode, waitingWithBarcode } from "@/lists/scan-index";
 import { nextSpot, withSpot } from "@/lists/shelf-check";
 import type { Entry, Mark, WorkList } from "@/lists/work-list";
@@ -36,13 +37,10 @@ function markLine(
   line: Line,
 ): Promise<void> {
   const foundAt = new Date().toISOString();
-  const mayBeAnother = line.kind === "stray" && !wasLastScanned(list, barcodeKey(barcodeOf(line)));
-  const repeats = mayBeAnother &&
-    line.scan.foundAt && { repeats: (line.scan.repeats ?? 0) + 1, wasRecalled: true };
+  const asked = line.kind === "stray" && line.scan.foundAt ? recalled(line.scan, list) : null;
   function find<Scan extends Mark>(scan: Scan): Scan {
     if (scan.id !== line.scan.id) return scan;
-    const found = scan.foundAt ? scan : { ...scan, foundAt };
-    return withSpot(repeats ? { ...found, ...repeats } : found, nextSpot(list));
+    return withSpot({ ...scan, ...asked, foundAt: scan.foundAt ?? foundAt }, nextSpot(list));
   }
   return line.kind === "entry"
     ? transaction.editByKey(store.entries(list.id), new Set([line.scan.item.id]), find)
@@ -67,7 +65,12 @@ export function markFound(
         ? entryLine(entry)
         : await unsettledWith(transaction, store, listId, spellings);
     const choices = entries.map(({ item }) => item);
-    if (!line && !entry) return { kind: "told", verdict: "notListed" };
+    if (!line && !entry) {
+      // Its barcode may be a patron's, and is not kept. An open question is no longer in hand.
+      const isAsking = list.lastBarcode && store.database.count(store.strays(listId)) > 0;
+      if (isAsking) await amendList(transaction, store, listId, { lastBarcode: undefined });
+      return { kind: "told", verdict: "notListed" };
+    }
     if (!line && entries.every(({ foundAt }) => foundAt)) {
       return { kind: "told", verdict: "foundAgain", choices };
     }
@@ -91,7 +94,7 @@ export function markFound(
         follows: list.lastBarcode,
       });
       await transaction.append(store.strays(listId), [
-        { ...mark, ...place, barcode, candidates: choices },
+        { ...mark, ...place, barcode, candidates: choices, isFind: true },
       ]);
     }
     await noteMarksChanged(transaction, store, listId);

@@ -1,9 +1,8 @@
 import { chooseItem } from "@/lists/choose";
 import { foundEntries, markFound, Route, setFind } from "@/lists/find";
 import { lineOrder } from "@/lists/line-order";
-import { entriesIn, type Line } from "@/lists/lines";
+import { entriesIn } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
-import { entriesOfItem } from "@/lists/list-tables";
 import { adding, type Purpose } from "@/lists/purpose";
 import { lineLike, lineWithId } from "@/lists/scan-index";
 
@@ -12,13 +11,6 @@ export function finding(store: ListStore, listId: string): Purpose {
   const { database } = store;
   const plain = adding(store, listId);
   let route: Route | undefined;
-
-  /** A question about listed books was asked by Find items, and is nothing but a find. */
-  function isOwnQuestion({ kind, scan }: Line): boolean {
-    const entries = store.entries(listId).saved;
-    if (kind !== "stray" || !entries || scan.candidates.length === 0) return false;
-    return scan.candidates.every(({ id }) => entriesOfItem(entries, id).length > 0);
-  }
 
   return {
     addsLines: false,
@@ -35,7 +27,9 @@ export function finding(store: ListStore, listId: string): Purpose {
       return { kind: "line", lineId, met: before?.foundAt ? "again" : "new" };
     },
     async undo(line) {
-      if (!line.scan.foundAt || isOwnQuestion(line)) return plain.undo(line);
+      if (line.kind === "entry" && !line.scan.foundAt) return null;
+      if (!line.scan.foundAt || (line.kind === "stray" && line.scan.isFind))
+        return plain.undo(line);
       await setFind(store, listId, { id: line.scan.id });
       return {
         verdict: "unfound",
@@ -58,7 +52,11 @@ export function finding(store: ListStore, listId: string): Purpose {
     },
     hunt({ entries }) {
       const found = foundEntries(entries);
-      return { found: found.length, total: entries.size, next: route?.next(found) };
+      const next = route?.next(found);
+      // Entries that came after the route was laid are looked for last.
+      const late =
+        next === null && found.length < entries.size && entries.findLast(({ foundAt }) => !foundAt);
+      return { found: found.length, total: entries.size, next: late ? late.item : next };
     },
   };
 }

@@ -57,11 +57,12 @@ export function saveView(
 
 /** Makes every entry one that is still to be found. */
 export function restartFinding(store: ListStore, listId: string): Promise<void> {
-  return store.database.transact((transaction) =>
-    editScans(transaction, store, listId, (scan) =>
+  return store.database.transact(async (transaction) => {
+    await transaction.edit(store.strays(listId), (stray) => (stray.isFind ? null : stray));
+    await editScans(transaction, store, listId, (scan) =>
       scan.foundAt ? { ...scan, foundAt: undefined } : scan,
-    ),
-  );
+    );
+  });
 }
 
 export function deleteList(store: ListStore, listId: string): Promise<void> {

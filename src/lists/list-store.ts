@@ -2,6 +2,7 @@ import type { LibraryApi } from "@/library/library-api";
 import { LookUps } from "@/lists/look-up";
 import { PatronCards } from "@/lists/patron-cards";
 import { openListTables, type ListTables } from "@/lists/list-tables";
+import { ScanOrder } from "@/lists/scan-order";
 import { waitingScanSchema, type Removed, type WaitingScan } from "@/lists/work-list";
 import type { Database, Transaction } from "@/storage/database";
 import type { Lane } from "@/sync/lane";
@@ -21,6 +22,7 @@ export interface ListStore extends ListTables {
   waiting: Lane<WaitingScan>;
   lookUps: LookUps;
   cards: PatronCards;
+  order: ScanOrder;
 }
 
 export function openListStore(database: Database, queue: Queue, library: LibraryApi): ListStore {
@@ -35,5 +37,12 @@ export function openListStore(database: Database, queue: Queue, library: Library
     readsOnly: true,
     send: (jobs) => lookUps.send(jobs),
   });
-  return { ...tables, waiting, lookUps, cards, removalListeners: new Set() };
+  return {
+    ...tables,
+    waiting,
+    lookUps,
+    cards,
+    order: new ScanOrder(),
+    removalListeners: new Set(),
+  };
 }

@@ -76,13 +76,17 @@ export class LookUps {
     const strayTable = this.tables.strays(scan.listId);
     const entries = await transaction.read(entryTable);
     const listed = items.flatMap(({ id }) => entriesOfItem(entries, id));
-    if (items.length > 0 && listed.length >= items.length) {
+    // The shelf check has to know which of several listed books stands here.
+    if (items.length > 0 && listed.length >= items.length && (isClear || !scan.shelfSpot)) {
       return this.settleDuplicate(transaction, scan, (isClear && listed[0]) || items);
     }
 
     // An earlier stray with this barcode gives way to the newer answer.
     const strays = await transaction.read(strayTable);
-    const earlier = barcode === "" ? [] : straysWithBarcode(strays, barcodeKey(barcode));
+    const earlier =
+      barcode === ""
+        ? []
+        : straysWithBarcode(strays, barcodeKey(barcode)).filter(({ isFind }) => !isFind);
     const mark = earlier.reduce<Mark>(withMarksOf, markOf(scan));
     if (earlier.length > 0) {
       await transaction.edit(strayTable, (row) => (earlier.includes(row) ? null : row));

@@ -171,6 +171,19 @@ describe("adding", () => {
     expect(await phone.strays(list)).toEqual([]);
   });
 
+  it("checks the place of a listed book with a shared barcode", async () => {
+    const { phone, list, session, scan, hand } = await openCart();
+    for (const choice of [0, 1]) {
+      const { id, choices } = await scan(sharedFirst);
+      await session.choose(id, choices[choice]);
+    }
+    await setShelfCheck(phone.lists, list, true);
+    await scan(second);
+    const { id, choices } = await scan(sharedFirst);
+    await session.choose(id, choices[0]);
+    expect(hand().misplaced).toMatchObject({ kind: "before", neighbour: { id: second.id } });
+  });
+
   it("opens again with an empty card, and its last verdict among the rows", async () => {
     const { scan, view, leave, comeBack } = await openCart();
     await scan(plain);
@@ -412,6 +425,38 @@ describe("Find items", () => {
     await session.choose(id, candidates[1]);
     expect(hand()).toMatchObject({ verdict: "found", item: { id: sharedSecond.id } });
     expect([view().hunt, await phone.strays(list)]).toMatchObject([{ found: 1, total: 2 }, []]);
+  });
+
+  it("keeps its question apart from adding, and drops it when finding starts over", async () => {
+    const { phone, list, session, scan } = await openCart();
+    const first = await scan(sharedFirst);
+    await session.choose(first.id, first.choices[0]);
+    await (await openScanner(phone, list, "find")).scan(sharedFirst);
+    const { id, choices } = await scan(sharedSecond);
+    await session.choose(id, choices[1]);
+    expect((await phone.entries(list)).map(({ item, foundAt }) => [item.id, foundAt])).toEqual([
+      [sharedFirst.id, undefined],
+      [sharedSecond.id, undefined],
+    ]);
+    expect(await phone.strays(list)).toHaveLength(1);
+    await restartFinding(phone.lists, list);
+    expect(await phone.strays(list)).toEqual([]);
+  });
+
+  it("asks again for a second book that staff passed among misses", async () => {
+    const { phone, list, session, scan } = await openHunt(sharedFirst, sharedSecond);
+    const { id, choices } = await scan(sharedFirst);
+    for (const label of [plain, sharedSecond, plain]) await scan(label);
+    await session.choose(id, choices[0]);
+    expect(await phone.strays(list)).toMatchObject([{ isFind: true }]);
+  });
+
+  it("names a book that was still waiting when the search began", async () => {
+    const { phone, list, scan, view } = await openHunt(plain);
+    await phone.scan(list, second);
+    await phone.reconnect();
+    await scan(plain);
+    expect(view().hunt).toMatchObject({ found: 1, total: 2, next: { id: second.id } });
   });
 
   it("asks also where only one of the books with that barcode is listed, and Undo says no", async () => {

@@ -6,6 +6,7 @@ import { latestLines } from "@/lists/lines";
 import { deleteList } from "@/lists/list-edits";
 import { moveEntries } from "@/lists/move";
 import { chooseItem } from "@/lists/choose";
+import { setShelfCheck } from "@/lists/scan";
 import { failWith, madeUpItem, openPhone } from "../../tests/support/phone";
 import { rest } from "../../tests/support/rest";
 
@@ -190,6 +191,52 @@ it("keeps the place of a card-like label that later scans overtook while it was 
     { after: second.title },
   ]);
 });
+
+it.each([
+  [
+    [0, 1, 2],
+    [0, 1, 2],
+  ],
+  [[2, 1, 0], [2]],
+])("keeps card-like labels in scan order when they are answered as %j", async (order, checked) => {
+  const phone = await openPhone();
+  const list = await phone.listOf("Cart");
+  await setShelfCheck(phone.lists, list, true);
+  const items = [1, 2, 3].map((n) => madeUpItem(`${n}`, `2088400000000${n}`));
+  const answers = [];
+  vi.spyOn(phone.library, "findItems").mockImplementation(async () => {
+    if (answers.length < items.length) await new Promise((resolve) => answers.push(resolve));
+    return new Map(items.map((item) => [item.barcode, [item]]));
+  });
+  for (const item of items) {
+    void phone.scan(list, item);
+    await rest();
+  }
+  for (const at of order) {
+    answers[at]();
+    await rest();
+  }
+  const entries = await phone.entries(list);
+  expect(entries.map(({ item }) => item)).toEqual(items);
+  expect(entries.flatMap(({ shelfSpot }, at) => (shelfSpot ? at : []))).toEqual(checked);
+});
+
+it.each([
+  ["with the last scan in hand", [], 0],
+  ["after another book", [plain], 1],
+])(
+  "counts unhurried scans of a shared barcode in a row as one more book at most, answered %s",
+  async (_, after, left) => {
+    const phone = await openPhone();
+    const list = await phone.listOf("Cart", sharedFirst);
+    const later = vi.spyOn(Date, "now").mockReturnValue(Date.now() + 3000);
+    for (const label of [sharedSecond, sharedSecond, ...after]) await phone.scan(list, label);
+    later.mockRestore();
+    const [question] = await phone.strays(list);
+    await chooseItem(phone.lists, list, question.id, question.candidates[0]);
+    expect(await phone.strays(list)).toHaveLength(left);
+  },
+);
 
 it("names the book really scanned before an unknown one, with its call number", async () => {
   const phone = await openPhone();

@@ -1,16 +1,15 @@
 import { mainSpelling, type Spellings } from "@/catalog/barcode";
-import { barcodeKey, scanKey } from "@/catalog/same-barcode";
+import { scanKey } from "@/catalog/same-barcode";
 import type { ListStore } from "@/lists/list-store";
 import { amendList, entriesWithBarcode, readList, updateList } from "@/lists/list-tables";
+import { mayBeAnotherBook, recalled } from "@/lists/repeats";
 import { straysWithBarcode, waitingWithBarcode } from "@/lists/scan-index";
+import { positionBefore, type Unsaved } from "@/lists/scan-order";
 import { nextSpot, withSpot } from "@/lists/shelf-check";
-import { MAX_ENTRIES, type WorkList } from "@/lists/work-list";
+import { MAX_ENTRIES, type WaitingScan, type WorkList } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
 import type { Transaction } from "@/storage/database";
 import { newId } from "@/storage/id";
-
-/** Time enough to take up another book, while a silent server keeps the first one's question back. */
-const NEXT_BOOK_MS = 1000;
 
 export interface Saved {
   /** `open` is a scan that joined the question or the wait of an earlier one with a shared barcode. */
@@ -47,10 +46,6 @@ export function afterScan({ nextPosition }: WorkList, spellings: Spellings): Par
   };
 }
 
-export function wasLastScanned({ lastBarcode = "" }: WorkList, key: string): boolean {
-  return barcodeKey(lastBarcode) === key;
-}
-
 /** The entry, question or waiting scan that the list has for this barcode already. */
 async function joinEarlier(
   transaction: Transaction,
@@ -67,39 +62,29 @@ async function joinEarlier(
     return { kind: "duplicate", lineId: entry.id };
   }
 
-  // Where a further scan may be a second book with this barcode, it is counted, so that the question
-  // stays open for that book too.
   const isHeldUp = store.waiting.status.getState().holdUp !== null;
-  const mayBeAnother = isHeldUp || !wasLastScanned(list, key);
   const strays = straysWithBarcode(await transaction.read(strayTable), key);
-  const question = strays.find(({ candidates }) => candidates.length > 0);
+  const question = strays.find(({ candidates, isFind }) => candidates.length > 0 && !isFind);
   if (question) {
-    const repeated = { ...question, repeats: (question.repeats ?? 0) + 1, wasRecalled: !isHeldUp };
-    if (mayBeAnother)
-      await transaction.edit(strayTable, (row) => (row === question ? repeated : row));
+    const repeated = isHeldUp
+      ? { ...question, repeats: (question.repeats ?? 0) + 1, wasRecalled: false }
+      : recalled(question, list);
+    await transaction.edit(strayTable, (row) => (row === question ? repeated : row));
     return { kind: "open", lineId: question.id };
   }
   const job = waitingWithBarcode(await transaction.read(store.waiting.table), list.id, key);
   if (!job) return null;
-  const { id, addedAt, repeats = 0 } = job.work;
-  if (mayBeAnother || Date.now() - Date.parse(addedAt) >= NEXT_BOOK_MS) {
-    await store.waiting.amend(transaction, job.id, { repeats: repeats + 1 });
+  if (isHeldUp || mayBeAnotherBook(list, key)) {
+    await store.waiting.amend(transaction, job.id, { repeats: (job.work.repeats ?? 0) + 1 });
   }
-  return { kind: holders.length > 0 ? "open" : "duplicate", lineId: id };
+  return { kind: holders.length > 0 ? "open" : "duplicate", lineId: job.work.id };
 }
 
-/** A patron's card throws. Other scans go on meanwhile, so this gives the list as it was at the scan. */
-async function refuseCard(
-  store: ListStore,
-  listId: string,
-  spellings: Spellings,
-): Promise<WorkList> {
-  const list = await store.database.transact((transaction) => readList(transaction, store, listId));
-  // The list's own items show which labels this library uses.
+/** A patron's card throws. The list's own items show first which labels this library uses. */
+async function refuseCard(store: ListStore, listId: string, spellings: Spellings): Promise<void> {
   const entries = await store.database.load(store.entries(listId));
   await store.cards.learn(entries.all.map(({ item }) => item));
   await store.cards.refuseCard(spellings);
-  return list;
 }
 
 /** The scan that overtook one which was being checked stands after that one's book. */
@@ -121,35 +106,46 @@ async function precede(
   );
 }
 
+async function addScan(
+  transaction: Transaction,
+  store: ListStore,
+  read: Unsaved,
+  { id, spellings }: Pick<WaitingScan, "id" | "spellings">,
+): Promise<Saved> {
+  const { listId, overtakenAt } = read;
+  const list = await readList(transaction, store, listId);
+  const turn = list.nextPosition;
+  store.order.pass(read, list);
+  const scanned = overtakenAt ? {} : afterScan(list, spellings);
+  const earlier = await joinEarlier(transaction, store, list, scanKey(spellings));
+  if (earlier) {
+    await amendList(transaction, store, listId, scanned);
+    return { ...earlier, turn };
+  }
+
+  await requireRoom(transaction, store, listId, 1);
+  if (overtakenAt) await precede(transaction, store, overtakenAt, mainSpelling(spellings));
+  const place = overtakenAt
+    ? { position: positionBefore(overtakenAt, read), follows: overtakenAt.lastBarcode }
+    : { position: turn, follows: list.lastBarcode, ...nextSpot(list) };
+  const mark = { id, addedAt: new Date().toISOString(), starred: false };
+  await store.waiting.add(transaction, [{ ...mark, ...place, listId, spellings }]);
+  await updateList(transaction, store, listId, scanned);
+  return { kind: "waiting", lineId: id, turn };
+}
+
 /** Saves a scan as waiting, under the given id. The queue looks it up afterwards. */
-export async function saveScan(
+export function saveScan(
   store: ListStore,
   listId: string,
   spellings: Spellings,
   id = newId(),
 ): Promise<Saved> {
-  const atScan =
-    (await store.cards.mayBeCard(spellings)) && (await refuseCard(store, listId, spellings));
-  return store.database.transact(async (transaction): Promise<Saved> => {
-    const list = await readList(transaction, store, listId);
-    const turn = list.nextPosition;
-    const overtaken = atScan && atScan.nextPosition < turn ? atScan : null;
-    const scanned = overtaken ? {} : afterScan(list, spellings);
-    const earlier = await joinEarlier(transaction, store, list, scanKey(spellings));
-    if (earlier) {
-      await amendList(transaction, store, listId, scanned);
-      return { ...earlier, turn };
-    }
-
-    await requireRoom(transaction, store, listId, 1);
-    if (overtaken) await precede(transaction, store, overtaken, mainSpelling(spellings));
-    const place = overtaken
-      ? { position: overtaken.nextPosition - 0.5, follows: overtaken.lastBarcode }
-      : { position: turn, follows: list.lastBarcode, ...nextSpot(list) };
-    const mark = { id, addedAt: new Date().toISOString(), starred: false };
-    await store.waiting.add(transaction, [{ ...mark, ...place, listId, spellings }]);
-    await updateList(transaction, store, listId, scanned);
-    return { kind: "waiting", lineId: id, turn };
+  return store.order.during(listId, async (read) => {
+    if (await store.cards.mayBeCard(spellings)) await refuseCard(store, listId, spellings);
+    return store.database.transact((transaction) =>
+      addScan(transaction, store, read, { id, spellings }),
+    );
   });
 }
 

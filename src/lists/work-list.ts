@@ -81,6 +81,8 @@ export const straySchema = markSchema.extend({
   repeats: z.number().optional(),
   /** Its last repeat put the question back in the card, which may be all that staff scanned it for. */
   wasRecalled: z.boolean().optional(),
+  /** Find items asked it, among the listed books only. It stands for a find, and for nothing to add. */
+  isFind: z.boolean().optional(),
 });
 
 export type ListView = z.infer<typeof listViewSchema>;

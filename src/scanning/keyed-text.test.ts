@@ -95,6 +95,13 @@ it.each([
   expect(field.end(3000 + label.length * pace)).toBe(label);
 });
 
+it("keeps all of a library label that a quick hand typed in two goes", () => {
+  const field = fieldOn("web");
+  field.type("3915", 0, 100);
+  field.type("7000004427", 3000, 100);
+  expect(field.end(4000)).toBe("39157000004427");
+});
+
 it("keeps all of a barcode that is typed by hand, with a pause to read the label", () => {
   const field = fieldOn("web");
   field.type("39157000", 0, 200);

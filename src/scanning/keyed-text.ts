@@ -48,7 +48,9 @@ export class KeyedText {
     this.text = this.taken = this.clearingCanFail ? text : "";
     if (fresh === "" && now - this.takenAt < SECOND_ENDING_MS) return null;
     this.takenAt = now;
-    return burst !== null && burst.length < fresh.length ? burst : fresh;
+    const hasLeftovers =
+      burst !== null && burst.length < fresh.length && !hasRightCheckDigit(fresh);
+    return hasLeftovers ? burst : fresh;
   }
 
   private burstIn(text: string, now: number): string | null {

@@ -53,6 +53,15 @@ it("scans a label that looks like part of the last one, once its reads are stead
   expect(film(frames, "codabar", 33)).toEqual([long, null, null, null, short, null]);
 });
 
+it("scans such a label also after both were in view together for long", () => {
+  const [long, short] = ["39157000004591", "0000451"];
+  const together = Array.from({ length: 90 }, () => [long, short]).flat();
+  expect(film([...together, ...Array(10).fill(short)], "codabar", 16).filter(Boolean)).toEqual([
+    long,
+    short,
+  ]);
+});
+
 it("takes a cut read that keeps coming back between whole ones for what it is", () => {
   const cut = LABEL.slice(1);
   const frames = [cut, LABEL, cut, cut, LABEL, cut, cut, cut, LABEL, cut, cut, cut, cut];

@@ -8,6 +8,9 @@ const AGREEING_READS = 2;
 /** What a text needs when it may be a cut read of a longer one in view. */
 const STEADY_READS = 3;
 
+/** Two labels that were in view together break each other's runs without end. */
+const SURE_READS = 8;
+
 /** These carry a check character that the decoder has verified. */
 const SELF_CHECKING: ReadonlySet<Symbology> = new Set(["code128", "code93", "ean"]);
 
@@ -40,7 +43,9 @@ export class ReadGate {
 
     const vouchedFor = SELF_CHECKING.has(read.symbology) || hasRightCheckDigit(text);
     const mayBeCut = [...this.inView.keys()].some((other) => isFragment(text, other));
-    const needed = mayBeCut ? STEADY_READS + sighting.brokenRuns : AGREEING_READS;
+    const needed = mayBeCut
+      ? Math.min(STEADY_READS + sighting.brokenRuns, SURE_READS)
+      : AGREEING_READS;
     sighting.accepted = vouchedFor || sighting.run >= needed;
     return sighting.accepted ? text : null;
   }
