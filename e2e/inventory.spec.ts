@@ -10,6 +10,7 @@ import {
   inventoryGroup,
   listMenu,
   openDemo,
+  press,
   restart,
   rowOf,
   scan,
@@ -123,11 +124,28 @@ test("a result leaves as the group that is on the screen, or else as the scans",
   await listMenu(page, "Share file");
   await expect(page.getByRole("radio", { checked: true })).toHaveText("Possibly missing: 2 items");
   async function shared() {
-    return (await download(page, "save-barcodes")).text.trim().split("\r\n");
+    const { name, text } = await download(page, "save-barcodes");
+    return [name, ...text.trim().split("\r\n")];
   }
-  expect(await shared()).toEqual(barcodesOf(shelfSecond, shelfThird));
-  await page.getByRole("radio", { name: "Scanned: 2 items" }).click();
-  expect(await shared()).toEqual(barcodesOf(shelfFirst, shortBarcode));
+  expect(await shared()).toEqual([
+    "Possibly missing Main nature corner 570–598.txt",
+    ...barcodesOf(shelfSecond, shelfThird),
+  ]);
+  await page.getByRole("radio", { name: "Scans: 2 items" }).click();
+  expect(await shared()).toEqual([
+    "Main nature corner 570–598.txt",
+    ...barcodesOf(shelfFirst, shortBarcode),
+  ]);
+
+  await press(page, "Close");
+  await listMenu(page, "Send to system");
+  await expect(byId(page, "name-field")).toHaveValue(
+    "Possibly missing: Main nature corner 570–598",
+  );
+  await tap(page, "name-submit");
+  await press(page, "Done");
+  await listMenu(page, "Show scans");
+  await expect(byId(page, "list-count")).toHaveText("2 items");
 });
 
 test("a list of what is possibly missing opens with its items as they are now", async ({

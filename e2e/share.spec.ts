@@ -14,6 +14,7 @@ import {
   press,
   restart,
   scan,
+  selectAll,
   setDemo,
   signIn,
   tap,
@@ -145,7 +146,12 @@ test("select mode sends only what is ticked, and the choice holds while it is se
 }) => {
   await signIn(page, sierra);
   await mixedList(page);
-  await tap(page, "select");
+  await selectAll(page);
+  await listMenu(page, "Share file");
+  await press(page, "The whole list: 3 items", "radio");
+  await expectText(page, "1 unknown barcode is only in the CSV file.");
+  await press(page, "Close");
+  await tap(page, "select-all");
   await listMenu(page, "Send to system");
   await expect(page.getByRole("radio", { checked: true })).toHaveText("Only 0 of 3");
   await press(page, "The whole list: 3 items", "radio");

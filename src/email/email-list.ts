@@ -35,8 +35,8 @@ export async function emailList(
   // A subject is a mail header, which a line break would end.
   const subject = form.subject.replace(/\s+/g, " ").trim() || list.name;
   const entryCount = outgoing.entries.length;
-  requireSome(entryCount);
   const rows = await listRows(outgoing, wording);
+  requireSome(rows.length);
 
   if (outbox.isOffered) {
     const letter = { listId: list.id, recipients, subject, note, headings };

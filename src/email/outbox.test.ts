@@ -72,6 +72,11 @@ it("keeps a failed mail's rows out of the queue, and removes them with it", asyn
   expect(phone.disk.text()).not.toContain("Hyllyssä");
 });
 
+it("mails unknown barcodes alone in the attachment", async () => {
+  const phone = await openPhone();
+  expect(await email(phone, await phone.listOf("Cart", "NOPE1"))).toMatchObject({ kind: "posted" });
+});
+
 it("mails no empty list", async () => {
   const phone = await openPhone();
   await expect(email(phone, await phone.listOf("Empty"))).rejects.toThrow("sendEmpty");

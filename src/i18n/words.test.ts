@@ -45,9 +45,10 @@ describe.each(languageSchema.exclude(["en"]).options)("%s", (language) => {
   it("leaves in English only names and words that both languages share", () => {
     const same = [...own]
       .filter(([key, texts]) => texts.some((text) => english.get(key)?.includes(text)))
+      .filter(([, texts]) => /\p{L}/u.test(texts.join("").replace(/%\{\w+\}/g, "")))
       .map(([key]) => key);
     expect(new Set(same)).toEqual(
-      new Set(["common.appName", "problem.refused", ...(SAME_AS_ENGLISH[language] ?? [])]),
+      new Set(["common.appName", ...(SAME_AS_ENGLISH[language] ?? [])]),
     );
   });
 

@@ -3,7 +3,7 @@ import { matchScans } from "@/catalog/match-scans";
 import { datesOf } from "@/inventory/dates";
 import { expectedInSpan, expectedOnShelfList } from "@/inventory/expected";
 import { expectedSpan, inventoryProgress } from "@/inventory/progress";
-import { inventoryResult } from "@/inventory/result";
+import { groupScope, inventoryResult } from "@/inventory/result";
 import { NAMED, PATRONS } from "@/library/demo/demo-records";
 import { removeScans } from "@/lists/entry-edits";
 import { deleteList } from "@/lists/list-edits";
@@ -160,6 +160,17 @@ describe("the result", () => {
     phone.conditions.reachable = false;
     await phone.scan(list, sharedFirst);
     expect((await groups())[2]).toEqual([sharedFirst.barcode]);
+  });
+
+  it("sends a group without the book that a shared barcode may be, and marks its finds", async () => {
+    const phone = await openPhone();
+    const { list, result } = await begin(phone, onShelfList(phone, x, sharedFirst), x, sharedFirst);
+    const [groups, contents] = [await result(), await phone.contents(list)];
+    expect(groupScope(groups, "found", contents)).toMatchObject({
+      entries: [{ item: { id: x.id }, foundAt: expect.any(String) }],
+      unsettled: { unchosen: 1 },
+    });
+    expect(groupScope(groups, "missing", contents).unsettled.unchosen).toBe(1);
   });
 
   it("saves what is possibly missing as a list", async () => {

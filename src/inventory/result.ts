@@ -39,21 +39,30 @@ function rowOf(line: Line, match?: Expected, isShared = false): ResultRow {
   };
 }
 
-/** One group of the result, as it leaves the phone. */
-export function groupScope(rows: readonly ResultRow[], { entries }: ListContents): Scope {
-  const starredIds = new Set(entries.all.filter(({ starred }) => starred).map(({ id }) => id));
+/** One group of the result, as it leaves the phone. A shared barcode's book is only a guess, and stays. */
+export function groupScope(
+  result: InventoryResult,
+  group: keyof InventoryResult,
+  contents: ListContents,
+): Scope {
+  const scanned = new Map(contents.entries.all.map((entry) => [entry.id, entry]));
+  const rows = result[group];
   function unnamed(why: ResultRow["note"]): ResultRow[] {
     return rows.filter(({ item, note }) => !item && note === why);
   }
   const unknown = unnamed("unknown").map(({ barcode }) => ({ barcode, starred: false }));
+  const entries = rows.flatMap(({ id, item, note, scannedAt }) => {
+    const foundAt = (group === "found" && scannedAt) || undefined;
+    return item && note !== "shared" ? { starred: false, ...scanned.get(id), item, foundAt } : [];
+  });
+  // Any such scan may be of a book that counts as missing.
+  const unchosen = [...result.found, ...result.unexpected].filter(
+    ({ note }) => note === "shared",
+  ).length;
   return {
-    entries: rows.flatMap(({ id, item }) => (item ? { item, starred: starredIds.has(id) } : [])),
+    entries,
     unknown,
-    unsettled: {
-      waiting: unnamed("waiting").length,
-      unknown: unknown.length,
-      unchosen: unnamed("shared").length,
-    },
+    unsettled: { waiting: unnamed("waiting").length, unknown: unknown.length, unchosen },
   };
 }
 

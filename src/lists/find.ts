@@ -114,11 +114,12 @@ export function setFind(
   listId: string,
   { id, foundAt, shelfSpot }: Pick<Mark, "id" | "foundAt" | "shelfSpot">,
 ): Promise<void> {
-  return store.database.transact((transaction) =>
-    editScans(transaction, store, listId, (scan) =>
+  return store.database.transact(async (transaction) => {
+    await editScans(transaction, store, listId, (scan) =>
       scan.id === id ? { ...scan, foundAt, shelfSpot } : scan,
-    ),
-  );
+    );
+    await noteMarksChanged(transaction, store, listId);
+  });
 }
 
 const entriesByFind = rowIndex<Entry>(({ foundAt }) => (foundAt ? ["found"] : []));

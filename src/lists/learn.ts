@@ -12,8 +12,9 @@ const FIELDS = itemSchema.keyof().options;
 /** An item whose title record could not be read keeps what was saved of that record. */
 export function freshened(saved: Item, read: Item): Item {
   if (read.title !== "" || saved.title === "") return read;
-  const { title, author, callNumber } = saved;
-  return { ...read, title, author, callNumber };
+  // Without a call number of its own, the item comes with its volume at most.
+  const { callNumber } = saved.callNumber.endsWith(read.callNumber) ? saved : read;
+  return { ...read, title: saved.title, author: saved.author, callNumber };
 }
 
 function withItem(entry: Entry, read: Item | undefined): Entry {
@@ -24,11 +25,10 @@ function withItem(entry: Entry, read: Item | undefined): Entry {
   return { ...entry, item, gone: undefined, checkedInAt: isLentAgain ? null : entry.checkedInAt };
 }
 
-/** Brings every list that holds one of these items up to date. An entry whose record is gone stays, marked. */
-export async function learnItems(
+async function saveItems(
   { database, lists, entries }: ListTables,
   items: readonly Item[],
-  goneIds: readonly string[] = [],
+  goneIds: readonly string[],
 ): Promise<void> {
   for (let start = 0; start < Math.max(items.length, goneIds.length); start += ITEMS_PER_SLICE) {
     if (start > 0) await breathe();
@@ -41,4 +41,13 @@ export async function learnItems(
       );
     }
   }
+}
+
+/** Brings every list that holds one of these items up to date. An entry whose record is gone stays, marked. */
+export function learnItems(
+  tables: ListTables,
+  items: readonly Item[],
+  goneIds: readonly string[] = [],
+): Promise<void> {
+  return tables.learning(() => saveItems(tables, items, goneIds));
 }

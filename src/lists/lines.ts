@@ -1,5 +1,11 @@
 import { mainSpelling } from "@/catalog/barcode";
-import { byPosition, type Entry, type Stray, type WaitingScan } from "@/lists/work-list";
+import {
+  byPosition,
+  type Entry,
+  type Stray,
+  type WaitingScan,
+  type WorkList,
+} from "@/lists/work-list";
 import type { Problem } from "@/problems/problem";
 import { rowIndex, type Rows } from "@/storage/rows";
 import type { Job } from "@/sync/lane";
@@ -61,6 +67,20 @@ export function unsettledLines({ strays, waiting }: ListContents): Line[] {
 function newest<Row>(rows: readonly Row[], limit: number, positionOf: (row: Row) => number): Row[] {
   const floor = Math.min(...rows.slice(-limit).map(positionOf));
   return rows.filter((row) => positionOf(row) >= floor);
+}
+
+/** The books last scanned into a list, newest first. What it was imported with, or given later, is left out. */
+export function lastScanned(
+  { createdAt, scannedAt = "" }: WorkList,
+  { entries, waiting }: ListContents,
+  limit: number,
+): Line[] {
+  return entries
+    .last(limit, ({ addedAt }) => addedAt > createdAt && addedAt <= scannedAt)
+    .map(entryLine)
+    .concat(waiting.slice(-limit).map(waitingLine))
+    .sort((a, b) => byPosition(b.scan, a.scan))
+    .slice(0, limit);
 }
 
 /** The newest scans first. */

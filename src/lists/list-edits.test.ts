@@ -67,12 +67,15 @@ it("says that a sent list has changed after a scan, but not after a star, a new 
   expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(true);
 });
 
-it("says that a list has changed after a star, when only a part of it was sent", async () => {
+it("says that a list has changed after a star or new finds, when only a part of it was sent", async () => {
   const phone = await openPhone();
   const list = await phone.listOf("Cart", NAMED.plain, NAMED.second);
   await phone.database.transact((transaction) => markSent(transaction, phone.lists, list, "14", 1));
   expect(summariesOf(phone.lists)).toMatchObject([{ sentPart: 1, changedSinceSent: false }]);
   await setStar(phone.lists, list, (await phone.entries(list))[0].id, true);
+  expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(true);
+  await phone.database.transact((transaction) => markSent(transaction, phone.lists, list, "15", 1));
+  await restartFinding(phone.lists, list);
   expect(summariesOf(phone.lists)[0].changedSinceSent).toBe(true);
 });
 

@@ -1,6 +1,6 @@
 import { editScans } from "@/lists/entry-edits";
 import type { ListStore } from "@/lists/list-store";
-import { amendList, listPrefix, readList } from "@/lists/list-tables";
+import { amendList, listPrefix, noteMarksChanged, readList } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
 import type { ListView, WorkList } from "@/lists/work-list";
 import type { Transaction } from "@/storage/database";
@@ -62,6 +62,7 @@ export function restartFinding(store: ListStore, listId: string): Promise<void> 
     await editScans(transaction, store, listId, (scan) =>
       scan.foundAt ? { ...scan, foundAt: undefined } : scan,
     );
+    await noteMarksChanged(transaction, store, listId);
   });
 }
 

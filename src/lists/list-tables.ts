@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from "p-limit";
 import { itemKeys } from "@/catalog/same-barcode";
 import { entrySchema, straySchema, workListSchema } from "@/lists/work-list";
 import type { Entry, Stray, WorkList } from "@/lists/work-list";
@@ -15,6 +16,8 @@ export interface ListTables {
   /** In scan order. An entry's key is its item's id. */
   entries: (listId: string) => Table<Entry>;
   strays: (listId: string) => Table<Stray>;
+  /** What is learnt of items is saved in the order that it was learnt. */
+  learning: LimitFunction;
 }
 
 /** Tables whose names start with this go when the list is deleted. */
@@ -34,6 +37,7 @@ export function openListTables(database: Database): ListTables {
       ],
     }),
     strays: database.tablesOf((id) => `${listPrefix(id)}strays`, straySchema),
+    learning: pLimit(1),
   };
 }
 

@@ -2,6 +2,7 @@ import { addList } from "@/lists/list-edits";
 import type { ListStore } from "@/lists/list-store";
 import { readList, updateList } from "@/lists/list-tables";
 import { checkName } from "@/lists/names";
+import { lastRead } from "@/lists/refresh";
 import { requireRoom } from "@/lists/scan";
 import type { Entry, WorkList } from "@/lists/work-list";
 import { mapInSlices } from "@/pacing/slices";
@@ -64,7 +65,13 @@ export function moveEntries(
       await requireRoom(transaction, store, targetId, moved.length);
       await transaction.append(store.entries(targetId), moved);
       await updateList(transaction, store, sourceId);
-      await updateList(transaction, store, targetId, { nextPosition: nextPosition + moved.length });
+      // A list is only as fresh as its oldest entry.
+      const theirs = from.readAt ?? from.createdAt;
+      const readAt = theirs < (lastRead(to) ?? "") ? theirs : to.readAt;
+      await updateList(transaction, store, targetId, {
+        nextPosition: nextPosition + moved.length,
+        readAt,
+      });
     }
     return { listName: name, moved: moved.length, skipped };
   });

@@ -4,6 +4,7 @@ import { generatedId } from "@/library/demo/generated-records";
 import { removeScans, restoreScans } from "@/lists/entry-edits";
 import { importItems } from "@/lists/import";
 import { learnItems } from "@/lists/learn";
+import { moveEntries } from "@/lists/move";
 import { lastRead, refreshList } from "@/lists/refresh";
 import { failWith, madeUpItem, openPhone } from "../../tests/support/phone";
 import { rest } from "../../tests/support/rest";
@@ -98,6 +99,33 @@ it("keeps an entry's title when its title record cannot be read, and takes the r
     { ...item, title: "", author: undefined, callNumber: "", location: "Annex" },
   ]);
   expect((await phone.entries(list))[0].item).toEqual({ ...item, location: "Annex" });
+  await learnItems(phone.lists, [{ ...item, title: "", callNumber: "NEW 123" }]);
+  expect((await phone.entries(list))[0].item).toEqual({ ...item, callNumber: "NEW 123" });
+});
+
+it("saves what it learns in order, so that a long read's last item yields to a check-in", async () => {
+  const phone = await openPhone();
+  const ids = someIds(1500);
+  const list = await staleList(phone, ids);
+  const read = ids.map((id) => ({ ...madeUpItem(id), location: "Old" }));
+  await Promise.all([
+    learnItems(phone.lists, read),
+    learnItems(phone.lists, [{ ...read.at(-1), location: "New" }]),
+  ]);
+  expect((await phone.entries(list)).at(-1).item.location).toBe("New");
+});
+
+it("does not call a moved entry read by its new list's refresh", async () => {
+  const phone = await openPhone();
+  const [from, to] = [await phone.listOf("Old", plain), await phone.listOf("Fresh", second)];
+  await new Promise((resolve) => setTimeout(resolve, 2));
+  await refreshList(phone.lists, phone.library, to, {});
+  await moveEntries(phone.lists, from, new Set([(await phone.entries(from))[0].id]), {
+    kind: "existing",
+    listId: to,
+  });
+  const [old, fresh] = await phone.rows(phone.lists.lists);
+  expect(lastRead(fresh)).toBe(old.createdAt);
 });
 
 it("marks an entry as gone after any read of its record", async () => {

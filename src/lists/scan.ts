@@ -116,6 +116,7 @@ async function addScan(
   const list = await readList(transaction, store, listId);
   const turn = list.nextPosition;
   store.order.pass(read, list);
+  const addedAt = new Date().toISOString();
   const scanned = overtakenAt ? {} : afterScan(list, spellings);
   const earlier = await joinEarlier(transaction, store, list, scanKey(spellings));
   if (earlier) {
@@ -128,7 +129,7 @@ async function addScan(
   const place = overtakenAt
     ? { position: positionBefore(overtakenAt, read), follows: overtakenAt.lastBarcode }
     : { position: turn, follows: list.lastBarcode, ...nextSpot(list) };
-  const mark = { id, addedAt: new Date().toISOString(), starred: false };
+  const mark = { id, addedAt, starred: false };
   await store.waiting.add(transaction, [{ ...mark, ...place, listId, spellings }]);
   await updateList(transaction, store, listId, scanned);
   return { kind: "waiting", lineId: id, turn };

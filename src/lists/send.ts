@@ -25,14 +25,17 @@ export type Sent =
       leftOut: { item: Item; why: ProblemCode }[];
     };
 
+interface Sending {
+  /** The list that is to remember the file. Null where these are not its entries. */
+  listId: string | null;
+  entries: Outgoing["entries"];
+  typedName: string;
+}
+
 export async function sendList(
   tables: ListTables,
   library: LibraryApi,
-  {
-    listId,
-    entries,
-    typedName,
-  }: { listId: string; entries: Outgoing["entries"]; typedName: string },
+  { listId, entries, typedName }: Sending,
   watch: Watch,
 ): Promise<Sent> {
   const items = entries.map(({ item }) => item);
@@ -46,9 +49,12 @@ export async function sendList(
       name,
       items.map((item) => item.id),
     );
-    const unsaved = await tables.database
-      .transact((transaction) => markSent(transaction, tables, listId, fileId, items.length))
-      .then(() => null, problemOf);
+    const unsaved =
+      listId === null
+        ? null
+        : await tables.database
+            .transact((transaction) => markSent(transaction, tables, listId, fileId, items.length))
+            .then(() => null, problemOf);
     return { kind: "created", fileId, count: items.length, unsaved };
   }
 

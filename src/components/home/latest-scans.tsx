@@ -6,7 +6,7 @@ import { useListContents } from "@/components/lists/use-list-contents";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
-import { barcodeOf, latestLines } from "@/lists/lines";
+import { barcodeOf, lastScanned } from "@/lists/lines";
 import type { WorkList } from "@/lists/work-list";
 import { layout } from "@/styles/layout";
 import { space } from "@/styles/theme";
@@ -43,10 +43,7 @@ interface ScansProps {
 function Scans({ list, limit, onRowHeight }: ScansProps): ReactNode {
   const words = useWords();
   const contents = useListContents(list.id);
-  // An imported list came with entries that nobody scanned.
-  const lines = (contents ? latestLines(contents, limit) : []).filter(
-    ({ scan }) => scan.addedAt > list.createdAt,
-  );
+  const lines = contents ? lastScanned(list, contents, limit) : [];
   if (lines.length === 0) return null;
   return (
     <View testID="latest-scans" style={StyleSheet.absoluteFill}>
@@ -61,7 +58,7 @@ function Scans({ list, limit, onRowHeight }: ScansProps): ReactNode {
               {(line.kind === "entry" && line.scan.item.callNumber) || barcodeOf(line)}
             </Text>
             <Text muted numberOfLines={1} style={layout.fill}>
-              {line.kind === "entry" && titleOf(line.scan.item, words)}
+              {line.kind === "entry" ? titleOf(line.scan.item, words) : words.t("scanner.waiting")}
             </Text>
           </View>
         ))}

@@ -31,7 +31,8 @@ export function NameSheet(props: Props): ReactNode {
     children,
   } = props;
   const words = useWords();
-  const [name, setName] = useState(initial);
+  const [typed, setName] = useState<string>();
+  const name = typed ?? initial;
   const [edited, setEdited] = useState(false);
   const { problem } = task;
   const nameProblem = problem && blamesName(problem) ? problem : null;

@@ -5,7 +5,9 @@ import { EmailSheet } from "@/components/outgoing/email-sheet";
 import type { Part } from "@/components/outgoing/scope-choice";
 import { SendSheet } from "@/components/outgoing/send-sheet";
 import { ShareSheet } from "@/components/outgoing/share-sheet";
+import { useWords } from "@/i18n/use-words";
 import { viewOf } from "@/lists/list-view";
+import { freeName } from "@/lists/names";
 import { scopeOf } from "@/lists/send-scope";
 import type { Entry, WorkList } from "@/lists/work-list";
 import { usePreferences } from "@/preferences/preferences";
@@ -26,6 +28,7 @@ interface Props {
 
 /** Sends, mails or shares what the screen shows, and offers the whole list instead. */
 export function OutgoingSheet({ way, list, part, inOrder, onClose }: Props): ReactNode {
+  const { t } = useWords();
   const contents = useListContents(list.id);
   const usualOrder = usePreferences((chosen) => chosen.entryOrder);
   const { order } = viewOf(list, usualOrder);
@@ -34,7 +37,12 @@ export function OutgoingSheet({ way, list, part, inOrder, onClose }: Props): Rea
   const whole = inOrder ?? ordered?.entries;
   if (!contents || !whole) return null;
 
+  const group = wantsWhole ? undefined : part?.name;
   const choice = {
+    name: group
+      ? freeName(t("common.labelled", { label: group, value: list.name }), [])
+      : list.name,
+    isGroup: group !== undefined,
     scope: part && !wantsWhole ? part.scope : scopeOf(contents, whole),
     part,
     total: whole.length,

@@ -18,14 +18,18 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
   const words = useWords();
   const { t } = words;
   const { outbox } = useCarrel();
-  const [form, setForm] = useState<EmailForm>({ recipients: "", subject: list.name, note: "" });
+  const { name } = choice;
+  const [typed, setTyped] = useState<Partial<EmailForm>>({});
+  const form = { recipients: "", subject: name, note: "", ...typed };
   const outgoing = choice.scope;
   const wording = {
     ...wordingOf(words),
     moreInAttachment: (count: number) => t("email.moreInAttachment", { count }),
   };
-  const sending = useTask(() => emailList(outbox, { list, outgoing, form, wording }));
-  const saving = useTask(async () => shareFile(await csvFile(list.name, outgoing, wording)));
+  const sending = useTask(() =>
+    emailList(outbox, { list: { id: list.id, name }, outgoing, form, wording }),
+  );
+  const saving = useTask(async () => shareFile(await csvFile(name, outgoing, wording)));
   const { result, problem } = sending;
 
   // Android says that it has a mail app even where none will take the file.
@@ -78,7 +82,7 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
     <Sheet
       title={t("email.title")}
       onClose={onClose}
-      holdsWork={form.recipients !== "" || form.note !== "" || form.subject !== list.name}
+      holdsWork={form.recipients !== "" || form.note !== "" || form.subject !== name}
       buttons={buttons}
     >
       <Failure problem={(isAboutRecipients ? null : problem) ?? saving.problem} />
@@ -99,21 +103,21 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
         error={problem && isAboutRecipients ? words.problem(problem) : null}
         onChangeText={(recipients) => {
           if (isAboutRecipients) sending.cancel();
-          setForm({ ...form, recipients });
+          setTyped({ ...typed, recipients });
         }}
       />
       <Field
         testID="email-subject"
         label={t("email.subject")}
         value={form.subject}
-        onChangeText={(subject) => setForm({ ...form, subject })}
+        onChangeText={(subject) => setTyped({ ...typed, subject })}
       />
       <Field
         testID="email-note"
         label={t("email.note")}
         multiline
         value={form.note}
-        onChangeText={(note) => setForm({ ...form, note })}
+        onChangeText={(note) => setTyped({ ...typed, note })}
       />
     </Sheet>
   );

@@ -14,6 +14,10 @@ export interface Part {
 
 interface Choice {
   scope: Scope;
+  /** What a file of it is called. */
+  name: string;
+  /** A group is not the list's own entries. */
+  isGroup: boolean;
   part: Part | undefined;
   total: number;
   wantsWhole: boolean;
@@ -38,13 +42,17 @@ export function ScopeChoice({ list, choice, hasCsv, disabled }: Props): ReactNod
   const { t } = useWords();
   const { scope, part, total } = choice;
   const shown = part?.scope.entries.length ?? total;
+  function counted(label: string, count: number): string {
+    return t("common.labelled", { label, value: t("common.items", { count }) });
+  }
   const whole =
     list.source === "inventory"
-      ? `${t("lists.scanned")}: ${t("common.items", { count: total })}`
+      ? counted(t("sync.lookUps"), total)
       : t("share.whole", { count: total });
+  const lacksUnknown = hasCsv && part && part.scope.unknown.length < part.scope.unsettled.unknown;
   const partLabel = part?.name
-    ? `${part.name}: ${t("common.items", { count: shown })}`
-    : shown < total && t("share.part", { shown, total });
+    ? counted(part.name, shown)
+    : (shown < total || lacksUnknown) && t("share.part", { shown, total });
   const { waiting, unknown, unchosen } = scope.unsettled;
   const inCsv = hasCsv ? scope.unknown.length : 0;
   const leftOut = [

@@ -22,7 +22,12 @@ export function SendSheet({ list, choice, onClose }: OutgoingProps): ReactNode {
   const { lists, library } = useCarrel();
   const { entries } = choice.scope;
   const sending = useTask((typedName: string, watch) =>
-    sendList(lists, library, { listId: list.id, entries, typedName }, watch),
+    sendList(
+      lists,
+      library,
+      { listId: choice.isGroup ? null : list.id, entries, typedName },
+      watch,
+    ),
   );
   const sent = sending.result;
 
@@ -45,7 +50,7 @@ export function SendSheet({ list, choice, onClose }: OutgoingProps): ReactNode {
       title={t("send.title")}
       label={t("send.name")}
       submitLabel={t(sending.problem?.code === "unreachable" ? "common.retry" : "common.send")}
-      initial={list.name}
+      initial={choice.name}
       // The keyboard would cover what is about to be sent.
       autoFocus={false}
       task={sending}

@@ -12,10 +12,10 @@ import { barcodeFile } from "@/lists/send-file";
 
 export function ShareSheet({ list, choice, onClose }: OutgoingProps): ReactNode {
   const { t } = useWords();
-  const { scope } = choice;
-  const preparedCsv = usePreparedCsv(list.name, scope);
+  const { scope, name } = choice;
+  const preparedCsv = usePreparedCsv(name, scope);
   const csv = useTask(async () => shareFile(await preparedCsv()));
-  const plain = useTask(() => shareFile(barcodeFile(list.name, scope)));
+  const plain = useTask(() => shareFile(barcodeFile(name, scope)));
   const withoutBarcode = scope.entries.filter(({ item }) => item.barcode === "").length;
 
   const buttons = (

@@ -15,6 +15,7 @@ export const ca: Resource = {
     send: "Envia",
     loading: "S’està carregant…",
     progress: "%{done} de %{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Biblioteca de prova",
     items: { one: "%{count} exemplar", other: "%{count} exemplars" },
     waiting: { one: "%{count} en espera", other: "%{count} en espera" },

@@ -13,6 +13,7 @@ export const en = {
     send: "Send",
     loading: "Loading…",
     progress: "%{done} of %{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Demo library",
     items: { one: "%{count} item", other: "%{count} items" },
     waiting: { one: "%{count} waiting", other: "%{count} waiting" },

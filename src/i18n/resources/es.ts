@@ -15,6 +15,7 @@ export const es: Resource = {
     send: "Enviar",
     loading: "Cargando…",
     progress: "%{done} de %{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Biblioteca de prueba",
     items: { one: "%{count} ejemplar", other: "%{count} ejemplares" },
     waiting: { one: "%{count} en espera", other: "%{count} en espera" },

@@ -15,6 +15,7 @@ export const et: Resource = {
     send: "Saada",
     loading: "Laadimine…",
     progress: "%{done}/%{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Demoraamatukogu",
     items: { one: "%{count} eksemplar", other: "%{count} eksemplari" },
     waiting: { one: "%{count} ootel", other: "%{count} ootel" },

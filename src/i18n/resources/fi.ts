@@ -15,6 +15,7 @@ export const fi: Resource = {
     send: "Lähetä",
     loading: "Ladataan…",
     progress: "%{done}/%{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Demokirjasto",
     items: { one: "%{count} nide", other: "%{count} nidettä" },
     waiting: { one: "%{count} odottaa", other: "%{count} odottaa" },

@@ -16,6 +16,7 @@ export const fr: Resource = {
     send: "Envoyer",
     loading: "Chargement…",
     progress: "%{done} sur %{total}",
+    labelled: "%{label}\u00a0: %{value}",
     demoBanner: "Bibliothèque de démo",
     items: { one: "%{count} exemplaire", other: "%{count} exemplaires" },
     waiting: { one: "%{count} en attente", other: "%{count} en attente" },

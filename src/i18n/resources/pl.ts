@@ -16,6 +16,7 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     send: "Wyślij",
     loading: "Wczytywanie…",
     progress: "%{done} z %{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Biblioteka demo",
     items: {
       one: "%{count} egzemplarz",

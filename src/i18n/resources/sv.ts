@@ -15,6 +15,7 @@ export const sv: Resource = {
     send: "Skicka",
     loading: "Läser in…",
     progress: "%{done} av %{total}",
+    labelled: "%{label}: %{value}",
     demoBanner: "Demobibliotek",
     items: { one: "%{count} exemplar", other: "%{count} exemplar" },
     waiting: { one: "%{count} väntar", other: "%{count} väntar" },

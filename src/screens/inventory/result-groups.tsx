@@ -101,7 +101,12 @@ function SaveMissing({ list, result }: Props): ReactNode {
   const { t } = useWords();
   const { inventories } = useCarrel();
   const saving = useTask(
-    () => inventories.listMissing(`${t("inventory.missing")}: ${list.name}`, result, list),
+    () =>
+      inventories.listMissing(
+        t("common.labelled", { label: t("inventory.missing"), value: list.name }),
+        result,
+        list,
+      ),
     // Its items are as the inventory began with them.
     (id) => router.push({ pathname: "/lists/[id]", params: { id, errand: "refresh" } }),
   );

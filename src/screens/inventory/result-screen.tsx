@@ -59,7 +59,7 @@ function Result({ list, contents }: OpenList): ReactNode {
           action={open}
           onAction={setOpen}
           onDeleted={leave}
-          part={{ name: t(`inventory.${group}`), scope: groupScope(result[group], contents) }}
+          part={{ name: t(`inventory.${group}`), scope: groupScope(result, group, contents) }}
         />
       )
     );

@@ -103,7 +103,7 @@ function WaitingMail({ listId }: { listId: string }): ReactNode {
   return (
     <Notice
       tone={mail.problem ? "bad" : "info"}
-      text={`${t("email.title")}: ${mail.work.subject}`}
+      text={t("common.labelled", { label: t("email.title"), value: mail.work.subject })}
       detail={mail.problem ? words.problem(mail.problem) : t("email.queued")}
       action={{ label: t("sync.title"), onPress: () => router.push("/waiting") }}
     />

@@ -47,7 +47,10 @@ export function ListsScreen(): ReactNode {
       testID="sort-lists"
       icon={preferences.listSortDescending ? ArrowDownWideNarrow : ArrowUpNarrowWide}
       label={sortName}
-      aria-label={`${t("lists.sortBy")}: ${sortName} · ${direction}`}
+      aria-label={t("common.labelled", {
+        label: t("lists.sortBy"),
+        value: `${sortName} · ${direction}`,
+      })}
       onPress={() => setOpen("sort")}
     />
   );
