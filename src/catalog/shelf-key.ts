@@ -106,9 +106,9 @@ export function laterKey(text: string, start: Stage): string {
   return key;
 }
 
-/** Numbers alone, or with a volume: a place in a running order, and no class. */
+/** Numbers alone, or with a volume: a place in a running order. `051` files alike as that and as a class. */
 const RUNNING_NUMBER = new RegExp(
-  String.raw`^ *\d+(?:[/-]\d+)*(?: +(?:${VOLUME_WORDS}|[VCT](?=[. ]))(?:[. ]*\d{1,3}|[. ]+[IVX]+))* *$`,
+  String.raw`^ *(?!0\d\d)\d+(?:[/-]\d+)*(?: +(?:${VOLUME_WORDS}|[VCT](?=[. ]))(?:[. ]*\d{1,3}|[. ]+[IVX]+))* *$`,
 );
 
 export function hasShortClass(spelt: string): boolean {

@@ -151,7 +151,17 @@ describe("a language's alphabet", () => {
     const classes = "004 TAN|1 ARI|159.9 FRE|5 GAM|51 PAE|512 LAN|78.03 A|82-31 B|82.09 C|821 D";
     for (const callNumbers of [
       `${classes}|821.134.2 E|9 F|94 G|94(438) H|94(480)|940 I`.split("|"),
-      ["004 TAN", "1 VOL", "1.4 KIV", "14 FRE", "32:94 C", "82-31 CEL", "82-31 DEL", "94 OSA"],
+      [
+        "004 TAN",
+        "051",
+        "1 VOL",
+        "1.4 KIV",
+        "14 FRE",
+        "32:94 C",
+        "82-31 CEL",
+        "82-31 DEL",
+        "94 OSA",
+      ],
       ["811 A", '82"19" G', "83 B", "84/89 J", "85=111 H", "86 C. A", "94 1939 P"],
       ["9", "9 v.2", "10", "12/345", "99", "100", "1000"],
     ]) {

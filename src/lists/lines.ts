@@ -72,7 +72,7 @@ function newest<Row>(rows: readonly Row[], limit: number, positionOf: (row: Row)
 /** The books last scanned into a list, newest first. What it was imported with, or given later, is left out. */
 export function lastScanned(
   { createdAt, scannedAt = "" }: WorkList,
-  { entries, waiting }: ListContents,
+  { entries, waiting }: Omit<ListContents, "strays">,
   limit: number,
 ): Line[] {
   return entries

@@ -1,7 +1,7 @@
 import type { WorkList } from "@/lists/work-list";
 
 /** A scan between its read and its save. */
-export interface Unsaved {
+export interface PendingScan {
   readonly listId: string;
   /** Rises with each read. */
   readonly rank: number;
@@ -11,28 +11,31 @@ export interface Unsaved {
 
 /** Keeps scans in the order of their reads, though a label like a patron's card waits for the server. */
 export class ScanOrder {
-  private readonly unsaved = new Set<Unsaved>();
+  private readonly pending = new Set<PendingScan>();
   private reads = 0;
 
-  async during<Result>(listId: string, save: (scan: Unsaved) => Promise<Result>): Promise<Result> {
+  async during<Result>(
+    listId: string,
+    save: (scan: PendingScan) => Promise<Result>,
+  ): Promise<Result> {
     const scan = { listId, rank: (this.reads += 1) };
-    this.unsaved.add(scan);
+    this.pending.add(scan);
     try {
       return await save(scan);
     } finally {
-      this.unsaved.delete(scan);
+      this.pending.delete(scan);
     }
   }
 
   /** The scan takes the list's next position, ahead of those that were read before it. */
-  pass({ rank }: Unsaved, list: WorkList): void {
-    for (const other of this.unsaved) {
+  pass({ rank }: PendingScan, list: WorkList): void {
+    for (const other of this.pending) {
       if (other.listId === list.id && other.rank < rank) other.overtakenAt ??= list;
     }
   }
 }
 
 /** Just before the scan that overtook it, and after any that were read earlier still. */
-export function positionBefore({ nextPosition }: WorkList, { rank }: Unsaved): number {
+export function positionBefore({ nextPosition }: WorkList, { rank }: PendingScan): number {
   return nextPosition - 1 / (rank + 1);
 }

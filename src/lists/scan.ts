@@ -4,7 +4,7 @@ import type { ListStore } from "@/lists/list-store";
 import { amendList, entriesWithBarcode, readList, updateList } from "@/lists/list-tables";
 import { mayBeAnotherBook, recalled } from "@/lists/repeats";
 import { straysWithBarcode, waitingWithBarcode } from "@/lists/scan-index";
-import { positionBefore, type Unsaved } from "@/lists/scan-order";
+import { positionBefore, type PendingScan } from "@/lists/scan-order";
 import { nextSpot, withSpot } from "@/lists/shelf-check";
 import { MAX_ENTRIES, type WaitingScan, type WorkList } from "@/lists/work-list";
 import { ProblemError } from "@/problems/problem";
@@ -109,7 +109,7 @@ async function precede(
 async function addScan(
   transaction: Transaction,
   store: ListStore,
-  read: Unsaved,
+  read: PendingScan,
   { id, spellings }: Pick<WaitingScan, "id" | "spellings">,
 ): Promise<Saved> {
   const { listId, overtakenAt } = read;

@@ -65,7 +65,7 @@ export const entrySchema = markSchema.extend({
   /** Another item has the same barcode, so scanning it again may mean that one. */
   sharesBarcode: z.boolean(),
   checkedInAt: z.string().nullable(),
-  /** The library gave no record for it at the last refresh. */
+  /** The library gave no record for it at the last read. */
   gone: z.boolean().optional(),
 });
 

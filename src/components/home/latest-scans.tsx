@@ -1,12 +1,12 @@
 import { useIsFocused } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useCarrel, useRows, useSaved } from "@/carrel/use-carrel";
 import { titleOf } from "@/components/item-facts";
-import { useListContents } from "@/components/lists/use-list-contents";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
-import { barcodeOf, lastScanned } from "@/lists/lines";
+import { barcodeOf, lastScanned, waitingOfList } from "@/lists/lines";
 import type { WorkList } from "@/lists/work-list";
 import { layout } from "@/styles/layout";
 import { space } from "@/styles/theme";
@@ -42,8 +42,19 @@ interface ScansProps {
 
 function Scans({ list, limit, onRowHeight }: ScansProps): ReactNode {
   const words = useWords();
-  const contents = useListContents(list.id);
-  const lines = contents ? lastScanned(list, contents, limit) : [];
+  const { database, lists } = useCarrel();
+  const table = lists.entries(list.id);
+  useEffect(() => {
+    // A list that cannot be read says so when it is opened, and must not take Home with it.
+    database.load(table).catch(() => {});
+    return database.follow(table);
+  }, [database, table]);
+  const entries = useSaved(() => table.saved);
+  const jobs = useRows(lists.waiting.table);
+  const lines =
+    entries && jobs
+      ? lastScanned(list, { entries, waiting: waitingOfList(jobs, list.id) }, limit)
+      : [];
   if (lines.length === 0) return null;
   return (
     <View testID="latest-scans" style={StyleSheet.absoluteFill}>
