@@ -29,6 +29,22 @@ function endingKeys(spell: Spell, after: Stage): (ending: string) => string | nu
   };
 }
 
+/** A match is read by index: destructuring goes through an iterator, which costs as much as matching. */
+function keyOfParts(match: RegExpExecArray, decimals = "", rest = ""): string {
+  const letters = match[1];
+  const number = match[2] ?? "";
+  return `${letters && " "}${letters}${LENGTH_MARKS[number.length]}${number}${decimals} ${rest}`;
+}
+
+function udcKeyOfParts(match: RegExpExecArray, decimals = "", rest = ""): string {
+  // Leading zeros count in a fraction.
+  const digits = (match[0] < "1" ? /\d+/.exec(match[0])?.[0] : match[2]) ?? "";
+  const isShortClass = !match[1] && digits.length <= 3;
+  return isShortClass
+    ? `${fractionKey(digits, decimals)} ${rest}`
+    : keyOfParts(match, decimals, rest);
+}
+
 /** Makes a function that gives the same key as `fullKey`, or null for an unusual call number. */
 export function shortcutFor(spell: Spell, usesUdc: boolean): (callNumber: string) => string | null {
   const letter = spell("Z") === "Z" ? "[A-Z]" : "[A-Y]";
@@ -52,21 +68,11 @@ export function shortcutFor(spell: Spell, usesUdc: boolean): (callNumber: string
   const afterCutter = endingKeys(spell, "cutter");
   const afterDate = endingKeys(spell, "date");
 
-  /** A match is read by index: destructuring goes through an iterator, which costs as much as matching. */
-  function keyOfParts(match: RegExpExecArray, decimals = "", rest = ""): string {
-    const letters = match[1];
-    const number = match[2] ?? "";
-    if (usesUdc && !letters) {
-      // Leading zeros count in a fraction.
-      const digits = match[0] < "1" ? (/\d+/.exec(match[0])?.[0] ?? "") : number;
-      if (digits.length <= 3) return `${fractionKey(digits, decimals)} ${rest}`;
-    }
-    return `${letters && " "}${letters}${LENGTH_MARKS[number.length]}${number}${decimals} ${rest}`;
-  }
+  const keyOf = usesUdc ? udcKeyOfParts : keyOfParts;
 
   return (callNumber) => {
     const whole = plain.exec(callNumber);
-    if (whole) return keyOfParts(whole, whole[3], whole[4]);
+    if (whole) return keyOf(whole, whole[3], whole[4]);
 
     const text = callNumber.toUpperCase();
     const parts = classed.exec(text);
@@ -75,7 +81,7 @@ export function shortcutFor(spell: Spell, usesUdc: boolean): (callNumber: string
     const cutter = parts[5];
     const author = parts[6] ? cutter + WORK_MARK + parts[6] : (cutter ?? spell(parts[7] ?? ""));
     const date = parts[8];
-    const key = keyOfParts(parts, decimals, author + date);
+    const key = keyOf(parts, decimals, author + date);
     if (parts[0].length === text.length) return key;
 
     const afterCutters = date ? afterDate : afterCutter;
