@@ -230,10 +230,19 @@ it("tells each offline scan once, and never stores what looks like a card", asyn
   expect(told).toEqual(["queued", "failed", "queued"]);
 });
 
-it("keeps scans in order behind an item whose label looks like a card", async () => {
-  const { scan, write } = await openCounter();
-  await scan(NAMED.cardLikeBarcode, plain);
-  expect(write.mock.calls.map(([id]) => id)).toEqual([NAMED.cardLikeBarcode.id, plain.id]);
+it("stores later scans while a silent server is asked about a card, so a kill loses none", async () => {
+  const { phone, scan, uses } = await openCounter();
+  vi.spyOn(phone.library, "findItems").mockReturnValue(new Promise(() => {}));
+  void scan(PATRONS.clear, plain, second);
+  await rest();
+  await phone.restart();
+  expect([await uses(plain), await uses(second)]).toEqual([1, 8]);
+});
+
+it("counts an item whose label looks like a card, and asks about its repeat", async () => {
+  const { scan, uses, told } = await openCounter();
+  await scan(NAMED.cardLikeBarcode, NAMED.cardLikeBarcode);
+  expect([await uses(NAMED.cardLikeBarcode), told]).toEqual([1, ["repeat", "counted"]]);
 });
 
 it("keeps the uses that could not be saved, and counts each once on a retry", async () => {

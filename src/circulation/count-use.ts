@@ -14,11 +14,17 @@ import type { Database, Transaction } from "@/storage/database";
 import type { Job, Lane, Settle } from "@/sync/lane";
 import type { Queue } from "@/sync/queue";
 
+interface Counting {
+  /** The scan's line in the log. */
+  begun?: Action;
+  asksIfRepeat?: boolean;
+}
+
 /** In-library use: each scan is one, sent through the queue in order. */
 export class UseCounter {
   readonly lane: Lane<Use>;
   readonly results = new Results();
-  /** A barcode like a patron's card waits for the server, and later scans must not pass it. */
+  /** Whether a scan is a repeat depends on the one before it being stored. */
   private readonly inTurn = pLimit(1);
   private last: { spellings: Spellings; item: Item | null } | null = null;
 
@@ -46,10 +52,7 @@ export class UseCounter {
     if (newest && redoOf(newest) && newest.barcode === begun.barcode) {
       this.results.drop((action) => action === newest);
     }
-    this.results.put(begun);
-    return this.inTurn(() =>
-      this.isLastAgain(spellings) ? this.askAgain(begun, spellings) : this.take(begun, spellings),
-    );
+    return this.countAndLog(spellings, { begun, asksIfRepeat: true });
   }
 
   /** Staff's answer to "Count this item again?". */
@@ -59,13 +62,19 @@ export class UseCounter {
     if (counts) await this.countAndLog(outcome.spellings);
   }
 
-  /** Stores one use, and never a patron's card. */
-  async count(spellings: Spellings, begun = beginAction(spellings)): Promise<void> {
+  /** Stores one use, and never a patron's card. Later scans pass one that the server must check first. */
+  async count(
+    spellings: Spellings,
+    { begun = beginAction(spellings), asksIfRepeat }: Counting = {},
+  ): Promise<void> {
     await this.cards.refuseCard(spellings);
-    await this.database.transact((transaction) =>
-      this.enqueue(transaction, { spellings, candidates: [], countBefore: null }, begun),
-    );
-    this.last = { spellings, item: null };
+    await this.inTurn(async () => {
+      if (asksIfRepeat && this.isLastAgain(spellings)) return this.askAgain(begun, spellings);
+      await this.database.transact((transaction) =>
+        this.enqueue(transaction, { spellings, candidates: [], countBefore: null }, begun),
+      );
+      this.last = { spellings, item: null };
+    });
   }
 
   /** Counts one scan of a shared barcode. The question stays while more wait behind it. */
@@ -112,14 +121,12 @@ export class UseCounter {
     );
   }
 
-  private countAndLog(spellings: Spellings): Promise<void> {
-    const begun = beginAction(spellings);
+  private countAndLog(
+    spellings: Spellings,
+    { begun = beginAction(spellings), asksIfRepeat }: Counting = {},
+  ): Promise<void> {
     this.results.put(begun);
-    return this.inTurn(() => this.take(begun, spellings));
-  }
-
-  private take(begun: Action, spellings: Spellings): Promise<void> {
-    return this.count(spellings, begun).catch((error: unknown) =>
+    return this.count(spellings, { begun, asksIfRepeat }).catch((error: unknown) =>
       this.results.tell({ ...begun, outcome: failed(error, () => this.countAndLog(spellings)) }),
     );
   }
