@@ -68,7 +68,7 @@ async function everyScreen(url, looks) {
   const browser = await launch({ symbology: "ean", text: "9780140013993" });
   for (const look of looks) {
     const [locale, width, colorScheme, large] = look.split("-");
-    const viewport = { width: Number(width), height: width === "360" ? 720 : 844 };
+    const viewport = { width: Number(width), height: width === "360" ? 640 : 844 };
     const page = await browser.newPage({
       ...PHONE,
       locale,
