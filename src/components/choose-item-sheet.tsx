@@ -1,15 +1,12 @@
 import type { ReactNode } from "react";
 import type { Item } from "@/catalog/item";
-import { ItemFacts } from "@/components/item-facts";
+import { ItemChoice } from "@/components/item-choice";
 import { Card } from "@/components/ui/card";
 import { Failure } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
-import { layout } from "@/styles/layout";
 
 interface Props {
   title: string;
@@ -28,20 +25,9 @@ export function ChooseItemSheet({ title, items, listed, onChoose, onClose }: Pro
       <Failure problem={task.problem} />
       <Card>
         {items.map((item) => (
-          <Touchable
-            key={item.id}
-            guard
-            testID="item-choice"
-            style={layout.listRow}
-            onPress={() => task.run(item)}
-          >
-            <ItemFacts item={item}>
-              <Text size="small" muted>
-                {t("list.record", { id: item.id })}
-              </Text>
-              {listed?.has(item.id) && <Pill tone="info" label={t("problem.alreadyInList")} />}
-            </ItemFacts>
-          </Touchable>
+          <ItemChoice key={item.id} item={item} onPress={() => task.run(item)}>
+            {listed?.has(item.id) && <Pill tone="info" label={t("problem.alreadyInList")} />}
+          </ItemChoice>
         ))}
       </Card>
     </Sheet>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { hasUsualStatus, type Item, type ItemStatus } from "@/catalog/item";
+import { recordNumber } from "@/catalog/record-number";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useWords } from "@/i18n/use-words";
@@ -23,6 +24,10 @@ const STATUS_TONES: Record<ItemStatus["kind"], Tone> = {
 
 export function titleOf(item: Item, { t }: Words): string {
   return item.title || t("common.noTitle");
+}
+
+export function recordOf(itemId: string, { t }: Words): string {
+  return t("list.record", { id: recordNumber(itemId) });
 }
 
 export function statusOf({ status }: Item, { t }: Words): string {

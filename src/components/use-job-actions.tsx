@@ -2,12 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useCarrel } from "@/carrel/use-carrel";
 import { questionOf, type Use } from "@/circulation/use";
-import { ItemFacts } from "@/components/item-facts";
+import { ItemChoice } from "@/components/item-choice";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Failure } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useSaves } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import { layout } from "@/styles/layout";
@@ -30,19 +28,12 @@ export function UseJobActions({ job }: { job: Job<Use> }): ReactNode {
           help={scans > 1 ? t("countUse.chooseEach", { scans }) : undefined}
         >
           {candidates.map((item) => (
-            <Touchable
+            <ItemChoice
               key={item.id}
+              item={item}
               guard={String(scans)}
-              testID="item-choice"
-              style={layout.listRow}
               onPress={() => saves.save(counter.choose(job.id, item))}
-            >
-              <ItemFacts item={item}>
-                <Text size="small" muted>
-                  {t("list.record", { id: item.id })}
-                </Text>
-              </ItemFacts>
-            </Touchable>
+            />
           ))}
         </Card>
       ) : (

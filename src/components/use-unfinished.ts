@@ -1,5 +1,6 @@
 import { useAllRows, useCarrel } from "@/carrel/use-carrel";
 import { mainSpelling } from "@/catalog/barcode";
+import { recordNumber } from "@/catalog/record-number";
 import type { Use } from "@/circulation/use";
 import { useWords } from "@/i18n/use-words";
 import type { Job, Lane } from "@/sync/lane";
@@ -50,7 +51,7 @@ export function useUnfinished(): UnfinishedKind[] {
       listId: work.listId,
     })),
     useKind(t("home.inventory"), inventories.lane, ({ work }) => ({
-      title: work.title || work.itemId,
+      title: work.title || recordNumber(work.itemId),
       listId: work.listId,
     })),
   ].filter(({ jobs }) => jobs.length > 0);

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { recordOf } from "@/components/item-facts";
 import { NamedRows } from "@/components/named-rows";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -8,10 +9,11 @@ import { useWords } from "@/i18n/use-words";
 import type { Words } from "@/i18n/words";
 import type { Imported, Skipped } from "@/lists/import";
 
-function describe(skipped: Skipped, { t }: Words): { name: string; detail: string } {
+function describe(skipped: Skipped, words: Words): { name: string; detail: string } {
+  const { t } = words;
   switch (skipped.why) {
     case "gone":
-      return { name: t("list.record", { id: skipped.recordId }), detail: t("importing.gone") };
+      return { name: recordOf(skipped.recordId, words), detail: t("importing.gone") };
     case "unreadable":
       return { name: t("file.row", { number: skipped.place }), detail: t("importing.unreadable") };
     case "noCopy":

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCarrel, useSignedIn } from "@/carrel/use-carrel";
+import { recordNumber } from "@/catalog/record-number";
 import { BookFacts } from "@/components/book-facts";
 import { StatusMark } from "@/components/item-facts";
 import { Button } from "@/components/ui/button";
@@ -49,7 +50,7 @@ export function ItemSheet(props: Props): ReactNode {
     { label: t("email.locationHeading"), value: item.location },
     { label: t("item.due"), value: item.dueDate && date(item.dueDate) },
     { label: t("item.added"), value: date(entry.addedAt) },
-    { label: t("item.record"), value: item.id, mono: true },
+    { label: t("item.record"), value: recordNumber(item.id), mono: true },
   ].filter(({ value }) => value);
 
   function source(): string {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { hasUsualStatus, type Item } from "@/catalog/item";
-import { statusOf, titleOf } from "@/components/item-facts";
+import { recordOf, statusOf, titleOf } from "@/components/item-facts";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
@@ -23,7 +23,7 @@ export function ScannerChoice({ scanId, item, entry, seeks, onPress }: Props): R
   const styles = useStyles();
   const words = useWords();
   const status = !hasUsualStatus(item) && statusOf(item, words);
-  const facts = [status, item.callNumber, item.location, words.t("list.record", { id: item.id })];
+  const facts = [status, item.callNumber, item.location, recordOf(item.id, words)];
   const isTaken = Boolean(seeks ? entry?.foundAt : entry);
   return (
     <Touchable guard={scanId} testID="item-choice" onPress={onPress} style={styles.choice}>
