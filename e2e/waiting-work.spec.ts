@@ -47,7 +47,7 @@ for (const gapMs of [150, 330]) {
     await page.goto("/waiting");
     await doubleTap(page, removeButton(page, plain.barcode), gapMs);
     await removeButton(page, second.barcode).tap({ trial: true });
-    await expectRows(page, "job-row", barcodesOf(second, third));
+    await expectRows(page, "job-row", [`${second.barcode}Waiting`, `${third.barcode}Waiting`]);
   });
 
   test(`two taps on Sign out, ${gapMs} ms apart, only ask`, async ({ page }) => {

@@ -17,6 +17,8 @@ interface Subject {
 
 export interface UnfinishedKind {
   label: string;
+  /** What a job of this kind is called until it is done. */
+  state: string;
   lane: AnyLane;
   jobs: readonly Job<unknown>[];
   /** Worked out only for the rows in view. */
@@ -25,11 +27,18 @@ export interface UnfinishedKind {
 
 function useKind<Work>(
   label: string,
+  state: string,
   lane: Lane<Work>,
   subjectOf: (job: Job<Work>) => Subject,
 ): UnfinishedKind {
   const jobs = useAllRows(lane.table);
-  return { label, lane, jobs, subjectAt: (index) => (jobs[index] ? subjectOf(jobs[index]) : {}) };
+  return {
+    label,
+    state,
+    lane,
+    jobs,
+    subjectAt: (index) => (jobs[index] ? subjectOf(jobs[index]) : {}),
+  };
 }
 
 /** The queue in staff's words: each kind of work that has jobs left. Those that run to thousands come last. */
@@ -37,20 +46,20 @@ export function useUnfinished(): UnfinishedKind[] {
   const { t } = useWords();
   const { lists, paging, counter, inventories, outbox } = useCarrel();
   return [
-    useKind(t("home.paging"), paging.lane, ({ work }) => work.item),
-    useKind(t("home.countUse"), counter.lane, (use) => {
+    useKind(t("home.paging"), t("sync.pending"), paging.lane, ({ work }) => work.item),
+    useKind(t("home.countUse"), t("sync.pending"), counter.lane, (use) => {
       const [item, another] = use.work.candidates;
       return { title: another ? "" : item?.title, barcode: mainSpelling(use.work.spellings), use };
     }),
-    useKind(t("email.title"), outbox.lane, ({ work }) => ({
+    useKind(t("email.title"), t("email.queued"), outbox.lane, ({ work }) => ({
       title: work.subject,
       listId: work.listId,
     })),
-    useKind(t("sync.lookUps"), lists.waiting, ({ work }) => ({
+    useKind(t("sync.lookUps"), t("scanner.waiting"), lists.waiting, ({ work }) => ({
       barcode: mainSpelling(work.spellings),
       listId: work.listId,
     })),
-    useKind(t("home.inventory"), inventories.lane, ({ work }) => ({
+    useKind(t("home.inventory"), t("scanner.waiting"), inventories.lane, ({ work }) => ({
       title: work.title || recordNumber(work.itemId),
       listId: work.listId,
     })),

@@ -83,9 +83,7 @@ function JobRow(props: JobLine & { save: (saving: Promise<unknown>) => void }): 
   const listName = useSaved(() => lists.lists.saved?.find(({ id }) => id === listId)?.name);
   const question = use ? questionOf(use) : null;
   const { id, problem } = job;
-  const facts = [!problem && t("sync.pending"), title && barcode, listName]
-    .filter(Boolean)
-    .join(" · ");
+  const facts = [!problem && kind.state, title && barcode, listName].filter(Boolean).join(" · ");
 
   return (
     <>

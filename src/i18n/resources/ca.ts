@@ -315,7 +315,6 @@ export const ca: Resource = {
     failed: "Ha fallat",
     title: "Tasques en espera",
     empty: "No hi ha res en espera.",
-    summary: { one: "%{count} tasca sense acabar", other: "%{count} tasques sense acabar" },
     lookUps: "Lectures",
     replyLost: "S’ha perdut la resposta del servidor. L’aplicació ho tornarà a comprovar sola.",
     rateLimit: "El servidor demana una pausa. La resta s’enviarà sola.",

@@ -304,7 +304,6 @@ export const en = {
     failed: "Failed",
     title: "Waiting work",
     empty: "Nothing is waiting.",
-    summary: { one: "%{count} job is not finished", other: "%{count} jobs are not finished" },
     lookUps: "Scans",
     replyLost: "The server's reply was lost. The app checks again by itself.",
     rateLimit: "The server asks for a pause. The rest follows by itself.",

@@ -315,7 +315,6 @@ export const es: Resource = {
     failed: "Fallido",
     title: "Tareas en espera",
     empty: "No hay nada en espera.",
-    summary: { one: "%{count} tarea sin terminar", other: "%{count} tareas sin terminar" },
     lookUps: "Lecturas",
     replyLost: "Se ha perdido la respuesta del servidor. La aplicación volverá a comprobarlo sola.",
     rateLimit: "El servidor pide una pausa. El resto se enviará solo.",

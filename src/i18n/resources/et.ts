@@ -308,7 +308,6 @@ export const et: Resource = {
     failed: "Nurjus",
     title: "Ootel tööd",
     empty: "Midagi pole ootel.",
-    summary: { one: "%{count} töö on lõpetamata", other: "%{count} tööd on lõpetamata" },
     lookUps: "Skannimised",
     replyLost: "Serveri vastus läks kaduma. Rakendus kontrollib ise uuesti.",
     rateLimit: "Server palub pausi. Ülejäänu saadetakse ise.",

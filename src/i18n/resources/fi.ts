@@ -308,7 +308,6 @@ export const fi: Resource = {
     failed: "Epäonnistui",
     title: "Odottavat työt",
     empty: "Ei odottavia töitä.",
-    summary: { one: "%{count} työ on kesken", other: "%{count} työtä on kesken" },
     lookUps: "Skannaukset",
     replyLost: "Palvelimen vastaus katosi. Sovellus tarkistaa asian itse uudelleen.",
     rateLimit: "Palvelin pyytää taukoa. Loput lähtevät itsestään.",

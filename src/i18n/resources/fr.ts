@@ -313,7 +313,6 @@ export const fr: Resource = {
     failed: "Échec",
     title: "Tâches en attente",
     empty: "Rien n’est en attente.",
-    summary: { one: "%{count} tâche non terminée", other: "%{count} tâches non terminées" },
     lookUps: "Scans",
     replyLost: "La réponse du serveur s’est perdue. L’application revérifie d’elle-même.",
     rateLimit: "Le serveur demande une pause. Le reste suivra automatiquement.",

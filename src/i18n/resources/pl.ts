@@ -398,12 +398,6 @@ export const pl: Resource<"one" | "few" | "many" | "other"> = {
     failed: "Błąd",
     title: "Oczekujące zadania",
     empty: "Nic nie czeka.",
-    summary: {
-      one: "%{count} niezakończone zadanie",
-      few: "%{count} niezakończone zadania",
-      many: "%{count} niezakończonych zadań",
-      other: "%{count} niezakończonego zadania",
-    },
     lookUps: "Skany",
     replyLost: "Odpowiedź serwera nie dotarła. Aplikacja sama sprawdzi to ponownie.",
     rateLimit: "Serwer prosi o przerwę. Reszta zostanie wysłana automatycznie.",

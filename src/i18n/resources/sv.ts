@@ -312,7 +312,6 @@ export const sv: Resource = {
     failed: "Misslyckades",
     title: "Väntande jobb",
     empty: "Inget väntar.",
-    summary: { one: "%{count} jobb är inte klart", other: "%{count} jobb är inte klara" },
     lookUps: "Skanningar",
     replyLost: "Serverns svar gick förlorat. Appen kontrollerar igen av sig själv.",
     rateLimit: "Servern ber om en paus. Resten skickas av sig självt.",
