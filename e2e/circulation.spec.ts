@@ -181,6 +181,30 @@ test("a pick fails when its copy left since the report, and one that is back fil
   ]);
 });
 
+test("the paging list hears a hardware scanner, after a tap and under a sheet too", async ({
+  page,
+  sierra,
+}) => {
+  await openPaging(page);
+  const notices = byId(page, "floating-notices");
+  await press(page, "Reload");
+  await page.keyboard.type(`${pagedForBranch.barcode}\n`);
+  await expect(notices).toHaveText(`Hold for patron: transit to Riverside${pagedForBranch.title}`);
+  await page.keyboard.type(`${plain.barcode}\n`);
+  await expect(notices).toHaveText(new RegExp(`not on the paging list.*${plain.barcode}`));
+  await page.keyboard.type(`${"7".repeat(40)}\n`);
+  await expect(notices).toContainText("at most 30 characters");
+
+  await press(page, "Change branch");
+  await page.keyboard.type(`${pagedSingle.barcode}\n`);
+  await press(page, "Close");
+  await expect(notices).toContainText(pagedSingle.title);
+  await press(page, "Dismiss");
+  await expect(notices).toHaveCount(0);
+  await expectText(page, "2 of 4 picked");
+  await expect.poll(() => sierra.sent(/^DELETE/).length).toBe(2);
+});
+
 test("a list check-in names its items, and ends no loan made while it asked", async ({
   page,
   sierra,

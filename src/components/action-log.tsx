@@ -4,6 +4,7 @@ import type { Routing } from "@/catalog/item";
 import type { Action, Outcome } from "@/circulation/action";
 import { ItemFacts } from "@/components/item-facts";
 import { LongList } from "@/components/ui/long-list";
+import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useWords } from "@/i18n/use-words";
@@ -107,6 +108,25 @@ export function ActionCard({ action: { item, barcode, outcome }, children }: Car
         <ItemFacts item={item} barcode={barcode} withStatus={outcome.kind !== "checkedOut"} />
       )}
     </CardFrame>
+  );
+}
+
+export function ActionNotice({
+  action,
+  onDismiss,
+}: {
+  action: Action;
+  onDismiss: () => void;
+}): ReactNode {
+  const { item, barcode, outcome } = action;
+  const text = outcomeText(outcome, useWords());
+  return (
+    <Notice
+      tone={toneOf(outcome)}
+      text={text}
+      detail={item?.title || barcode || undefined}
+      onDismiss={onDismiss}
+    />
   );
 }
 

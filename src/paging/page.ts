@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { itemSchema, routingSchema, type Item, type Routing } from "@/catalog/item";
 import { inShelfOrder } from "@/catalog/shelf-order";
-import type { Action } from "@/circulation/action";
+import { redoOf, type Action } from "@/circulation/action";
 import type { PagedTitle } from "@/library/library-api";
 import type { Problem } from "@/problems/problem";
 import { newId } from "@/storage/id";
@@ -80,6 +80,18 @@ export function rowsOfScans(log: readonly Action[], rows: PageRow[]): (Action | 
   return log.flatMap((action): Action | PageRow | [] =>
     action.outcome.kind === "picked" ? (picked.get(action.outcome.pageId) ?? []) : action,
   );
+}
+
+/** A scan with what has come of its pick since. Null if it was taken back, or is yet to be saved. */
+export function asItStands(action: Action, rows: PageRow[]): Action | null {
+  const [row] = rowsOfScans([action], rows);
+  if (!row || redoOf(action)) return null;
+  const state = "page" in row ? row.state : null;
+  if (state?.kind === "synced")
+    return { ...action, outcome: { kind: "checkedIn", routing: state.routing } };
+  if (state?.kind === "failed")
+    return { ...action, outcome: { kind: "failed", problem: state.problem } };
+  return action;
 }
 
 /** By location, then in shelf order. A row stays under its first copy whichever one is picked. */

@@ -93,6 +93,19 @@ test("a paged item is picked by its label", async () => {
   expect(await see("1 of 4 picked")).toBeOnTheScreen();
 });
 
+test("the paging list takes a hardware scanner's picks, and sounds each once", async () => {
+  await tap("tile-paging");
+  await press(/^Main/);
+  await see("0 of 4 picked");
+  for (const book of [pagedSingle, plain]) {
+    await enter(book);
+    await pass(1000);
+  }
+  expect(await see("1 of 4 picked")).toBeOnTheScreen();
+  expect(await see(/not on the paging list/)).toBeOnTheScreen();
+  expect(device.sounds).toEqual(["read", "added", "read", "failed"]);
+});
+
 async function takeInventory() {
   await enter(shelfFirst, shelfSecond, plain);
   await press("Back");

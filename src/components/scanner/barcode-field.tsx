@@ -13,6 +13,7 @@ const CLEAR_AGAIN_MS = 50;
 const CLEARED_AFTER_MS = 250;
 
 interface Props {
+  testID: string;
   /** While true, the field holds the focus, so that a hardware scanner needs no tap. */
   listening: boolean;
   /** Under a sheet it goes on listening, without the soft keyboard. */
@@ -21,7 +22,7 @@ interface Props {
 }
 
 /** It is uncontrolled: a scanner types faster than React could hand the text back. */
-export function BarcodeField({ listening, covered, onText }: Props): ReactNode {
+export function BarcodeField({ testID, listening, covered, onText }: Props): ReactNode {
   const { t } = useWords();
   const input = useRef<TextInput>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -74,7 +75,7 @@ export function BarcodeField({ listening, covered, onText }: Props): ReactNode {
         {...softKeyboardProps(typing)}
         ref={input}
         autoFocus={listening}
-        testID="barcode-field"
+        testID={testID}
         mono
         label={t("scanner.field")}
         placeholder={t("scanner.field")}

@@ -3,17 +3,15 @@ import CameraOff from "lucide-react-native/icons/camera-off";
 import { createContext, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSignedIn } from "@/carrel/use-carrel";
-import { exactSpelling, typedSpellings, type Spellings } from "@/catalog/barcode";
 import { BarcodeField } from "@/components/scanner/barcode-field";
 import { CameraCard, isWorking } from "@/components/scanner/camera-card";
 import { DemoBarcodes } from "@/components/scanner/demo-barcodes";
+import { useIntake, type ScanTarget } from "@/components/scanner/use-intake";
 import { Screen, type ScreenProps } from "@/components/ui/screen";
 import { KeysStayBelow } from "@/components/ui/sheet";
 import { useWords } from "@/i18n/use-words";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
-import { problemOf, type Problem } from "@/problems/problem";
 import type { CameraState } from "@/scanning/camera/camera-props";
-import { useFeedback } from "@/scanning/feedback/use-feedback";
 import { useAwake } from "@/scanning/use-awake";
 import { useInView } from "@/scanning/use-in-view";
 import { layout } from "@/styles/layout";
@@ -22,13 +20,7 @@ import { space } from "@/styles/theme";
 /** Whether a label can be held up to the camera. */
 export const HasCamera = createContext(false);
 
-/** As much of overlong text as helps to recognize it. */
-const REFUSED_SHOWN = 60;
-
-interface Props extends Omit<ScreenProps, "scroll"> {
-  onScan: (spellings: Spellings) => void;
-  /** A scan that is no barcode, such as 40 characters. The target shows it in place of its last result. */
-  onRefuse: (refusal: { barcode: string; problem: Problem }) => void;
+interface Props extends Omit<ScreenProps, "scroll">, ScanTarget {
   /** Lets the demo offer patrons' cards, or a target's own items, in place of the usual samples. */
   samples?: { barcode: string; label: string }[];
 }
@@ -38,30 +30,11 @@ export function Scanner(props: Props): ReactNode {
   const { onScan, onRefuse, samples, children, actions = [], footer, ...screen } = props;
   const { t } = useWords();
   const { server } = useSignedIn();
-  const play = useFeedback();
+  const { takeLabel, takeKeys } = useIntake({ onScan, onRefuse });
   const inView = useInView();
   const cameraOn = usePreferences((chosen) => chosen.cameraOn);
   const [camera, setCamera] = useState<CameraState>("starting");
   useAwake(inView);
-
-  function take(text: string, spell: (text: string) => Spellings): void {
-    let spellings: Spellings;
-    try {
-      spellings = spell(text);
-    } catch (error) {
-      play("failed");
-      return onRefuse({
-        barcode: text.trim().slice(0, REFUSED_SHOWN),
-        problem: problemOf(error),
-      });
-    }
-    play("read");
-    onScan(spellings);
-  }
-
-  function takeLabel(text: string): void {
-    take(text, exactSpelling);
-  }
 
   const cameraSwitch = {
     icon: cameraOn ? CameraIcon : CameraOff,
@@ -73,9 +46,10 @@ export function Scanner(props: Props): ReactNode {
     <View style={styles.controls}>
       {!server && <DemoBarcodes samples={samples} onTap={takeLabel} />}
       <BarcodeField
+        testID="barcode-field"
         listening={inView}
         covered={Boolean(screen.sheet)}
-        onText={(text) => take(text, typedSpellings)}
+        onText={takeKeys}
       />
       {footer && <View style={layout.wrap}>{footer}</View>}
     </View>

@@ -8,6 +8,8 @@ import { useCarrel } from "@/carrel/use-carrel";
 import { BranchChoice, useBranch } from "@/components/branch-choice";
 import { ChooseItemSheet } from "@/components/choose-item-sheet";
 import { HoldUpNotice } from "@/components/hold-up-notice";
+import { BarcodeField } from "@/components/scanner/barcode-field";
+import { useIntake } from "@/components/scanner/use-intake";
 import { Button } from "@/components/ui/button";
 import { GroupLabel } from "@/components/ui/card";
 import { LongList } from "@/components/ui/long-list";
@@ -15,12 +17,14 @@ import { Failure } from "@/components/ui/notice";
 import { GuardPlace } from "@/components/ui/press-guard";
 import { ProgressLine } from "@/components/ui/progress";
 import { Screen } from "@/components/ui/screen";
-import { Sheet } from "@/components/ui/sheet";
+import { KeysStayBelow, Sheet } from "@/components/ui/sheet";
 import { UnsavedNotice } from "@/components/unsaved-notice";
 import { useSaves, useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import type { PageRow } from "@/paging/page";
 import type { PagingBranch } from "@/paging/paging";
+import { useInView } from "@/scanning/use-in-view";
+import { LatestPick } from "@/screens/paging/latest-pick";
 import { PageRowView } from "@/screens/paging/page-row";
 import { PickedProgress } from "@/screens/paging/picked-progress";
 import { usePageRows } from "@/screens/paging/use-page-rows";
@@ -47,6 +51,11 @@ function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
   useEffect(() => reload(), []);
   const [open, setOpen] = useState<PageRow | "branch" | null>(null);
   const [shifts, setShifts] = useState(0);
+  const inView = useInView();
+  const { takeKeys } = useIntake({
+    onScan: (spellings) => void paging.scan(spellings),
+    onRefuse: (refusal) => paging.results.refuse(refusal),
+  });
 
   function close(): void {
     setOpen(null);
@@ -101,19 +110,27 @@ function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
           ) : (
             <HoldUpNotice lane={paging.lane} />
           )}
+          {inView && <LatestPick rows={rows} />}
         </>
       }
       footer={
-        <Button
-          grow
-          testID="paging-scan"
-          look="accent"
-          icon={ScanBarcode}
-          label={t("paging.scan")}
-          onPress={() => router.push("/paging/scan")}
-        />
+        <View style={[layout.fill, layout.tight]}>
+          <BarcodeField
+            testID="paging-field"
+            listening={inView}
+            covered={Boolean(sheet)}
+            onText={takeKeys}
+          />
+          <Button
+            testID="paging-scan"
+            look="accent"
+            icon={ScanBarcode}
+            label={t("paging.scan")}
+            onPress={() => router.push("/paging/scan")}
+          />
+        </View>
       }
-      sheet={sheet}
+      sheet={sheet && <KeysStayBelow value>{sheet}</KeysStayBelow>}
     >
       <View style={layout.toolbar}>
         {report.running ? (

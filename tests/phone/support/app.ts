@@ -118,7 +118,7 @@ export async function newList(name) {
 export async function enter(...labels) {
   for (const label of labels) {
     const text = label.barcode ?? label;
-    const field = await find("barcode-field");
+    const field = await find(/^(barcode|paging)-field$/);
     fireEvent.changeText(field, text);
     fireEvent(field, "submitEditing", { nativeEvent: { text } });
     fireEvent(field, "selectionChange", { nativeEvent: { selection: { start: 0, end: 0 } } });
