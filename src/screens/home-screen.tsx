@@ -29,7 +29,7 @@ import { layout } from "@/styles/layout";
 import { iconSize, space, themed, useColors } from "@/styles/theme";
 
 /** What Home needs besides its recent lists, and what each of those takes. */
-const FIXED_HEIGHT = 460;
+const FIXED_HEIGHT = 430;
 const ROW_HEIGHT = 60;
 const MOST_RECENT = 6;
 

@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
 import type { Feature } from "@/library/server-profile";
-import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
+import { iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
 
 interface TileProps {
   name: Feature | "settings";
@@ -61,7 +61,7 @@ function Tile({ name, path, icon: Icon }: TileProps): ReactNode {
       testID={`tile-${path}`}
       disabled={Boolean(barrier)}
       onPress={() => router.push(`/${path}`)}
-      style={[styles.tile, barrier && styles.barred]}
+      style={[styles.tile, name === "settings" && styles.slim, barrier && styles.barred]}
     >
       <Icon size={iconSize.normal} strokeWidth={1.5} color={colors.text} />
       <Text style={styles.words}>{words.t(`home.${name}`)}</Text>
@@ -89,7 +89,14 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
+  slim: {
+    flexDirection: "row",
+    justifyContent: "center",
+    gap: space.sm,
+    minHeight: TOUCH,
+    paddingVertical: space.sm,
+  },
   // Dimmed less than other controls, since its note must stay readable.
   barred: { opacity: 0.65, backgroundColor: colors.page, borderStyle: "dashed" },
-  words: { textAlign: "center" },
+  words: { flexShrink: 1, textAlign: "center" },
 }));
