@@ -75,6 +75,7 @@ test("a range that runs backwards says so at its field, until it is edited", asy
   await byId(page, "range-end").fill("59");
   await tap(page, "inventory-start");
   await expect(page.getByRole("alert")).toHaveText("The last call number comes before the first.");
+  await expect(byId(page, "range-end")).toBeFocused();
   await byId(page, "range-end").fill("599");
   await expect(page.getByRole("alert")).toHaveCount(0);
 });

@@ -168,6 +168,7 @@ test("an address's error goes when the address is edited", async ({ page }) => {
   await byId(page, "email-recipients").fill("abc@");
   await tap(page, "email-submit");
   await expectText(page, "Not a valid address: abc@");
+  await expect(byId(page, "email-recipients")).toBeFocused();
   await byId(page, "email-recipients").fill("abc@example.org");
   await expect(page.getByRole("alert")).toHaveCount(0);
 });

@@ -26,6 +26,20 @@ test("on a phone that is set up, signing in is two fields, also after the demo",
   await expect(byId(page, "tile-lists")).toBeVisible();
 });
 
+test("a refused form leads to its first wrong field, however far up that is", async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 420 });
+  await page.goto("/");
+  for (const [typed, wrong] of [
+    [PERSON, "address"],
+    [{}, "address"],
+    [{ address: "catalog.example.org", key: "key" }, "secret"],
+  ]) {
+    await fillConnect(page, typed);
+    await expect(byId(page, `connect-${wrong}`)).toBeFocused();
+    await expect(page.getByRole("alert").first()).toBeInViewport();
+  }
+});
+
 test("a key that no longer works brings up the server's set-up", async ({ page, sierra }) => {
   await signIn(page, sierra);
   await switchUser(page);

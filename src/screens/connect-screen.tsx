@@ -25,6 +25,7 @@ import { enterDemo, signIn, useSession, type SignedOut } from "@/carrel/session"
 import mark from "../../assets/images/icon.png";
 
 const MARK_SIZE = 56;
+const FIELD_ORDER = ["address", "key", "secret", "username", "password"] as const;
 
 export function ConnectScreen(): ReactNode {
   const session = useSession();
@@ -42,7 +43,7 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
     key: "",
     secret: "",
   });
-  const [submitted, setSubmitted] = useState(false);
+  const [submitted, setSubmitted] = useState<{ firstWrong?: keyof ConnectForm } | null>(null);
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const connecting = useTask(signIn);
   const demo = useTask(enterDemo);
@@ -53,7 +54,7 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
   if (!settingUp && isAboutSetUp(connecting.problem)) setSettingUp(true);
 
   function submit(): void {
-    setSubmitted(true);
+    setSubmitted({ firstWrong: FIELD_ORDER.find((name) => checked.problems[name]) });
     if (checked.signIn && !demo.running) connecting.run(checked.signIn);
   }
 
@@ -66,6 +67,7 @@ function Connect({ server, hasCredentials, reason }: SignedOut): ReactNode {
         label={t(`connect.${name}`)}
         value={form[name]}
         error={problem ? words.problem(problem) : null}
+        refusal={submitted?.firstWrong === name ? submitted : null}
         onChangeText={(text) => setForm((old) => ({ ...old, [name]: text }))}
         enterKeyHint={checked.signIn ? "go" : "next"}
         submitBehavior="submit"

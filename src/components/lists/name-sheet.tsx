@@ -65,6 +65,7 @@ export function NameSheet(props: Props): ReactNode {
         label={label}
         value={name}
         error={nameProblem && !edited ? words.problem(nameProblem) : null}
+        refusal={nameProblem}
         autoFocus={autoFocus}
         selectTextOnFocus={initial !== ""}
         enterKeyHint="done"

@@ -63,7 +63,7 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
     );
   }
 
-  const isAboutRecipients = problem?.code.startsWith("recipients");
+  const recipientsProblem = problem?.code.startsWith("recipients") ? problem : null;
   const buttons = (
     <>
       {saveButton}
@@ -85,7 +85,7 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
       holdsWork={form.recipients !== "" || form.note !== "" || form.subject !== name}
       buttons={buttons}
     >
-      <Failure problem={(isAboutRecipients ? null : problem) ?? saving.problem} />
+      <Failure problem={(recipientsProblem ? null : problem) ?? saving.problem} />
       <ScopeChoice
         hasCsv
         list={list}
@@ -100,9 +100,10 @@ export function EmailSheet({ list, choice, onClose }: OutgoingProps): ReactNode 
         // The phones' address keyboards hide the comma.
         inputMode="text"
         value={form.recipients}
-        error={problem && isAboutRecipients ? words.problem(problem) : null}
+        error={recipientsProblem && words.problem(recipientsProblem)}
+        refusal={recipientsProblem}
         onChangeText={(recipients) => {
-          if (isAboutRecipients) sending.cancel();
+          if (recipientsProblem) sending.cancel();
           setTyped({ ...typed, recipients });
         }}
       />

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { useEffect, useRef, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { HelperText, TextInput as PaperInput } from "react-native-paper";
 import { Text } from "@/components/ui/text";
@@ -29,13 +29,12 @@ export function Input({ label, mono, style, ...props }: InputProps): ReactNode {
 /** For what must arrive exactly as typed. */
 export const VERBATIM = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
 
-interface FieldProps extends Omit<InputProps, "cursorColor" | "selectionColor"> {
-  help?: string;
+interface BoxProps extends Omit<InputProps, "cursorColor" | "selectionColor"> {
   error?: string | null;
 }
 
 /** Paper's text field, named for screen readers. */
-export function Box({ label, error, mono, style, ...props }: Omit<FieldProps, "help">): ReactNode {
+export function Box({ label, error, mono, style, ...props }: BoxProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -54,17 +53,27 @@ export function Box({ label, error, mono, style, ...props }: Omit<FieldProps, "h
   );
 }
 
+interface FieldProps extends Omit<BoxProps, "ref"> {
+  help?: string;
+  /** What the form was refused for here. Each new one takes the cursor, and so brings the field into view. */
+  refusal?: object | null;
+}
+
 /** The label stands above the box, since Paper's floating one is cut to a line. */
-export function Field({ help, ...props }: FieldProps): ReactNode {
+export function Field({ help, refusal, ...props }: FieldProps): ReactNode {
   const { label, error } = props;
   const styles = useStyles();
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (refusal) input.current?.focus();
+  }, [refusal]);
   const helper = { padding: "none", maxFontSizeMultiplier: 2 } as const;
   return (
     <View style={styles.field}>
       <Text size="small" face="medium" muted>
         {label}
       </Text>
-      <Box {...props} />
+      <Box {...props} ref={input} />
       {error ? (
         <HelperText {...helper} type="error" role="alert" style={styles.error}>
           {error}

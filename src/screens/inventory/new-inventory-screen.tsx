@@ -119,6 +119,7 @@ export function NewInventoryScreen(): ReactNode {
           label={t("inventory.rangeEnd")}
           help={t("inventory.rangeHelp")}
           error={rangeProblem && words.problem(rangeProblem)}
+          refusal={rangeProblem}
           value={span.rangeEnd}
           onChangeText={(rangeEnd) => change({ rangeEnd })}
         />
