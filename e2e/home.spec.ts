@@ -70,7 +70,7 @@ test.describe("in the demo", () => {
     );
     expect(await byId(page, "tile-lists").boundingBox()).toEqual(tile);
 
-    await page.setViewportSize({ width: 360, height: 560 });
+    await page.setViewportSize({ width: 360, height: 530 });
     await expect(byId(page, "latest-scans")).toHaveCount(0);
   });
 
