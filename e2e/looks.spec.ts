@@ -84,19 +84,38 @@ function findCutTexts() {
   return faulty;
 }
 
-async function findFaults(page) {
-  return [...(await page.evaluate(findFaultyTexts)), ...(await page.evaluate(findCutTexts))];
+/** Words that go on in the next line. */
+function findBrokenWords() {
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const faulty = [];
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.data.matchAll(/\p{L}+/gu)) {
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      const tops = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+      if (tops.size > 1) faulty.push(`broken: ${word}`);
+    }
+  }
+  return faulty;
 }
 
-test("the clipping check finds a text that is cut or covered, but not one that scrolls", async ({
+/** At 200%, a long word can be wider than a small phone. */
+async function findFaults(page, percent = 100) {
+  const checks = [findFaultyTexts, findCutTexts, ...(percent === 100 ? [findBrokenWords] : [])];
+  return (await Promise.all(checks.map((check) => page.evaluate(check)))).flat();
+}
+
+test("the clipping check finds a text that is cut, covered or broken, but not one that scrolls", async ({
   page,
 }) => {
   await page.setContent(`<!doctype html><body style="font-size: 20px">
     <div style="height: 12px; overflow: hidden"><div dir="auto">Halved</div></div>
     <div style="height: 30px; overflow: auto"><div dir="auto">One</div><div dir="auto">Two</div></div>
     <div dir="auto">Below</div>
-    <button style="position: relative; top: -14px; width: 100%; height: 30px"></button>`);
-  expect(await findFaults(page)).toEqual(["cut: Halved", "covered: Below"]);
+    <button style="position: relative; top: -14px; width: 100%; height: 30px"></button>
+    <div dir="auto" style="width: 60px; overflow-wrap: anywhere">A bookmobile</div>`);
+  expect(await findFaults(page)).toEqual(["cut: Halved", "covered: Below", "broken: bookmobile"]);
 });
 
 for (const colorScheme of ["light", "dark"]) {
@@ -117,6 +136,7 @@ for (const colorScheme of ["light", "dark"]) {
 
 for (const [locale, percent] of [
   ["en", 100],
+  ["fi", 100],
   ["fi", 200],
   ["pl", 200],
 ]) {
@@ -132,7 +152,7 @@ for (const [locale, percent] of [
         await page.waitForTimeout(SETTLE_MS);
         await expect
           .configure({ soft: true })
-          .poll(() => findFaults(page), { message: name, timeout: 3000 })
+          .poll(() => findFaults(page, percent), { message: name, timeout: 3000 })
           .toEqual([]);
       });
     });

@@ -55,7 +55,7 @@ export const fi: Resource = {
     countUse: "Salikäyttö",
     inventory: "Inventointi",
     settings: "Asetukset",
-    needsVersion: "Vaatii palvelinversion %{version}",
+    needsVersion: "Vaatii palvelimen version %{version}",
     needsRole: "API-avaimelta puuttuu rooli %{role}",
     continueList: "Jatka skannausta",
     damage:
