@@ -119,6 +119,8 @@ export class ChunkStore {
     const written: number[] = [];
     const batch: [number, string][] = [];
     let length = 0;
+    // The storage works on one batch while the next is made. A failure is thrown when it is awaited.
+    let underWay = Promise.resolve();
     try {
       const revisions = await revise(async (text) => {
         const slot = this.slots.take();
@@ -127,14 +129,19 @@ export class ChunkStore {
         length += text.length;
         if (length > BATCH_LENGTH) {
           length = 0;
-          await Promise.all([this.slots.write(batch.splice(0)), breathe()]);
+          await underWay;
+          underWay = this.slots.write(batch.splice(0));
+          underWay.catch(() => {});
+          await breathe();
         }
         return slot;
       });
+      await underWay;
       await this.slots.write(batch);
       return { revisions, written };
     } catch (error) {
       // What did fit must not keep a full storage full.
+      await Promise.allSettled([underWay]);
       await this.slots.discard(written);
       throw error;
     }
