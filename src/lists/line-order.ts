@@ -39,12 +39,12 @@ async function shelfIndexes(entries: readonly Entry[], language: string): Promis
   const alongShelves = await placesByShelf(entries, (entry) => entry.item.callNumber, language);
   if (entries.length > GROUPED_AT_ONCE) await breathe();
   const locations = new Map<string, number[]>();
-  alongShelves.forEach((at) => {
-    const location = entries[at]?.item.location ?? "";
-    const indexes = locations.get(location);
-    if (indexes) indexes.push(at);
-    else locations.set(location, [at]);
+  // Entries are much quicker to go through in the order that they lie in memory.
+  const groups = entries.map(({ item: { location } }) => {
+    if (!locations.has(location)) locations.set(location, []);
+    return locations.get(location);
   });
+  alongShelves.forEach((at) => groups[at]?.push(at));
   const { compare } = new Intl.Collator(language, { numeric: true });
   const inOrder = [...locations.keys()].sort(compare).map((name) => locations.get(name) ?? []);
   return Array<number>().concat(...inOrder);

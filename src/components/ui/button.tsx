@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { ActivityIndicator, IconButton as PaperIconButton } from "react-native-paper";
 import { TapCatch, type Guard } from "@/components/ui/press-guard";
@@ -38,6 +38,11 @@ export function Button(props: ButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const color = { outline: colors.text, accent: colors.onAccent, danger: colors.onDanger }[look];
+  const icon = Icon && (
+    <View>
+      <Icon size={iconSize.normal} color={color} />
+    </View>
+  );
   return (
     <Touchable
       testID={testID}
@@ -47,15 +52,22 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={busy}
       style={[styles.button, styles[look], grow && layout.grow]}
     >
-      {busy && <ActivityIndicator aria-hidden size={iconSize.small} color={color} />}
-      {Icon && !busy && (
-        <View>
-          <Icon size={iconSize.normal} color={color} />
-        </View>
-      )}
+      {busy ? <Spinner color={color}>{icon}</Spinner> : icon}
       <Text style={[styles.label, { color }]}>{label}</Text>
     </Touchable>
   );
+}
+
+/** Work that is over sooner only dims its button, where a spinner would flash and push the label. */
+const SPIN_AFTER_MS = 300;
+
+function Spinner({ color, children }: { color: string; children: ReactNode }): ReactNode {
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), SPIN_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue ? <ActivityIndicator aria-hidden size={iconSize.small} color={color} /> : children;
 }
 
 export interface IconButtonProps {

@@ -11,6 +11,9 @@ const FROM_THE_TOP = { disabled: true };
 /** As on phones. A browser would draw twice as far ahead, and every change would take longer. */
 const DRAW_AHEAD = 250;
 
+/** It would fill its first screen two rows at a time, and lay all rows out again after each two. */
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
+
 interface Props<Row> extends FlashListProps<Row> {
   empty?: string;
   /** When this changes, the list goes back to its top: for a new scan, or another view of the rows. */
@@ -27,6 +30,7 @@ export function LongList<Row>({ empty, topKey, renderItem, ...props }: Props<Row
     <FlashList
       ref={list}
       drawDistance={DRAW_AHEAD}
+      overrideProps={A_SCREEN_AT_ONCE}
       keyboardShouldPersistTaps="always"
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListEmptyComponent={empty ? <EmptyLine>{empty}</EmptyLine> : null}

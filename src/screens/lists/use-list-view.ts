@@ -20,7 +20,7 @@ export interface ShownList extends Pick<ListView, "order" | "filter"> {
   /** Everything in the list, and what the filter and the search leave of it. */
   whole: readonly Entry[];
   lines: readonly Line[];
-  shown: Entry[];
+  shown: readonly Entry[];
   setSearch: (search: string | null) => void;
   change: (change: Partial<Pick<ListView, "order" | "filter">>) => void;
   keepPlace: (place: ListView["place"]) => void;
@@ -52,6 +52,7 @@ export function useListView({ list, contents }: OpenList): ShownList | null {
     search: search ?? "",
     marks,
   });
+  const narrowed = filter !== "all" || Boolean(search?.trim());
 
   // The screen does not wait for this, and it is no loss worth a notice when it fails.
   function keep(change: Partial<ListView>): void {
@@ -63,14 +64,14 @@ export function useListView({ list, contents }: OpenList): ShownList | null {
     filter,
     filters,
     search,
-    narrowed: filter !== "all" || Boolean(search?.trim()),
+    narrowed,
     marks,
     whole: ordered.entries,
     lines,
-    shown: entriesIn(lines),
+    shown: narrowed ? entriesIn(lines) : ordered.entries,
     setSearch,
     change(change) {
-      setChosen({ ...chosen, ...change });
+      setChosen((before) => ({ ...before, ...change }));
       keep({ ...change, place: null });
     },
     keepPlace: (place) => keep({ place }),
