@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { describe, expect, it, vi } from "vitest";
 import { z } from "zod";
 import { Database } from "@/storage/database";
@@ -51,6 +52,20 @@ it("refuses what does not fit, and keeps none of it", async () => {
   expect(disk.size).toBeLessThanOrEqual(size);
   await app.add("small", ["one"]);
   expect(await (await open(disk)).names()).toEqual(["kept", "big", "empty", "small"]);
+});
+
+it("refuses a save of several batches whichever one fails, on slow storage too", async () => {
+  const long = Array.from({ length: 280 }, (_, n) => `${n}`.padEnd(6000, "."));
+  for (let keys = 1; keys <= 7; keys += 1) {
+    const { disk, app } = await crowded(Infinity);
+    const setMany = disk.setMany.bind(disk);
+    disk.setMany = async (pairs) => (await delay(5), setMany(pairs));
+    disk.failAfter(keys);
+    await expect(app.add("long", long)).rejects.toThrow("saveFailed");
+    await delay(20);
+    expect(storedLayout(disk, "p/").leftovers).toEqual([]);
+    expect(await (await open(disk)).names()).toEqual(["kept", "big", "empty"]);
+  }
 });
 
 it("removes rows with storage full, time after time", async () => {

@@ -98,5 +98,5 @@ const useStyles = themed((colors) => ({
   },
   // Dimmed less than other controls, since its note must stay readable.
   barred: { opacity: 0.65, backgroundColor: colors.page, borderStyle: "dashed" },
-  words: { flexShrink: 1, textAlign: "center" },
+  words: { textAlign: "center" },
 }));
