@@ -53,6 +53,8 @@ for (const gap of [150, 330]) {
       context,
       sierra,
     }) => {
+      // Playwright scrolls whatever it can while it waits for a resting button.
+      await page.setViewportSize({ width: 390, height: 1000 });
       await openPaging(page);
       const [first, next, below] = [pagedForBranch, pagedSingle, pagedThird].map((record) =>
         rowOf(page, "paging-row", record),
