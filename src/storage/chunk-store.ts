@@ -9,7 +9,7 @@ import { get, put, Slots } from "@/storage/slots";
 /** A long commit is written this many characters at a time, and breathes between. */
 const BATCH_LENGTH = 400_000;
 
-/** Stores a text under a key that nothing leads to yet, and gives its slot. */
+/** Stores a text under a key that nothing leads to yet, and gives its slot. One call at a time. */
 export type Write = (text: string) => Promise<number>;
 
 /** One table's share of a commit, with all its values written. */

@@ -114,7 +114,7 @@ function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
         </>
       }
       footer={
-        <View style={[layout.fill, layout.tight]}>
+        <View style={[layout.fill, layout.stack]}>
           <BarcodeField
             testID="paging-field"
             listening={inView}
