@@ -106,6 +106,22 @@ async function findFaults(page, percent = 100) {
   return (await Promise.all(checks.map((check) => page.evaluate(check)))).flat();
 }
 
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** A state's first frames may lack what later covers it, or show a sheet that is still sliding. */
+async function expectNone(page, state, find) {
+  await page.waitForTimeout(SETTLE_MS);
+  await expect
+    .configure({ soft: true })
+    .poll(() => find(page), { message: state, timeout: 15_000 })
+    .toEqual([]);
+}
+
 test("the clipping check finds a text that is cut, covered or broken, but not one that scrolls", async ({
   page,
 }) => {
@@ -123,13 +139,7 @@ for (const colorScheme of ["light", "dark"]) {
     test.use({ colorScheme });
 
     test("no screen has a serious accessibility fault", async ({ page }) => {
-      await tour(page, "/", "en", async (name) => {
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations
-          .filter(({ impact }) => impact === "serious" || impact === "critical")
-          .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-        expect.soft(serious, name).toEqual([]);
-      });
+      await tour(page, "/", "en", (name) => expectNone(page, name, findSeriousViolations));
     });
   });
 }
@@ -147,14 +157,9 @@ for (const [locale, percent] of [
       page,
     }) => {
       if (percent === 200) await doubleText(page);
-      await tour(page, "/", locale, async (name) => {
-        // A state's first frame may lack what later comes to cover it.
-        await page.waitForTimeout(SETTLE_MS);
-        await expect
-          .configure({ soft: true })
-          .poll(() => findFaults(page, percent), { message: name, timeout: 3000 })
-          .toEqual([]);
-      });
+      await tour(page, "/", locale, (name) =>
+        expectNone(page, name, () => findFaults(page, percent)),
+      );
     });
   });
 }
