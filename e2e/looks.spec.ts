@@ -6,6 +6,8 @@ test.describe.configure({ timeout: 600_000 });
 test.use({ actionTimeout: 30_000 });
 
 const SETTLE_MS = 200;
+/** One analysis can take seconds on a busy machine. */
+const AXE_TWICE_MS = 15_000;
 
 /**
  * Texts that stick out of the screen's sides or out of their own box, or that have no translation.
@@ -114,11 +116,11 @@ async function findSeriousViolations(page) {
 }
 
 /** A state's first frames may lack what later covers it, or show a sheet that is still sliding. */
-async function expectNone(page, state, find) {
+async function expectNone(page, state, find, timeout = 3000) {
   await page.waitForTimeout(SETTLE_MS);
   await expect
     .configure({ soft: true })
-    .poll(() => find(page), { message: state, timeout: 15_000 })
+    .poll(() => find(page), { message: state, timeout })
     .toEqual([]);
 }
 
@@ -139,7 +141,9 @@ for (const colorScheme of ["light", "dark"]) {
     test.use({ colorScheme });
 
     test("no screen has a serious accessibility fault", async ({ page }) => {
-      await tour(page, "/", "en", (name) => expectNone(page, name, findSeriousViolations));
+      await tour(page, "/", "en", (name) =>
+        expectNone(page, name, findSeriousViolations, AXE_TWICE_MS),
+      );
     });
   });
 }
