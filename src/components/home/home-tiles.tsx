@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWords } from "@/i18n/use-words";
 import type { Feature } from "@/library/server-profile";
-import { iconSize, radius, space, themed, TOUCH, useColors } from "@/styles/theme";
+import { iconSize, radius, space, themed, useColors } from "@/styles/theme";
 
 interface TileProps {
   name: Feature | "settings";
@@ -93,7 +93,6 @@ const useStyles = themed((colors) => ({
     flexDirection: "row",
     justifyContent: "center",
     gap: space.sm,
-    minHeight: TOUCH,
     paddingVertical: space.sm,
   },
   // Dimmed less than other controls, since its note must stay readable.
