@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { use, useEffect, useRef, type ReactNode } from "react";
+import { use, useEffect, useRef, useState, type ReactNode } from "react";
 import { NoticeHeight } from "@/components/ui/floating-notices";
 import { EmptyLine } from "@/components/ui/notice";
 import { GuardPlace } from "@/components/ui/press-guard";
@@ -14,6 +14,12 @@ const DRAW_AHEAD = 250;
 /** It would fill its first screen two rows at a time, and lay all rows out again after each two. */
 const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
 
+/**
+ * The first frame gets only this many rows from its place on, and draws none ahead. FlashList lays
+ * out all that it is given, and again when it has measured the first, before it shows any.
+ */
+const FIRST_ROWS = 40;
+
 interface Props<Row> extends FlashListProps<Row> {
   empty?: string;
   /** When this changes, the list goes back to its top: for a new scan, or another view of the rows. */
@@ -21,7 +27,9 @@ interface Props<Row> extends FlashListProps<Row> {
 }
 
 /** Draws only the rows in view, so its cost does not grow with its length. */
-export function LongList<Row>({ empty, topKey, renderItem, ...props }: Props<Row>): ReactNode {
+export function LongList<Row>(allProps: Props<Row>): ReactNode {
+  const { data, empty, topKey, renderItem, ...props } = allProps;
+  const [isShown, setShown] = useState(false);
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
   const paddingBottom = use(NoticeHeight);
@@ -29,7 +37,9 @@ export function LongList<Row>({ empty, topKey, renderItem, ...props }: Props<Row
   return (
     <FlashList
       ref={list}
-      drawDistance={DRAW_AHEAD}
+      data={isShown ? data : data?.slice(0, (props.initialScrollIndex ?? 0) + FIRST_ROWS)}
+      drawDistance={isShown ? DRAW_AHEAD : 0}
+      onLoad={() => setShown(true)}
       overrideProps={A_SCREEN_AT_ONCE}
       keyboardShouldPersistTaps="always"
       maintainVisibleContentPosition={FROM_THE_TOP}
