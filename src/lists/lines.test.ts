@@ -98,6 +98,34 @@ it("groups shelf order by location, in the language's alphabet", async () => {
   ]);
 });
 
+it("heads each location once, below what needs attention and what waits", () => {
+  const some = fc.nat(4);
+  fc.assert(
+    fc.property(some, some, fc.array(fc.integer({ min: 1, max: 9 })), (unknown, waiting, sizes) => {
+      const unsettled = Array.from({ length: unknown + waiting }, (_, at) =>
+        at < unknown
+          ? { kind: "stray", scan: markAt(at) }
+          : { kind: "waiting", scan: markAt(at), problem: null },
+      );
+      const shelves = sizes.map((size, floor) =>
+        Array.from({ length: size }, (_, at) =>
+          entryLine(entryAt(at, { location: "A".repeat(floor) })),
+        ),
+      );
+      const scanIds = unsettled.slice(0, unknown).map(({ scan }) => scan.id);
+      expect(withHeadings([...unsettled, ...shelves.flat()], "shelf")).toEqual([
+        ...(unknown > 0 ? [{ kind: "attention", scanIds }] : []),
+        ...unsettled,
+        ...shelves.flatMap((lines, floor) => [
+          { kind: "location", name: "A".repeat(floor) },
+          ...lines,
+        ]),
+      ]);
+    }),
+    { seed: 1 },
+  );
+});
+
 it("sorts and marks again for a changed call number, but not for a star", async () => {
   let reads = 0;
   const entries = ["B", "C", "A"].map((callNumber, turn) =>

@@ -44,20 +44,36 @@ export function filterLines(
   return searchLines(lines.filter(tests[filter]), search);
 }
 
-/** Ordered lines under their headings. */
+/** Where the run ends that begins at `start`. No line beyond it may belong to it. */
+function endOfRun(lines: readonly Line[], start: number, belongs: (line: Line) => boolean): number {
+  let [low, high] = [start, lines.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const line = lines[middle];
+    if (line && belongs(line)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function locationOf(line: Line | undefined): string | null {
+  return line?.kind === "entry" ? line.scan.item.location : null;
+}
+
+/** Ordered lines under their headings. Every change asks for them, so it visits only a few. */
 export function withHeadings(lines: readonly Line[], order: ListView["order"]): ListRow[] {
-  const scanIds = lines.filter(needsAttention).map(({ scan }) => scan.id);
+  const scanIds = lines.slice(0, endOfRun(lines, 0, needsAttention)).map(({ scan }) => scan.id);
   const rows: ListRow[] = scanIds.length > 0 ? [{ kind: "attention", scanIds }] : [];
   if (order === "scan") return rows.concat(lines);
-  let location: string | undefined;
-  for (const line of lines) {
-    if (line.kind === "entry" && line.scan.item.location !== location) {
-      location = line.scan.item.location;
-      rows.push({ kind: "location", name: location });
-    }
-    rows.push(line);
+  const groups: (ListRow | Line[])[] = [];
+  for (let start = 0; start < lines.length;) {
+    const name = locationOf(lines[start]);
+    const end = endOfRun(lines, start, (line) => locationOf(line) === name);
+    if (name !== null) groups.push({ kind: "location", name });
+    groups.push(lines.slice(start, end));
+    start = end;
   }
-  return rows;
+  return rows.concat(...groups);
 }
 
 export function rowKey(row: ListRow): string {
