@@ -22,15 +22,15 @@ export type Cover =
   | { kind: "menu"; action: ListAction }
   | { kind: "item"; entry: Entry }
   | { kind: "choose"; stray: Stray }
-  | { kind: "move"; entries: Entry[] }
-  | { kind: "delete"; entries: Entry[] }
-  | { kind: "checkIn"; entries: Entry[] };
+  | { kind: "move"; entries: readonly Entry[] }
+  | { kind: "delete"; entries: readonly Entry[] }
+  | { kind: "checkIn"; entries: readonly Entry[] };
 
 interface Props extends OpenList {
   cover: Exclude<Cover, { kind: "checkIn" }>;
   view: ShownList;
   /** Null outside select mode. */
-  selected: Entry[] | null;
+  selected: readonly Entry[] | null;
   edits: ListEdits;
   problem: Problem | null;
   onCover: (cover: Cover | null) => void;

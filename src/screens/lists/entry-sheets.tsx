@@ -15,12 +15,12 @@ import type { Report } from "@/screens/lists/use-list-edits";
 
 interface Props {
   list: WorkList;
-  entries: Entry[];
+  entries: readonly Entry[];
   onClose: () => void;
   onDone: (report: Report) => void;
 }
 
-function idsOf(entries: Entry[]): Set<string> {
+function idsOf(entries: readonly Entry[]): Set<string> {
   return new Set(entries.map(({ id }) => id));
 }
 

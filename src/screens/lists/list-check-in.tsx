@@ -25,7 +25,7 @@ import { layout } from "@/styles/layout";
 
 interface Props {
   listId: string;
-  entries: Entry[];
+  entries: readonly Entry[];
   onCancel: () => void;
   onDone: () => void;
 }

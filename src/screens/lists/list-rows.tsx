@@ -12,6 +12,7 @@ import { SlimButton } from "@/screens/lists/slim-button";
 import { UnsettledRow } from "@/screens/lists/unsettled-row";
 import type { ListEdits } from "@/screens/lists/use-list-edits";
 import type { ShownList } from "@/screens/lists/use-list-view";
+import type { Selection } from "@/screens/lists/use-selection";
 import { layout } from "@/styles/layout";
 import { iconSize, space, TOUCH, useColors } from "@/styles/theme";
 
@@ -25,8 +26,7 @@ const TALLEST_PINNED = 1.5 * TOUCH;
 interface Props {
   view: ShownList;
   place: string | null;
-  /** Null outside select mode. */
-  ticked: ReadonlySet<string> | null;
+  isTicked: Selection["isTicked"];
   edits: ListEdits;
   onToggle: (entry: Entry) => void;
   onOpen: (entry: Entry) => void;
@@ -57,7 +57,7 @@ export function ListRows({ toolbar, ...props }: Props & { toolbar: ReactNode }):
 }
 
 function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | null }): ReactNode {
-  const { view, place, ticked, edits, onToggle, onOpen, onChoose, onRefresh } = props;
+  const { view, place, isTicked, edits, onToggle, onOpen, onChoose, onRefresh } = props;
   const { order, filter, search, marks, lines, keepPlace } = view;
   const { t } = useWords();
   const rows = withHeadings(lines, order);
@@ -77,8 +77,8 @@ function RowsFromPlace({ header, ...props }: Props & { header: ReactElement | nu
     if (row.kind === "attention") return <AttentionHeading scanIds={row.scanIds} edits={edits} />;
     if (row.kind !== "entry") return <UnsettledRow line={row} edits={edits} onChoose={onChoose} />;
     const facts = { entry: row.scan, order, mark: marks.get(row.scan.id) };
-    return ticked ? (
-      <SelectableRow {...facts} selected={ticked.has(row.scan.id)} onToggle={onToggle} />
+    return isTicked ? (
+      <SelectableRow {...facts} selected={isTicked(row.scan)} onToggle={onToggle} />
     ) : (
       <EntryRow {...facts} onOpen={onOpen} onStar={edits.star} />
     );

@@ -46,7 +46,7 @@ function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): R
   const selection = useSelection(view);
   const [edits, outcome] = useListEdits(list.id);
   const refreshing = useTask((_: void, watch) => refreshList(lists, library, list.id, watch));
-  const selecting = selection.ticked !== null;
+  const selecting = selection.isTicked !== null;
 
   function runErrand(wanted: Errand): void {
     if (wanted === "refresh") refreshing.run();
@@ -158,7 +158,7 @@ function ListDetail({ list, contents, view }: OpenList & { view: ShownList }): R
         toolbar={<ListToolbar list={list} contents={contents} view={view} />}
         view={view}
         place={list.view?.place ?? null}
-        ticked={selection.ticked}
+        isTicked={selection.isTicked}
         edits={edits}
         onToggle={selection.toggle}
         onOpen={(entry) => setCover({ kind: "item", entry })}

@@ -1,12 +1,13 @@
 import { useState } from "react";
+import { Ticks } from "@/lists/ticks";
 import type { Entry } from "@/lists/work-list";
 import type { ShownList } from "@/screens/lists/use-list-view";
 
 export interface Selection {
   /** Null outside select mode. */
-  ticked: ReadonlySet<string> | null;
+  isTicked: ((entry: Entry) => boolean) | null;
   /** In the list's order, with those that the filter or the search hides. */
-  entries: Entry[];
+  entries: readonly Entry[];
   hasAllShown: boolean;
   toggle: (entry: Entry) => void;
   addShown: () => void;
@@ -16,19 +17,16 @@ export interface Selection {
 }
 
 export function useSelection({ whole, shown }: ShownList): Selection {
-  const [ticked, setTicked] = useState<ReadonlySet<string> | null>(null);
+  const [ticks, setTicks] = useState<Ticks | null>(null);
+  const entries = ticks?.among(whole) ?? [];
+  const hasAll = entries.length === whole.length;
   return {
-    ticked,
-    entries: ticked?.size ? whole.filter(({ id }) => ticked.has(id)) : [],
-    hasAllShown: Boolean(ticked?.size) && shown.every(({ id }) => ticked?.has(id)),
-    toggle: ({ id }) =>
-      setTicked((before) => {
-        const after = new Set(before);
-        if (!after.delete(id)) after.add(id);
-        return after;
-      }),
-    addShown: () => setTicked(new Set([...(ticked ?? []), ...shown.map(({ id }) => id)])),
-    clear: () => setTicked(new Set()),
-    end: () => setTicked(null),
+    isTicked: ticks && ((entry) => hasAll || ticks.has(entry)),
+    entries,
+    hasAllShown: entries.length > 0 && (hasAll || shown.every((entry) => ticks?.has(entry))),
+    toggle: (entry) => setTicks((before) => before && before.toggling(entry)),
+    addShown: () => setTicks((before) => before && before.adding(shown)),
+    clear: () => setTicks(new Ticks()),
+    end: () => setTicks(null),
   };
 }
