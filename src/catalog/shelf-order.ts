@@ -52,20 +52,20 @@ export function rowsAt<Row>(rows: readonly Row[], order: readonly number[]): Row
   return picked;
 }
 
-/** Rows with the same call number keep their order. */
-function byShelf<Row>(
+/** The rows' indexes along the shelf. Rows with the same call number keep their order. */
+export function placesByShelf<Row>(
   rows: readonly Row[],
   callNumberOf: (row: Row) => string,
   language: string,
-): Row[] {
+): number[] {
   const { keyOf } = filingIn(language);
   const sort = new KeySort(rows.map((row) => keyOf(callNumberOf(row))));
   sort.advance();
-  return rowsAt(rows, sort.order);
+  return sort.order;
 }
 
-/** The rows' indexes in the same order, for more rows than a phone sorts between two scans. */
-export async function placesByShelf<Row>(
+/** The same, for more rows than a phone sorts between two scans. */
+export async function placesInSlices<Row>(
   rows: readonly Row[],
   callNumberOf: (row: Row) => string,
   language: string,
@@ -82,14 +82,17 @@ export async function byShelfInSlices<Row>(
   callNumberOf: (row: Row) => string,
   language: string,
 ): Promise<Row[]> {
-  return rowsAt(rows, await placesByShelf(rows, callNumberOf, language));
+  return rowsAt(rows, await placesInSlices(rows, callNumberOf, language));
 }
 
 export function inShelfOrder<Row extends { callNumber: string }>(
   rows: readonly Row[],
   language = "en",
 ): Row[] {
-  return byShelf(rows, (row) => row.callNumber, language);
+  return rowsAt(
+    rows,
+    placesByShelf(rows, (row) => row.callNumber, language),
+  );
 }
 
 /**

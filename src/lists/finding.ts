@@ -1,10 +1,9 @@
 import { chooseItem } from "@/lists/choose";
 import { foundEntries, markFound, Route, setFind } from "@/lists/find";
-import { lineOrder } from "@/lists/line-order";
-import { entriesIn } from "@/lists/lines";
 import type { ListStore } from "@/lists/list-store";
 import { adding, type Purpose } from "@/lists/purpose";
 import { lineLike, lineWithId } from "@/lists/scan-index";
+import { ShelfSorting } from "@/lists/shelf-sorting";
 
 /** Scans against the list and adds nothing, so it asks the server nothing. */
 export function finding(store: ListStore, listId: string): Purpose {
@@ -16,10 +15,7 @@ export function finding(store: ListStore, listId: string): Purpose {
     addsLines: false,
     async prepare(language) {
       const entries = await database.load(store.entries(listId));
-      const strays = await database.load(store.strays(listId));
-      route = new Route(
-        entriesIn(await lineOrder()({ entries, strays, waiting: [] }, "shelf", language)),
-      );
+      route = new Route(await new ShelfSorting().inSlices(entries.all, language));
     },
     take: (scanId, spellings) => markFound(store, listId, spellings, scanId),
     async choose(strayId, item) {

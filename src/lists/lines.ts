@@ -60,6 +60,11 @@ export function unsettledLines({ strays, waiting }: ListContents): Line[] {
   return lines.filter(needsAttention).concat(lines.filter((line) => !needsAttention(line)));
 }
 
+/** What needs attention, then what waits, then these entries. */
+export function linesOf(contents: ListContents, entries: readonly Entry[]): Line[] {
+  return unsettledLines(contents).concat(entries.map(entryLine));
+}
+
 /**
  * The newest of rows that are nearly in order. One that was retried or restored stands at the back
  * and keeps its position, so the last rows only tell how new the newest are at least.

@@ -1,16 +1,12 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { Ticks } from "@/lists/ticks";
-import { newEntry } from "@/lists/work-list";
-import { madeUpItem } from "../../tests/support/phone";
+import { entryAt } from "../../tests/support/entries";
 
 const PLACES = [0, 1, 2, 3, 4, 5];
 
 function entries() {
-  return PLACES.map((position) => {
-    const mark = { id: `scan ${position}`, position, addedAt: "2027-01-01", starred: false };
-    return newEntry(mark, madeUpItem(String(position)), false);
-  });
+  return PLACES.map((position) => entryAt(position));
 }
 
 it("keeps each tick with its entry, whatever is toggled, added or changed meanwhile", () => {

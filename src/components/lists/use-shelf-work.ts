@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { useWords } from "@/i18n/use-words";
-import { shelfMarking, shelfSorting } from "@/lists/line-order";
 import type { ShelfMarks } from "@/lists/shelf-check";
+import { shelfMarking } from "@/lists/shelf-marking";
+import { ShelfSorting } from "@/lists/shelf-sorting";
 import type { Entry, ListView, WorkList } from "@/lists/work-list";
 
 const NO_MARKS: ShelfMarks = new Map();
@@ -29,13 +30,13 @@ export function useOrderedEntries(
   order: ListView["order"],
 ): OrderedEntries | null {
   const { language } = useWords();
-  const [sorted] = useState(shelfSorting);
+  const [sorting] = useState(() => new ShelfSorting());
   const [shown, setShown] = useState<readonly Entry[] | "asScanned" | null>(null);
-  if (order === "scan" && shown !== "asScanned") setShown("asScanned");
+  const ready = order === "scan" ? "asScanned" : entries && sorting.atOnce(entries, language);
+  if (ready && ready !== shown) setShown(ready);
   useEffect(
-    () =>
-      entries && order === "shelf" ? whenDone(sorted(entries, language), setShown) : undefined,
-    [entries, order, language, sorted],
+    () => (entries && !ready ? whenDone(sorting.inSlices(entries, language), setShown) : undefined),
+    [entries, ready, language, sorting],
   );
   if (!entries || !shown) return null;
   return shown === "asScanned" ? { order: "scan", entries } : { order: "shelf", entries: shown };
