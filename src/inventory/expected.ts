@@ -94,6 +94,12 @@ export function unpaddedKey(barcode: string): string {
   return barcodeKey(barcode).replace(/^0+(?=\d+$)/, "");
 }
 
+/** The name of the location that all of the books share. Empty if they share none. */
+export function sharedLocation(expected: readonly Expected[]): string {
+  const location = expected[0]?.item?.location ?? "";
+  return expected.every(({ item }) => item?.location === location) ? location : "";
+}
+
 /** What an inventory of a span is called at first. */
 export function spanName(place: string, { rangeStart, rangeEnd }: ShelfSpan): string {
   const range = `${rangeStart.trim()}–${rangeEnd.trim()}`;

@@ -124,7 +124,7 @@ test("an inventory of a location finds what is missing, and sends its dates", as
   await tap("confirm");
   await see("Inventory dates sent: 2 of 2");
   await press("Back");
-  expect(await find("inventory-row")).toHaveTextContent(/mnnat/);
+  expect(await find("inventory-row")).toHaveTextContent(/^Main nature/);
 });
 
 // Phones decode only UTF-8 by themselves, and a spreadsheet's "Unicode text" is UTF-16.

@@ -17,6 +17,7 @@ import { useWords } from "@/i18n/use-words";
 import {
   expectedInSpan,
   expectedOnShelfList,
+  sharedLocation,
   spanName,
   type ShelfSpan,
 } from "@/inventory/expected";
@@ -38,14 +39,11 @@ export function NewInventoryScreen(): ReactNode {
   const [placeName, setPlaceName] = useState("");
   const [choosingPlace, setChoosingPlace] = useState(false);
 
-  const starting = useTask(
-    async (asked: ShelfSpan, watch) =>
-      inventories.start(
-        spanName(placeName || asked.locationCode, asked),
-        await expectedInSpan(library, asked, language, watch),
-      ),
-    openScanner,
-  );
+  const starting = useTask(async (asked: ShelfSpan, watch) => {
+    const expected = await expectedInSpan(library, asked, language, watch);
+    const place = placeName || sharedLocation(expected) || asked.locationCode;
+    return inventories.start(spanName(place, asked), expected);
+  }, openScanner);
   const file = useFileImport(
     async ({ name, rows }) => inventories.start(name, await expectedOnShelfList(rows, language)),
     openScanner,
