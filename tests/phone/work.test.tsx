@@ -106,6 +106,15 @@ test("the paging list takes a hardware scanner's picks, and sounds each once", a
   expect(device.sounds).toEqual(["read", "added", "read", "failed"]);
 });
 
+test("the screen stays awake on the paging list, so that no pick meets a locked phone", async () => {
+  await tap("tile-paging");
+  await press(/^Main/);
+  await see("0 of 4 picked");
+  expect(device.awakeTags.size).toBe(1);
+  await press("Back");
+  expect(device.awakeTags.size).toBe(0);
+});
+
 async function takeInventory() {
   await enter(shelfFirst, shelfSecond, plain);
   await press("Back");

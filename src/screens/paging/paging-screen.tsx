@@ -23,6 +23,7 @@ import { useSaves, useTask } from "@/components/use-task";
 import { useWords } from "@/i18n/use-words";
 import type { PageRow } from "@/paging/page";
 import type { PagingBranch } from "@/paging/paging";
+import { useAwake } from "@/scanning/use-awake";
 import { useInView } from "@/scanning/use-in-view";
 import { LatestPick } from "@/screens/paging/latest-pick";
 import { PageRowView } from "@/screens/paging/page-row";
@@ -52,6 +53,7 @@ function PagingList({ branch }: { branch: PagingBranch }): ReactNode {
   const [open, setOpen] = useState<PageRow | "branch" | null>(null);
   const [shifts, setShifts] = useState(0);
   const inView = useInView();
+  useAwake(inView);
   const { takeKeys } = useIntake({
     onScan: (spellings) => void paging.scan(spellings),
     onRefuse: (refusal) => paging.results.refuse(refusal),
