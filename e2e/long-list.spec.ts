@@ -80,6 +80,33 @@ test("a list reopens with its own order, filter and place", async ({ page }) => 
   await expect(byId(page, "list-order")).toHaveText("Scan order");
 });
 
+test("in shelf order, a deleted entry's row goes as the count falls, and comes back to its place", async ({
+  page,
+}) => {
+  await openDemo(page);
+  await importList(page, LONG);
+  await tap(page, "list-order");
+  await expect(byId(page, "location-heading")).toHaveCount(1);
+  const before = (await entriesInView(page)).slice(0, 5);
+  const [barcode] = before[2].match(/39157\d{9}/);
+  await tap(page, "select");
+  await rowOf(page, "entry-row", barcode).click();
+  await tap(page, "delete");
+  const atNewCount = await byId(page, "list-count").evaluateHandle((count) => ({
+    text: new Promise((resolve) => {
+      const observer = new MutationObserver(() => resolve(document.body.textContent));
+      observer.observe(count, { characterData: true, childList: true, subtree: true });
+    }),
+  }));
+  await tap(page, "confirm");
+  const shown = await atNewCount.evaluate(({ text }) => text);
+  expect(shown).toContain("9,999 items");
+  expect(shown.includes(barcode)).toBe(false);
+
+  await tap(page, "restore");
+  await expect.poll(async () => (await entriesInView(page)).slice(0, 5)).toEqual(before);
+});
+
 test("a refresh of 10,000 takes at most 110 requests, and a scan does not wait for it", async ({
   page,
   sierra,

@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { NAMED } from "@/library/demo/demo-records";
+import { generatedBarcode } from "@/library/demo/generated-records";
 import { enter, fill, find, listOf, newList, openDemo, press, restart } from "./support/app";
-import { see, setConnected, tap, until } from "./support/app";
+import { pass, see, setConnected, tap, until } from "./support/app";
 
 const { plain, second, third } = NAMED;
 
@@ -84,6 +85,17 @@ test("a list that was sent can be imported again", async () => {
   await tap("import-open");
   await press(/Sent for binding/);
   await expectEntries(plain, second);
+});
+
+test("a long list can be scrolled to its end once its first screen shows", async () => {
+  await tap("tile-lists");
+  await tap("import-open");
+  await press(/Weeding candidates/);
+  await tap("import-open-list");
+  await see("99 items");
+  await pass();
+  fireEvent.scroll(await find("entry-row"), { nativeEvent: { contentOffset: { x: 0, y: 7200 } } });
+  expect(await see(generatedBarcode(95))).toBeOnTheScreen();
 });
 
 test("the demo mails a list, and refuses a bad address", async () => {
